@@ -1,0 +1,3 @@
+import type { ErrorWords } from '../errors/words';
+
+export const applicationsErrors = {} satisfies ErrorWords;

@@ -1,0 +1,77 @@
+import * as v from 'valibot';
+import { assetTypeSchema } from '../assets/assetType';
+import { defineCollection } from '../data/collection';
+import { placeCodeSchema } from '../places/placeCode';
+import { billingSchema } from '../rent/billing';
+import { instantSchema, timeZoneSchema } from '../values/dates';
+import { searchTermsSchema } from '../values/search';
+import { emailSchema, idSchema, nameSchema, phoneSchema } from '../values/text';
+import { termsSchema } from './terms';
+
+export const LEASE_STATUSES = ['draft', 'out_for_signature', 'signed', 'active', 'ended', 'voided'] as const;
+export type LeaseStatus = (typeof LEASE_STATUSES)[number];
+
+export const MAX_BODY_CHARACTERS = 60_000;
+
+export const partySchema = v.object({
+  role: v.picklist(['tenant', 'guarantor', 'lessor']),
+  name: nameSchema,
+  /** Empty only on a lease that was signed elsewhere. */
+  email: v.union([v.literal(''), emailSchema]),
+  phone: phoneSchema,
+});
+export type Party = v.InferOutput<typeof partySchema>;
+
+/** Its terms and parties are those of the version signed or out for signature, else of the latest. */
+const leaseSchema = v.object({
+  id: idSchema,
+  managerId: idSchema,
+  lessorId: idSchema,
+  propertyId: idSchema,
+  unitId: idSchema,
+  title: v.string(),
+  assetType: assetTypeSchema,
+  jurisdiction: placeCodeSchema,
+  timeZone: timeZoneSchema,
+  status: v.picklist(LEASE_STATUSES),
+  ...termsSchema.entries,
+  parties: v.array(partySchema),
+  tenantIds: v.array(idSchema),
+  /** The tenants' accounts, which may read the lease. Empty until it is signed, so drafts stay private. */
+  memberIds: v.array(idSchema),
+  latestVersionId: v.nullable(idSchema),
+  latestVersionNumber: v.number(),
+  signatureRequestId: v.nullable(idSchema),
+  signedVersionId: v.nullable(idSchema),
+  signedAt: v.nullable(instantSchema),
+  signedElsewhere: v.boolean(),
+  renewsLeaseId: v.nullable(idSchema),
+  renewedByLeaseId: v.nullable(idSchema),
+  /** Null until the lease is signed. */
+  billing: v.nullable(billingSchema),
+  searchTerms: searchTermsSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Lease = v.InferOutput<typeof leaseSchema>;
+export const leases = defineCollection('leases', leaseSchema, {
+  unindexed: ['parties', 'rentSteps', 'extras', 'signingCharges', 'metered'],
+});
+
+const leaseVersionSchema = v.object({
+  id: idSchema,
+  managerId: idSchema,
+  leaseId: idSchema,
+  number: v.number(),
+  body: v.string(),
+  sha256: v.string(),
+  source: v.picklist(['generated', 'uploaded', 'edited']),
+  frozen: v.boolean(),
+  terms: termsSchema,
+  parties: v.array(partySchema),
+  createdAt: instantSchema,
+});
+export type LeaseVersion = v.InferOutput<typeof leaseVersionSchema>;
+export const leaseVersions = defineCollection('leaseVersions', leaseVersionSchema, {
+  unindexed: ['body', 'terms', 'parties'],
+});
