@@ -1,0 +1,62 @@
+import { Page, StyleSheet, Text, View } from '@react-pdf/renderer';
+import type { ReactNode } from 'react';
+import { INK } from './ink';
+import type { Fonts } from './render';
+import type { PdfSheet } from './sheet';
+
+interface FrameProps extends Pick<PdfSheet, 'paper' | 'landscape' | 'footer'> {
+  /** Printed opposite the brand on every page. */
+  header: string;
+  fonts: Fonts;
+  children: ReactNode;
+}
+
+/** Branded pages that content flows through. */
+export function Frame({ paper, landscape, header, footer, fonts, children }: FrameProps) {
+  return (
+    <Page
+      size={paper}
+      orientation={landscape ? 'landscape' : 'portrait'}
+      style={[styles.page, { fontFamily: fonts.sans, paddingHorizontal: landscape ? 40 : 60 }]}
+      layout={({ children: content, pageNumber, totalPages }) => (
+        <>
+          <View style={styles.header}>
+            <Text style={styles.brand}>Leasemoor</Text>
+            <Text style={styles.running}>{header}</Text>
+          </View>
+          <View style={styles.content}>{content}</View>
+          <View style={styles.footer}>
+            <Text style={styles.footnote}>{footer}</Text>
+            <Text>{`Page ${pageNumber} of ${totalPages}`}</Text>
+          </View>
+        </>
+      )}
+    >
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingTop: 36, paddingBottom: 30, fontSize: 9.5, color: INK.text },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingBottom: 8,
+    marginBottom: 22,
+    borderBottom: `1 solid ${INK.gold}`,
+  },
+  content: { flexGrow: 1 },
+  brand: { fontSize: 12, fontWeight: 700, color: INK.navy },
+  running: {
+    flex: 1,
+    textAlign: 'right',
+    fontSize: 8.5,
+    color: INK.muted,
+    maxLines: 1,
+    textOverflow: 'ellipsis',
+  },
+  footer: { flexDirection: 'row', gap: 16, marginTop: 18, fontSize: 7, color: INK.muted },
+  footnote: { flex: 1 },
+});
