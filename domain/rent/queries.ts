@@ -1,0 +1,56 @@
+import { defineQuery } from '../data/query';
+import { leases } from '../leases/records';
+import { monthlyTotals, payments } from './records';
+
+const portfolio = { managerId: '==', currency: '==', propertyId: '==?', lessorId: '==?' } as const;
+
+/** The range that leaves out leases with nothing owed, overdue or held. */
+export const ABOVE_ZERO = { above: 0 };
+
+export const leasesByBalance = defineQuery(leases, {
+  where: portfolio,
+  orderBy: ['billing.balance', 'desc'],
+  sum: ['billing.balance'],
+});
+
+export const leasesByOverdue = defineQuery(leases, {
+  where: portfolio,
+  orderBy: ['billing.overdue', 'desc'],
+  sum: ['billing.overdue'],
+});
+
+export const arrearsByAge = defineQuery(leases, {
+  where: portfolio,
+  orderBy: ['billing.overdue', 'desc'],
+  sum: ['billing.overdue1To30', 'billing.overdue31To60', 'billing.overdue61To90', 'billing.overdueOver90'],
+});
+
+export const leasesByDeposit = defineQuery(leases, {
+  where: portfolio,
+  orderBy: ['billing.depositHeld', 'desc'],
+  sum: ['billing.depositHeld'],
+});
+
+/** Every lease that has a ledger, those owing most first. */
+export const billedLeases = defineQuery(leases, {
+  where: { managerId: '==', searchTerms: 'array-contains?' },
+  orderBy: ['billing.balance', 'desc'],
+});
+
+export const leasesByEnd = defineQuery(leases, {
+  where: { managerId: '==' },
+  orderBy: ['billing.endsOn', 'asc'],
+});
+
+export const leasesToAttend = defineQuery(leases, { where: {}, orderBy: ['billing.attendAt', 'asc'] });
+
+export const incomeInMonth = defineQuery(monthlyTotals, {
+  where: { ...portfolio, month: '==' },
+  orderBy: ['income', 'desc'],
+  sum: ['income', 'rentIncome', 'feeIncome', 'otherIncome'],
+});
+
+export const paymentsReceived = defineQuery(payments, {
+  where: portfolio,
+  orderBy: ['date', 'desc'],
+});

@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+import { defineCollection } from '../data/collection';
+import { meterReadingSchema, settlementSchema } from '../tenancy/records';
+import { monthSchema } from '../values/dates';
+import { currencySchema, minorSchema } from '../values/money';
+import { idSchema } from '../values/text';
+import { adjustmentEntrySchema, chargeEntrySchema, entrySchema, paymentEntrySchema } from './entries';
+
+const scope = {
+  managerId: idSchema,
+  lessorId: idSchema,
+  propertyId: idSchema,
+  leaseId: idSchema,
+  currency: currencySchema,
+};
+
+export const charges = defineCollection('charges', v.object({ ...chargeEntrySchema.entries, ...scope }), {
+  unindexed: ['label', 'period', 'working'],
+});
+
+const paymentSchema = v.object({ ...paymentEntrySchema.entries, ...scope });
+export type Payment = v.InferOutput<typeof paymentSchema>;
+export const payments = defineCollection('payments', paymentSchema, { unindexed: ['memo'] });
+
+export const adjustments = defineCollection(
+  'adjustments',
+  v.object({ ...adjustmentEntrySchema.entries, ...scope }),
+  { unindexed: ['reason'] },
+);
+
+/** A lease's entries gathered under the lease's id, so that replaying them costs one read at any age. */
+const ledgerSchema = v.object({
+  id: idSchema,
+  managerId: idSchema,
+  leaseId: idSchema,
+  entries: v.array(entrySchema),
+  readings: v.array(meterReadingSchema),
+  settlement: v.nullable(settlementSchema),
+});
+export type Ledger = v.InferOutput<typeof ledgerSchema>;
+export const ledgers = defineCollection('ledgers', ledgerSchema, {
+  unindexed: ['entries', 'readings', 'settlement'],
+});
+
+/** Cash received less cash refunded, deposits apart. `income` is the sum of the other three. */
+const incomeSchema = v.object({
+  income: minorSchema,
+  rentIncome: minorSchema,
+  feeIncome: minorSchema,
+  otherIncome: minorSchema,
+});
+export type Income = v.InferOutput<typeof incomeSchema>;
+
+/** One lease's income in one month. A month without any has no record. */
+const monthlyTotalSchema = v.object({ id: idSchema, ...scope, month: monthSchema, ...incomeSchema.entries });
+export type MonthlyTotal = v.InferOutput<typeof monthlyTotalSchema>;
+export const monthlyTotals = defineCollection('monthlyTotals', monthlyTotalSchema);
