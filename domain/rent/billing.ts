@@ -40,6 +40,8 @@ export const billingSchema = v.object({
   depositHeld: minorSchema,
   /** The rent for a whole period today, after steps and changes. */
   rent: minorSchema,
+  /** That rent as a monthly figure while the lease is active, else 0. */
+  monthlyRent: minorSchema,
   /** The next rent, with its extras, that is not posted yet. */
   next: v.nullable(v.object({ dueDate: dateSchema, amount: minorSchema })),
   /** The coming end of the term or tenancy. Null once it has passed or the lease is renewed. */

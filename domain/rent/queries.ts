@@ -1,6 +1,6 @@
 import { defineQuery } from '../data/query';
 import { leases } from '../leases/records';
-import { monthlyTotals, payments } from './records';
+import { incomeTotals, payments } from './records';
 
 const portfolio = { managerId: '==', currency: '==', propertyId: '==?', lessorId: '==?' } as const;
 
@@ -44,9 +44,9 @@ export const leasesByEnd = defineQuery(leases, {
 
 export const leasesToAttend = defineQuery(leases, { where: {}, orderBy: ['billing.attendAt', 'asc'] });
 
-export const incomeInMonth = defineQuery(monthlyTotals, {
-  where: { ...portfolio, month: '==' },
-  orderBy: ['income', 'desc'],
+export const incomeReceived = defineQuery(incomeTotals, {
+  where: portfolio,
+  orderBy: ['date', 'desc'],
   sum: ['income', 'rentIncome', 'feeIncome', 'otherIncome'],
 });
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineCollection } from '../data/collection';
 import { meterReadingSchema, settlementSchema } from '../tenancy/records';
-import { monthSchema } from '../values/dates';
+import { dateSchema } from '../values/dates';
 import { currencySchema, minorSchema } from '../values/money';
 import { idSchema } from '../values/text';
 import { adjustmentEntrySchema, chargeEntrySchema, entrySchema, paymentEntrySchema } from './entries';
@@ -51,7 +51,7 @@ const incomeSchema = v.object({
 });
 export type Income = v.InferOutput<typeof incomeSchema>;
 
-/** One lease's income in one month. A month without any has no record. */
-const monthlyTotalSchema = v.object({ id: idSchema, ...scope, month: monthSchema, ...incomeSchema.entries });
-export type MonthlyTotal = v.InferOutput<typeof monthlyTotalSchema>;
-export const monthlyTotals = defineCollection('monthlyTotals', monthlyTotalSchema);
+/** One lease's income on one day, so that any month or date range is a sum. A day without any has no record. */
+const incomeTotalSchema = v.object({ id: idSchema, ...scope, date: dateSchema, ...incomeSchema.entries });
+export type IncomeTotal = v.InferOutput<typeof incomeTotalSchema>;
+export const incomeTotals = defineCollection('incomeTotals', incomeTotalSchema);
