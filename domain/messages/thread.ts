@@ -1,0 +1,58 @@
+import type { Lease } from '../leases/records';
+import { listOf, oneLine } from '../values/text';
+import type { Message, Participant, Thread } from './records';
+
+const PREVIEW_CHARACTERS = 140;
+
+type Reader = Omit<Participant, 'unread'>;
+
+/** A tenant can open a lease only once it is signed, so that is when its thread opens. */
+export const TENANCY_STATUSES = ['signed', 'active', 'ended'] as const;
+
+export const participantIdsOf = (lease: Pick<Lease, 'managerId' | 'memberIds'>) => [
+  ...new Set([lease.managerId, ...lease.memberIds]),
+];
+
+export function excerptOf(text: string) {
+  const letters = Array.from(oneLine(text));
+  return letters.slice(0, PREVIEW_CHARACTERS).join('') + (letters.length > PREVIEW_CHARACTERS ? '…' : '');
+}
+
+export const previewOf = (message: Pick<Message, 'body'>) => excerptOf(message.body) || 'Photo';
+
+export const hasRead = (reader: Pick<Reader, 'readUpTo'>, message: Pick<Message, 'sentAt'>) =>
+  reader.readUpTo !== null && reader.readUpTo >= message.sentAt;
+
+export const unreadFor = (reader: Reader, latest: readonly Message[]) =>
+  latest.filter((message) => message.senderId !== reader.id && !hasRead(reader, message));
+
+/** Worked out afresh from the newest messages, so events that repeat or arrive out of order cannot skew it. */
+export function summarizeThread(
+  lease: Pick<Lease, 'id' | 'managerId' | 'title'>,
+  readers: readonly Reader[],
+  latest: readonly Message[],
+): Thread | null {
+  const [newest] = latest;
+  if (!newest) return null;
+  const participants = readers.map((reader) => ({ ...reader, unread: unreadFor(reader, latest).length }));
+  return {
+    id: lease.id,
+    managerId: lease.managerId,
+    leaseId: lease.id,
+    title: lease.title,
+    participants,
+    participantIds: participants.map(({ id }) => id),
+    unreadBy: participants.filter(({ unread }) => unread > 0).map(({ id }) => id),
+    lastSenderId: newest.senderId,
+    lastSentAt: newest.sentAt,
+    preview: previewOf(newest),
+  };
+}
+
+/** What a sender is told of a saved message: "Sent", "Read", or in a group who has read it. */
+export function readStateOf(message: Message, participants: readonly Participant[]) {
+  const others = participants.filter(({ id }) => id !== message.senderId);
+  const readers = others.filter((other) => hasRead(other, message));
+  if (readers.length === 0) return 'Sent';
+  return others.length === 1 ? 'Read' : `Read by ${listOf(readers.map(({ name }) => name))}`;
+}
