@@ -1,0 +1,33 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import express from 'express';
+import * as v from 'valibot';
+import { MAX_MEDIA_BYTES, mediaKeySchema } from '@/domain/media/mediaStore';
+
+/** Keeps media as files in `folder`, where every local device and the functions can reach it. */
+export function mediaRouter(folder: string) {
+  const fileFor = (request: express.Request) => path.join(folder, request.path);
+
+  return express
+    .Router()
+    .use((request, response, next) => {
+      response.set({
+        'access-control-allow-origin': '*',
+        'access-control-allow-methods': 'GET, PUT, DELETE',
+        'access-control-allow-headers': 'content-type',
+      });
+      if (!v.is(mediaKeySchema, request.path.slice(1))) response.sendStatus(400);
+      else if (request.method === 'OPTIONS') response.sendStatus(204);
+      else next();
+    })
+    .put('/*key', express.raw({ limit: MAX_MEDIA_BYTES }), async (request, response) => {
+      await mkdir(path.dirname(fileFor(request)), { recursive: true });
+      await writeFile(fileFor(request), request.body as Buffer);
+      response.sendStatus(204);
+    })
+    .delete('/*key', async (request, response) => {
+      await rm(fileFor(request), { force: true });
+      response.sendStatus(204);
+    })
+    .use(express.static(folder), (_, response) => response.sendStatus(404));
+}
