@@ -1,0 +1,11 @@
+export { ChoiceField, ChoiceInput, MultiChoiceField, MultiChoiceInput } from './ChoiceField';
+export { DateField, DateInput } from './DateField';
+export { FieldFrame } from './FieldFrame';
+export { FormError } from './FormError';
+export { MoneyField, MoneyInput, NumberField, NumberInput } from './NumberField';
+export { OptionSheet } from './OptionSheet';
+export { SelectField, SelectInput } from './SelectField';
+export { TextField, TextInput } from './TextField';
+export { CheckboxField, CheckboxInput, SwitchField, SwitchInput } from './ToggleField';
+export { useLeaveGuard } from './useLeaveGuard';
+export { submitWith, useSchemaForm } from './useSchemaForm';

@@ -1,0 +1,74 @@
+import type { Tone } from '@/constants/colors';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import { present, type Sparse, type Target } from './action';
+import { Card } from './Card';
+import { Icon, IconBadge, type IconName } from './Icon';
+import { Grid, Row, Stack } from './Layout';
+import { Text, type TextTone } from './Text';
+
+interface Figure {
+  label: string;
+  /** One line for each currency. */
+  value: string;
+  tone?: TextTone;
+}
+
+/** An amount must never break across lines, so a long one is set smaller. */
+function FigureValue({ value, tone }: Omit<Figure, 'label'>) {
+  const { isNarrow, isWide } = useScreenSize();
+  const room = isWide ? 13 : isNarrow ? 8 : 11;
+  const excess = Math.max(...value.split('\n').map((line) => line.length)) - room;
+  const variant = excess <= 0 ? 'heading' : excess <= 2 ? 'subheading' : excess <= 3 ? 'body' : 'small';
+  return (
+    <Text variant={variant} weight="bold" tone={tone} numeric>
+      {value}
+    </Text>
+  );
+}
+
+interface TileProps extends Figure, Target {
+  icon: IconName;
+  tone?: Tone;
+  hint?: string;
+}
+
+export function FigureTile({ icon, tone, label, value, hint, ...target }: TileProps) {
+  return (
+    <Card grow {...target}>
+      <Row justify="between" align="start">
+        <IconBadge icon={icon} tone={tone} size={36} />
+        {(target.href ?? target.onPress) && <Icon name="chevron-forward" size={16} tone="muted" />}
+      </Row>
+      <Stack gap="none">
+        <Text variant="small" weight="medium" tone="secondary">
+          {label}
+        </Text>
+        <FigureValue value={value} />
+        {hint ? (
+          <Text variant="small" tone="secondary">
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+    </Card>
+  );
+}
+
+export function FigureStrip({ figures }: { figures: Sparse<Figure> }) {
+  const shown = present(figures);
+  const fitOneLine = shown.length <= 3 && shown.every(({ value }) => value.length <= 6);
+  return (
+    <Card>
+      <Grid gap="lg" columns={fitOneLine ? shown.length : 2} wideColumns={Math.min(shown.length, 4)}>
+        {shown.map(({ label, ...figure }) => (
+          <Stack key={label} role="group" aria-label={label} gap="none">
+            <Text variant="small" weight="medium" tone="secondary">
+              {label}
+            </Text>
+            <FigureValue {...figure} />
+          </Stack>
+        ))}
+      </Grid>
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { Platform } from 'react-native';
+
+/** Names the browser's tab and history entry after the screen in view. */
+export function usePageTitle(title: string) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${title} · Leasemoor`;
+    }, [title]),
+  );
+}
