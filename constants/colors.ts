@@ -1,3 +1,5 @@
+import type { AssetType } from '@/domain/assets/assetType';
+
 export type Tone = 'neutral' | 'info' | 'gold' | 'success' | 'warning' | 'danger';
 
 /** Colours that are the same by day and by night: what sits on navy or gold, and ink on a signature pad. */
@@ -72,3 +74,17 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
+
+/** Banner grounds, deep enough for white text in both schemes. */
+export const assetColors: Record<AssetType, string> = {
+  home: '#2F6150',
+  apartment: '#2C5282',
+  condo: '#56508C',
+  office: '#44566B',
+  retail: '#8C4A3A',
+  vehicle: '#7A3B55',
+  boat: '#1C6273',
+  aircraft: '#38619E',
+  equipment: '#785A1E',
+  other: '#605A52',
+};
