@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { dateSchema, instantSchema } from '../values/dates';
 import { amountSchema, minorSchema } from '../values/money';
+import { idSchema } from '../values/text';
 
 /** What a tenant may pay online: any amount, the full balance only, or nothing. */
 export const ONLINE_PAYMENT_MODES = ['any', 'full', 'off'] as const;
@@ -12,11 +13,18 @@ const arrangementSchema = v.object({
   openedOn: dateSchema,
   /** Rent that fell due before this day was billed elsewhere. */
   billFrom: dateSchema,
+  /** Whether its terms or the place's law carry it on until someone ends it. */
+  continues: v.boolean(),
   /** The last day of the tenancy. Null while it runs until someone ends it. */
   lastDay: v.nullable(dateSchema),
   movingOut: v.boolean(),
+  /** The renewed lease whose balance and deposit have yet to move here. */
+  takesOverFrom: v.nullable(idSchema),
   depositSettledOn: v.nullable(dateSchema),
-  rentChanges: v.array(v.object({ from: dateSchema, amount: amountSchema })),
+  /** `reason` says why a change was kept past a local limit. */
+  rentChanges: v.array(
+    v.object({ from: dateSchema, amount: amountSchema, madeOn: dateSchema, reason: v.string() }),
+  ),
   onlinePayments: v.picklist(ONLINE_PAYMENT_MODES),
   postedThrough: dateSchema,
   remindedThrough: dateSchema,

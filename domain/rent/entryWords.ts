@@ -1,0 +1,46 @@
+import type { Lease } from '../leases/records';
+import { dayIn, lastDayIn, monthOf } from '../values/dates';
+import { listOf } from '../values/text';
+import type { AdjustmentEntry, Entry, PaymentEntry } from './entries';
+import type { Formats } from './leaseFormats';
+
+export const METHOD_WORDS: Record<PaymentEntry['method'], string> = {
+  cash: 'Cash',
+  check: 'Check',
+  bank: 'Bank transfer',
+  card: 'Card',
+};
+
+const ADJUSTMENT_WORDS: Record<AdjustmentEntry['type'], string> = {
+  reversal: 'Reversal',
+  waiver: 'Waiver',
+  withdrawal: 'Late fee withdrawn',
+  reduction: 'Credit',
+  credit: 'Credit',
+  write_off: 'Write-off',
+  return: 'Payment returned',
+  refund: 'Refund',
+  debt_moved: 'Moved to the renewal',
+  credit_moved: 'Credit moved to the renewal',
+  deposit_brought: 'Deposit brought in',
+  deposit_applied: 'Paid from the deposit',
+  deposit_returned: 'Deposit returned',
+  deposit_moved: 'Deposit moved to the renewal',
+};
+
+/** What an entry is called: "Rent, May 2027", "Parking, Apr 16 – Apr 30, 2027", "Check payment". */
+export function titleOf(entry: Entry, { date }: Formats): string {
+  if (entry.kind === 'adjustment') return ADJUSTMENT_WORDS[entry.type];
+  if (entry.kind === 'payment')
+    return entry.method === 'bank' ? METHOD_WORDS.bank : `${METHOD_WORDS[entry.method]} payment`;
+  if (!entry.period) return entry.label;
+  const { from, to } = entry.period;
+  const wholeMonth = from === dayIn(monthOf(from), 1) && to === lastDayIn(monthOf(from));
+  return `${entry.label}, ${wholeMonth ? date(from, 'monthAndYear') : `${date(from, 'dayAndMonth')} – ${date(to)}`}`;
+}
+
+export const destinationTitle = (entry: Entry | null, formats: Formats) =>
+  entry ? titleOf(entry, formats) : 'Credit toward the next charge';
+
+export const tenantNames = ({ parties }: Pick<Lease, 'parties'>) =>
+  listOf(parties.filter((party) => party.role === 'tenant').map((party) => party.name));

@@ -1,0 +1,116 @@
+import type { MeteredCharge } from '../leases/terms';
+import { inputsOf, wholeMonthsBetween } from '../places/tenancy';
+import { ratesOf, type Book } from '../rent/book';
+import { formatsOf } from '../rent/leaseFormats';
+import { daysFromTo } from '../rent/periods';
+import { priceOf } from '../rent/schedule';
+import { addDays, addMonths, earlier, type CalendarDate } from '../values/dates';
+import { percentOf, share, sumOf, type Minor } from '../values/money';
+import { plural } from '../values/text';
+import type { MeterReading } from './records';
+
+type Meter<Kind> = Extract<MeteredCharge, { kind: Kind }>;
+type Figure = Pick<MeterReading, 'date' | 'value'>;
+
+/** What is owed in all for the stretch that a reading falls in, and the earlier readings in that stretch. */
+interface Tally {
+  total: Minor;
+  steps: string[];
+  counted: MeterReading[];
+}
+
+/** A year in parts small enough that both a month and a day are a whole number of them. */
+const YEAR = 12 * 365;
+
+/** The lease year that holds `date`, cut short where the tenancy ends. */
+function leaseYear({ lease, arrangement: { lastDay } }: Book, date: CalendarDate) {
+  const index = Math.floor(wholeMonthsBetween(lease.startDate, earlier(date, lastDay ?? date)) / 12);
+  const from = addMonths(lease.startDate, 12 * index);
+  const wholeTo = addDays(addMonths(lease.startDate, 12 * (index + 1)), -1);
+  const to = earlier(wholeTo, lastDay ?? wholeTo);
+  const months = wholeMonthsBetween(from, addDays(to, 1));
+  const oddDays = daysFromTo(addMonths(from, months), to);
+  return { index, from, to, length: Math.min(YEAR, months * 365 + oddDays * 12) };
+}
+
+function tallyMileage(book: Book, meter: Meter<'mileage'>, figure: Figure, counted: MeterReading[]): Tally {
+  const { money, number, date } = formatsOf(book.lease);
+  const distance = (value: number) => `${number(value)} ${meter.unit}`;
+  const year = leaseYear(book, figure.date);
+  const driven = figure.value - meter.startReading;
+  const allowance = Math.round(meter.allowancePerYear * (year.index + year.length / YEAR));
+  const excess = Math.max(0, driven - allowance);
+  const total = share(meter.rate, excess, 1);
+  const steps = [
+    `${number(figure.value)} − ${number(meter.startReading)} at the start = ${distance(driven)} driven`,
+    `${distance(allowance)} allowed through ${date(year.to)}`,
+    `${distance(excess)} over × ${money(meter.rate)} = ${money(total)}`,
+  ];
+  return { total, steps, counted };
+}
+
+function tallyHours(book: Book, meter: Meter<'hours'>, figure: Figure, readings: MeterReading[]): Tally {
+  const { money, number } = formatsOf(book.lease);
+  const { lastDay } = book.arrangement;
+  // A reading on the first day of a lease month closes the month before it.
+  const monthOf = ({ date }: Figure) =>
+    wholeMonthsBetween(book.lease.startDate, earlier(addDays(date, -1), lastDay ?? date));
+  const opening = readings.filter((reading) => monthOf(reading) < monthOf(figure)).at(-1);
+  const months = monthOf(figure) - (opening ? monthOf(opening) : -1);
+  const from = opening?.value ?? meter.startReading;
+  const used = figure.value - from;
+  const minimum = meter.minimumPerMonth * months;
+  const included = meter.includedPerMonth * months;
+  const billable = Math.max(0, Math.max(used, minimum) - included);
+  const total = share(meter.rate, billable, 1);
+  const steps = [
+    `${number(figure.value)} − ${number(from)} = ${number(used)} hours`,
+    ...(minimum > used ? [`Minimum of ${number(minimum)} hours for ${plural(months, 'month')}`] : []),
+    ...(included > 0 ? [`${number(included)} hours included for ${plural(months, 'month')}`] : []),
+    `${number(billable)} hours × ${money(meter.rate)} = ${money(total)}`,
+  ];
+  return { total, steps, counted: readings.filter((reading) => monthOf(reading) === monthOf(figure)) };
+}
+
+function tallySales(book: Book, meter: Meter<'sales'>, figure: Figure, readings: MeterReading[]): Tally {
+  const { lease, arrangement } = book;
+  const { money, number, date } = formatsOf(lease);
+  const { from, to, length } = leaseYear(book, figure.date);
+  const counted = readings.filter((reading) => reading.date >= from);
+  const sales = sumOf([...counted, figure], (reading) => reading.value);
+
+  const yearly = (rentAmount: Minor) => Math.round(inputsOf({ ...lease, rentAmount }).yearlyRent);
+  const { rentAmount, rentSteps } = ratesOf(lease, arrangement);
+  const baseRent = priceOf(
+    {
+      rentAmount: yearly(rentAmount),
+      rentSteps: rentSteps.map((step) => ({ ...step, amount: yearly(step.amount) })),
+    },
+    { from, to, wholeDays: daysFromTo(from, to), perRent: 1 },
+  ).amount;
+  const breakpoint = share(meter.breakpoint ?? share(baseRent, 100, meter.percent), length, YEAR);
+  const over = Math.max(0, sales - breakpoint);
+  const total = percentOf(over, meter.percent);
+  const percent = `${number(meter.percent)}%`;
+  const source = meter.breakpoint === null ? ` (${money(baseRent)} yearly rent ÷ ${percent})` : '';
+  const steps = [
+    `${money(sales)} gross sales since ${date(from)}`,
+    `${money(breakpoint)} breakpoint${length < YEAR ? ' for the part year' : ''}${source}`,
+    `${money(over)} over × ${percent} = ${money(total)}`,
+  ];
+  return { total, steps, counted };
+}
+
+function tally(book: Book, meter: MeteredCharge, figure: Figure, readings: MeterReading[]): Tally {
+  if (meter.kind === 'mileage') return tallyMileage(book, meter, figure, readings);
+  if (meter.kind === 'hours') return tallyHours(book, meter, figure, readings);
+  return tallySales(book, meter, figure, readings);
+}
+
+/** Nothing is charged twice: a reading costs what its stretch comes to, less what was charged already. */
+export function priceReading(book: Book, meter: MeteredCharge, figure: Figure, readings: MeterReading[]) {
+  const { total, steps, counted } = tally(book, meter, figure, readings);
+  const charged = sumOf(counted, (reading) => reading.amount);
+  const deduction = charged > 0 ? [`Less ${formatsOf(book.lease).money(charged)} already charged`] : [];
+  return { amount: Math.max(0, total - charged), working: [...steps, ...deduction].join('\n') };
+}
