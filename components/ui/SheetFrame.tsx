@@ -24,6 +24,7 @@ export interface SheetFrameProps {
   /** Stays under the title while the content scrolls. The sheet then keeps one height. */
   top?: ReactNode;
   footer?: ReactNode;
+  scrollEnabled?: boolean;
   children?: ReactNode;
 }
 
@@ -47,6 +48,7 @@ export function SheetFrame({
   onClose,
   top,
   footer,
+  scrollEnabled,
   children,
   above,
 }: SheetFrameProps & { above?: ReactNode }) {
@@ -80,7 +82,12 @@ export function SheetFrame({
           </Row>
           <InListCard value={false}>
             {top ? <View style={styles.top}>{top}</View> : null}
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              tabIndex={0}
+              scrollEnabled={scrollEnabled}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
             {footer ? (
