@@ -7,7 +7,14 @@ const blocks = [
   { role: 'lessor', label: 'Owner', name: 'Harbor LLC', capacity: '' },
 ] as const;
 const signed = (role: 'tenant' | 'lessor', name: string, party: string) =>
-  ({ role, name, party, mark: { kind: 'typed', name }, signedAt: '2027-04-01T15:00:00.000Z' }) as const;
+  ({
+    id: name,
+    role,
+    name,
+    party,
+    mark: { kind: 'typed', name },
+    signedAt: '2027-04-01T15:00:00.000Z',
+  }) as const;
 
 it('puts a mark only on the line of the party that it was made for', () => {
   const lines = signatureLines(blocks, [

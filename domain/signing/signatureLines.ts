@@ -6,11 +6,13 @@ import type { Invitee } from './records';
 export const ROLE_LABELS = { tenant: 'Tenant', guarantor: 'Guarantor', lessor: 'Owner' };
 
 export interface Signatory extends Omit<Invitee, 'email'> {
+  id: string;
   mark: Mark | null;
   signedAt: Instant | null;
 }
 
-export type SignatureLine = SignatureBlock & Pick<Signatory, 'mark' | 'signedAt'>;
+export type SignatureLine = SignatureBlock &
+  Pick<Signatory, 'mark' | 'signedAt'> & { signerId: string | null };
 
 /** What the lease calls a role: "Landlord", "Charterer". */
 export const roleLabel = (blocks: readonly SignatureBlock[], role: Invitee['role']) =>
@@ -24,16 +26,16 @@ export function signatureLines(blocks: readonly SignatureBlock[], signatories: r
       ({ role, name, party }) => role === block.role && (party || name) === block.name,
     );
     const [signer] = index < 0 ? [] : unplaced.splice(index, 1);
-    if (!signer) return { ...block, mark: null, signedAt: null };
+    if (!signer) return { ...block, signerId: null, mark: null, signedAt: null };
     const isNamed = signer.name === block.name || block.capacity.includes(signer.name);
     const capacity = isNamed
       ? block.capacity
       : [block.capacity, `Signer: ${signer.name}`].filter(Boolean).join(' · ');
-    return { ...block, capacity, mark: signer.mark, signedAt: signer.signedAt };
+    return { ...block, capacity, signerId: signer.id, mark: signer.mark, signedAt: signer.signedAt };
   });
-  const added = unplaced.map(({ role, name, party, mark, signedAt }): SignatureLine => {
+  const added = unplaced.map(({ id, role, name, party, mark, signedAt }): SignatureLine => {
     const capacity = party && party !== name ? `For ${party}` : '';
-    return { role, label: roleLabel(blocks, role), name, capacity, mark, signedAt };
+    return { role, label: roleLabel(blocks, role), name, capacity, signerId: id, mark, signedAt };
   });
   return [...named, ...added];
 }

@@ -1,5 +1,6 @@
 import { Page, StyleSheet, Text, View } from '@react-pdf/renderer';
 import type { ReactNode } from 'react';
+import { BrandMark } from './BrandMark';
 import { INK } from './ink';
 import type { Fonts } from './render';
 import type { PdfSheet } from './sheet';
@@ -21,6 +22,7 @@ export function Frame({ paper, landscape, header, footer, fonts, children }: Fra
       layout={({ children: content, pageNumber, totalPages }) => (
         <>
           <View style={styles.header}>
+            <BrandMark />
             <Text style={styles.brand}>Leasemoor</Text>
             <Text style={styles.running}>{header}</Text>
           </View>

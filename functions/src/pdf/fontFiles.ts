@@ -30,5 +30,5 @@ export const FALLBACKS: Typeface[] = [
     regular: resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'),
     bold: resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'),
   },
-  regularOnly('Noto Sans SC'),
+  ...['Thai', 'Devanagari', 'SC', 'KR'].map((script) => regularOnly(`Noto Sans ${script}`)),
 ];
