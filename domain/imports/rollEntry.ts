@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import { partySchema } from '../leases/records';
+import { termsSchema } from '../leases/terms';
+import { propertyDetailsSchema, unitDetailsSchema } from '../properties/records';
+import { minorSchema } from '../values/money';
+
+export const MOST_TENANTS = 8;
+
+export const rollPropertySchema = v.omit(propertyDetailsSchema, ['purchasePrice', 'lessorId']);
+
+const rollLeaseSchema = v.object({
+  tenants: v.pipe(v.array(v.omit(partySchema, ['role'])), v.minLength(1), v.maxLength(MOST_TENANTS)),
+  ...v.pick(termsSchema, [
+    'startDate',
+    'endDate',
+    'rentAmount',
+    'frequency',
+    'dueDay',
+    'graceDays',
+    'lateFeeType',
+    'lateFeeValue',
+    'deposit',
+  ]).entries,
+  /** Negative when the tenant is in credit. */
+  openingBalance: minorSchema,
+});
+export type RollLease = v.InferOutput<typeof rollLeaseSchema>;
+
+/** What one row of a rent roll says: a unit of a property and, unless it is vacant, its lease. */
+export const rollEntrySchema = v.object({
+  property: rollPropertySchema,
+  unit: unitDetailsSchema,
+  lease: v.nullable(rollLeaseSchema),
+});
+export type RollEntry = v.InferOutput<typeof rollEntrySchema>;
+
+const folded = (text: string) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.,'’]+/g, '');
+
+/** Two vans may share a name, so a property is known by its name and identifier together. */
+export const propertyKey = ({ name, identifier }: { name: string; identifier: string }) =>
+  `${folded(name)} ${folded(identifier)}`;
+
+/** "Apt 4B", "#4b" and "4B" are one unit. */
+export const unitKey = (label: string) =>
+  folded(label.replace(/^(unit|apt|apartment|suite|flat)\b(?=.)|#/gi, ''));

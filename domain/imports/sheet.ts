@@ -1,0 +1,77 @@
+import Papa from 'papaparse';
+import { AppError } from '../errors/AppError';
+import { oneLine } from '../values/text';
+import { matchColumns } from './columns';
+
+export const MAX_ROLL_BYTES = 5 * 1024 * 1024;
+export const MOST_ROWS = 5000;
+/** Leaves room for a heading, a total and an empty line around every row. */
+const MOST_LINES = MOST_ROWS * 5;
+const MOST_COLUMNS = 200;
+const LINES_ABOVE_HEADINGS = 30;
+const DELIMITERS = [',', ';', '\t', '|'];
+
+export interface SheetRow {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  cells: string[];
+}
+
+export interface Sheet {
+  delimiter: string;
+  headings: string[];
+  rows: SheetRow[];
+}
+
+/** Spreadsheets protect text as `="007"` or `'007`, and a line break in a cell separates items. */
+const cleanCell = (cell: string) =>
+  oneLine(cell.trim().replace(/[\r\n]+/g, '; ')).replace(/^=?"([^"]*)"$|^'(?=[\d=+@-])/, '$1');
+
+const filled = (cells: readonly string[]) => cells.filter((cell) => cell.trim()).length;
+
+/** The delimiter and line that give the most known headings, or failing that the most columns. */
+function findHeadings(text: string) {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(text.slice(0, 100_000), { delimiter, preview: LINES_ABOVE_HEADINGS }).data.map(
+      (cells, line) => {
+        const known = Object.keys(matchColumns(cells.slice(0, MOST_COLUMNS))).length;
+        return {
+          delimiter,
+          line,
+          score: (known > 1 ? known * MOST_COLUMNS : 0) + Math.min(filled(cells), MOST_COLUMNS),
+        };
+      },
+    ),
+  );
+  return candidates.reduce((best, next) => (next.score > best.score ? next : best), {
+    delimiter: ',',
+    line: 0,
+    score: 0,
+  });
+}
+
+/** Finds the table in a CSV file. */
+export function readSheet(file: string): Sheet {
+  if (file.length > MAX_ROLL_BYTES) throw new AppError('roll_too_large');
+  if (file.includes('\0') || file.includes('\uFFFD')) throw new AppError('roll_not_csv');
+
+  const text = file.replace(/\r\n?/g, '\n');
+  const { delimiter, line } = findHeadings(text);
+  const rows: SheetRow[] = [];
+  let row = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data, errors }) {
+      row += 1;
+      if (errors.some(({ type }) => type === 'Quotes')) throw new AppError('roll_open_quote', { row });
+      if (row <= line || filled(data) === 0) return;
+      if (rows.length > MOST_LINES) throw new AppError('roll_too_long');
+      if (filled(data.slice(MOST_COLUMNS)) > 0) throw new AppError('roll_too_wide');
+      rows.push({ row, cells: data.slice(0, MOST_COLUMNS).map(cleanCell) });
+    },
+  });
+
+  const [headings, ...body] = rows;
+  if (!headings || filled(headings.cells) < 2 || body.length === 0) throw new AppError('roll_empty');
+  return { delimiter, headings: headings.cells, rows: body };
+}
