@@ -1,0 +1,49 @@
+import type { AssetType } from '../../assets/assetType';
+import { placeOf } from '../../places/place';
+import { countryOf } from '../../places/placeCode';
+import type { Passage } from '../text/passages';
+import { findDeposit, findRent, monthlyAmount } from './amounts';
+import { findAssetType } from './assetType';
+import { findGraceDays, findLateFees } from './lateFees';
+import { findParties } from './parties';
+import { findPlace } from './place';
+import { findTerm } from './term';
+
+/** What the manager has said about the lease. It overrides what the text suggests. */
+export interface Known {
+  assetType?: AssetType | null;
+  place?: string | null;
+}
+
+const SIGNS: Record<string, string> = { '£': 'GBP', '€': 'EUR', '₹': 'INR' };
+const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD'];
+
+/** Canada writes dates both ways round. */
+function writesDayFirst(place: string | null) {
+  return !place || countryOf(place) === 'CA' ? undefined : countryOf(place) !== 'US';
+}
+
+export function factsOf(passages: Passage[], known: Known) {
+  const words = passages.map((passage) => passage.words).join(' ');
+  const place = known.place ?? findPlace(words);
+  const { currency: local, locale } = placeOf(place ?? 'US');
+  const rent = findRent(passages);
+  const monthlyRent = rent && monthlyAmount(rent.value);
+  const sign = rent?.value.sign ?? /[$£€₹]/.exec(words)?.[0] ?? '$';
+  return {
+    passages,
+    assetType: known.assetType ?? findAssetType(words),
+    place,
+    locale,
+    currency: SIGNS[sign] ?? (DOLLARS.includes(local) ? local : 'USD'),
+    ...findParties(passages),
+    ...findTerm(passages, writesDayFirst(place)),
+    rent,
+    monthlyRent,
+    deposit: findDeposit(passages, monthlyRent),
+    lateFees: findLateFees(passages),
+    graceDays: findGraceDays(passages),
+  };
+}
+
+export type Facts = ReturnType<typeof factsOf>;

@@ -1,0 +1,97 @@
+import { DEPOSIT, LEASE, MAY } from '../text/vocabulary';
+import { wording } from '../text/wording';
+import { HOMES, PREMISES } from '../topics';
+import type { RiskRule } from './riskRule';
+
+const ENTER = '(enter(?! into (a|an|any) )|entry|access|inspect|come in*)';
+const NO_NOTICE = '(without (\\w+ ){0,4}(notice|notif*|warning)|(with )?no (\\w+ )?notice|unannounced)';
+const AT_WILL = `(at any time|any ?time|(sole|absolute|its|landlord's) discretion|without (\\w+\\S{0,2} ){0,3}(notice|consent)|unilateral*|at will)`;
+const CHANGE = '(change|modify|amend|alter|revise|vary|increase|raise|adjust|update)';
+const TERMS = `(rent|rates?|fees|charges|terms?|provisions?|conditions|this ${LEASE})`;
+const PERIODIC = wording(
+  'month to month|week to week|monthly (basis|periods?|terms?)|periodic|(successive|additional|further) (1 month|30 day)',
+);
+const LONG_NOTICE = wording('(9\\d|[1-9]\\d\\d) days|[3-9] months\\S? (prior|before|written|notice)');
+const SIDE_DEPOSIT = wording('(pet|cleaning|key|booking|holding|reservation) deposit|cancel*');
+const ALWAYS_KEPT = wording(
+  'nonrefundable|nonreturnable|not (be )?refund*|regardless|any (reason|circumstances?)|automatic*',
+);
+
+/** Terms that let the owner act alone. */
+export const POWERS: RiskRule[] = [
+  {
+    kind: 'entry_without_notice',
+    severity: (_, { assetType }) => (HOMES.includes(assetType) ? 'high' : 'medium'),
+    only: PREMISES,
+    title: 'Entry without notice',
+    note: 'The landlord may come in unannounced. Outside an emergency, most places require notice before entering a home.',
+    advice: 'Promise at least 24 hours’ notice before entry, except in an emergency.',
+    grants: wording(
+      `landlord ~ (${MAY}|have|has|right of) ~ ${ENTER}(?= ~~ ${NO_NOTICE})`,
+      `(allow|permit)s? landlord ~ ${ENTER}(?= ~~ ${NO_NOTICE})`,
+      `landlord ~ ${NO_NOTICE} ~ enter`,
+      `^(?!.{0,600}(notice|reasonable|appointment|business hours)).{0,200}landlord ~ ${MAY} ~ ${ENTER}(?= ~ (at any time|any ?time|whenever))`,
+    ),
+    denies: wording(
+      '(no notice (is|will be|shall be) (required|given|needed)|(need not|not (be )?required to) (give|provide) ~ notice) ~ (enter*|entry)',
+    ),
+    unless: wording(
+      '(?<!(non|or not (there is |it is |in )?(an )?|even (without|absent) (an )?) ?)emergenc*(?! or (not|otherwise))',
+      'urgent|default*|abandon*|breach*|fails?|terminat*|janitor*|imminent|impractica*|only (if|when)|consents?(?<!(or|without) consent)',
+    ),
+  },
+  {
+    kind: 'unilateral_change',
+    severity: (words) => (/\b\d+ (?:days|months?)\b/.test(words) ? 'medium' : 'high'),
+    title: 'One side can change the deal',
+    note: 'The owner may change the rent or other terms at will, which can make the change, or the lease, unenforceable.',
+    advice: 'Require both signatures for any change during the term.',
+    grants: wording(
+      `landlord ~ ${MAY} ~ ${CHANGE} ~ ${TERMS}(?= ~~ ${AT_WILL})`,
+      `landlord ~ ${AT_WILL} ~ ${CHANGE} ~ ${TERMS}`,
+      `${TERMS} ~ (subject to (change|increase)|(may|can) be (changed|modified|amended|increased|raised|adjusted|revised))(?= ~ ${AT_WILL})`,
+    ),
+    unless: wording(
+      `both parties|mutual*|signed by|month to month|${CHANGE} (the |these |such |any )?(\\w+ )?rules(?! (and|or) (terms|fees|rent))`,
+    ),
+  },
+  {
+    kind: 'auto_renewal',
+    severity(words, { assetType }) {
+      if (PERIODIC.test(words)) return 'low';
+      return LONG_NOTICE.test(words) && HOMES.includes(assetType) ? 'high' : 'medium';
+    },
+    title: 'Renews automatically',
+    note: 'The lease carries on unless someone gives notice in time. Several states require a reminder before a new fixed term begins.',
+    advice: 'Renew month to month, or send a written reminder before the notice deadline.',
+    grants: wording(
+      '(automatically|auto) ?(be )?(renew*|extend*|roll*)',
+      '(renew*|extend*|rolls? over) ~ automatically|(subject to|be an) automatic (renewal|extension)',
+      '(shall|will) (be )?(deemed )?(to be |to have )?(renew|renewed|extended) ~ (successive|additional|another|further|like|same)(?= ~~ unless)',
+      '(unless|if neither|if no|fail*) ~~ notice ~~ (renews|(shall|will) (be )?(deemed )?renew*)',
+      'renews (for|each|every|annually|yearly)',
+    ),
+  },
+  {
+    kind: 'nonrefundable_deposit',
+    severity(words, { assetType }) {
+      if (SIDE_DEPOSIT.test(words)) return 'low';
+      return HOMES.includes(assetType) && ALWAYS_KEPT.test(words) ? 'high' : 'medium';
+    },
+    title: 'Deposit is not returned',
+    note: 'A deposit is security for actual loss. Keeping it whatever the loss is banned for homes in many places.',
+    advice: 'Return the deposit less itemized unpaid rent and damage beyond normal wear.',
+    grants: wording(
+      'deposits?((?!\\bfees?\\b).){1,90}?(nonrefundable|nonreturnable)(?! (\\S+ ){0,3}fee)',
+      '(nonrefundable|nonreturnable) ((?!fee)\\S+ ){0,3}deposit',
+      `(forfeits?|forfeiture of) (the |their |tenant's )?(entire|full|whole) (security )?${DEPOSIT}`,
+      `(keep|retain)s? ~ ${DEPOSIT}(?= ~ (regardless|for any reason|in all cases|no matter))`,
+      `${DEPOSIT} ~ (automatically forfeited|forfeited in (full|its entirety))`,
+    ),
+    denies: wording(
+      `${DEPOSIT} ~ not refundable`,
+      `${DEPOSIT} ~ (not|never) be (refunded|returned|repaid)(?! ~ (until|unless|before|if))`,
+    ),
+    unless: wording('no (part|portion) of'),
+  },
+];

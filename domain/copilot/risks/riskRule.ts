@@ -1,0 +1,56 @@
+import type { AssetType } from '../../assets/assetType';
+import { oneLine } from '../../values/text';
+import type { Facts } from '../facts/facts';
+import type { Risk, Severity } from '../records';
+import { affirms } from '../text/negation';
+import type { Passage } from '../text/passages';
+
+type RiskWords = Pick<Risk, 'kind' | 'severity' | 'title' | 'note' | 'advice'>;
+
+/** A one-sided term, described by how leases word it. */
+export interface RiskRule extends Omit<RiskWords, 'severity'> {
+  severity: Severity | ((words: string, facts: Facts) => Severity | null);
+  /** The kinds of asset for which the term is a problem. Left out, all of them. */
+  only?: readonly AssetType[];
+  /** Wording that counts unless its verb is negated. */
+  grants?: RegExp;
+  /** Wording that is negative by nature, such as "is not liable", and counts as it stands. */
+  denies?: RegExp;
+  /** Wording in the same sentence that makes the term a fair one. */
+  unless?: RegExp;
+  /** Wording anywhere in the lease that does. */
+  unlessAnywhere?: RegExp;
+}
+
+export const riskAt = (
+  passage: Passage,
+  { kind, severity, title, note, advice }: RiskWords,
+  citation: string | null = null,
+): Risk => ({
+  kind,
+  severity,
+  title,
+  clause: oneLine(passage.text),
+  note,
+  advice,
+  citation,
+  span: passage.span,
+  byAi: false,
+});
+
+const says = ({ grants, denies, unless }: RiskRule, words: string) =>
+  (denies?.test(words) || (grants && affirms(words, grants))) && !unless?.test(words);
+
+/** Every passage that breaks the rule. */
+export function applyRule(rule: RiskRule, facts: Facts): Risk[] {
+  if (rule.only && !rule.only.includes(facts.assetType)) return [];
+  const risks = facts.passages.flatMap((passage) => {
+    const isHeading = passage.title && passage.words.replace(/\W+$/, '').endsWith(passage.title);
+    if (isHeading || !says(rule, passage.words)) return [];
+    const severity =
+      typeof rule.severity === 'function' ? rule.severity(passage.words, facts) : rule.severity;
+    return severity ? [riskAt(passage, { ...rule, severity })] : [];
+  });
+  const madeFair = risks.length > 0 && facts.passages.some(({ words }) => rule.unlessAnywhere?.test(words));
+  return madeFair ? [] : risks;
+}
