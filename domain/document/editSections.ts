@@ -29,15 +29,19 @@ export const removeSection = (document: LeaseDocument, id: string) =>
     document.sections.filter((section) => section.id !== id),
   );
 
-/** Adds a section, with the id `added-N`, after the one named or else last. */
-export function addSection(document: LeaseDocument, wording: Wording, afterId?: string): LeaseDocument {
+/** Puts sections after the one named, or else ahead of the notices and general terms that end a lease. */
+export function withSectionsInserted(document: LeaseDocument, inserted: Section[], afterId?: string) {
   const { sections } = document;
-  let serial = 1;
-  while (sections.some(({ id }) => id === `added-${serial}`)) serial++;
-
-  const { title, text } = tidied(wording);
-  const position = sections.findIndex(({ id }) => id === afterId) + 1 || sections.length;
+  const indexOf = (wanted?: string) => sections.findIndex(({ id }) => id === wanted);
+  const position = indexOf(afterId) + 1 || (indexOf('notices') < 0 ? sections.length : indexOf('notices'));
   const number = sections.some((section) => section.number !== null) ? position + 1 : null;
-  const added = { ...plainSection(`added-${serial}`, title, text), number };
-  return withSections(document, [...sections.slice(0, position), added, ...sections.slice(position)]);
+  const added = inserted.map((section) => ({ ...section, ...tidied(section), number }));
+  return withSections(document, [...sections.slice(0, position), ...added, ...sections.slice(position)]);
+}
+
+/** Adds a section with the id `added-N`. */
+export function addSection(document: LeaseDocument, { title, text }: Wording, afterId?: string) {
+  let serial = 1;
+  while (document.sections.some(({ id }) => id === `added-${serial}`)) serial++;
+  return withSectionsInserted(document, [plainSection(`added-${serial}`, title, text)], afterId);
 }

@@ -45,3 +45,48 @@ export interface Reminder {
   /** May be empty. */
   cite: string;
 }
+
+type About = Pick<Finding, 'step' | 'key'>;
+
+export const warning = (id: string, { step, key }: About, message: string, cite = ''): Finding => ({
+  id,
+  level: 'warning',
+  step,
+  key,
+  message,
+  cite,
+  fix: null,
+});
+
+export const stop = (...about: Parameters<typeof warning>): Finding => ({
+  ...warning(...about),
+  level: 'stop',
+});
+
+export const limit = (
+  id: string,
+  about: About,
+  message: string,
+  cite: string,
+  fix: Finding['fix'],
+): Finding => ({
+  ...warning(id, about, message, cite),
+  level: 'limit',
+  fix,
+});
+
+const item =
+  (kind: ChecklistItem['kind']) =>
+  (id: string, title: string, detail: string, cite = '', emphasis: Emphasis = 'plain'): ChecklistItem => ({
+    id,
+    title,
+    detail,
+    cite,
+    kind,
+    emphasis,
+    reusable: kind === 'wording',
+  });
+
+export const task = item('task');
+export const officialForm = item('form');
+export const officialWording = item('wording');

@@ -1,0 +1,118 @@
+import { headingOf, type LeaseDocument, type Section } from '../document/document';
+import type { LeaseTerms } from '../leases/terms';
+import { dayIn, formatDate } from '../values/dates';
+import { formatMoney } from '../values/money';
+import { readAmount } from '../values/typedNumbers';
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}\\.?`;
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const DATE = new RegExp(
+  `\\b(?:${MONTH} ${DAY},? \\d{4}|${DAY} (?:day )?(?:of )?${MONTH},? \\d{4}|\\d{4}-\\d\\d-\\d\\d|\\d\\d?[/.]\\d\\d?[/.]\\d{4})\\b`,
+  'gi',
+);
+const NUMBER = '\\d(?:[\\d,.\\u00a0\\u202f]{0,14}\\d)?';
+const AMOUNT = new RegExp(
+  `(?:[$€£¥₹]|\\b[A-Z]{3})\\s?${NUMBER}|\\b${NUMBER}\\s?(?:€|dollars|euros|[A-Z]{3}\\b)|\\b(?:is|of|be|pay|to) (?=[\\d,.]{3})${NUMBER}(?=[.,;]?$|[,;]? (?:per|a|each|monthly|by|due)\\b)`,
+  'g',
+);
+const DUE_DAY = /\b(?:due|payable) (?:on|by)(?: or before)? the (\d\d?)(?:st|nd|rd|th)\b/gi;
+const ABOUT_THE_TERM =
+  /\b(?:lease|charter|term|tenancy)\b.{0,80}\b(?:begins?|starts?|commences?|ends?|expires?|terminates?|runs?)\b|\b(?:start|end) date\b/i;
+
+const TOPICS = {
+  rent: /\b(?:rent|hire)\b/gi,
+  deposit: /\bdeposit\b/gi,
+  'late fee': /\blate (?:fee|charge)\b/gi,
+};
+type Topic = keyof typeof TOPICS;
+const SECTION_TOPICS: Record<string, Topic> = { rent: 'rent', deposit: 'deposit', 'late-fees': 'late fee' };
+
+const sentencesOf = (text: string) => text.replace(/([.!?]) +(?=[A-Z])/g, '$1\n').split('\n');
+
+/** Every day that a written date could mean: 3/4/2027 has two. */
+function readingsOf(written: string) {
+  const numbers = (written.match(/\d+/g) ?? []).map(Number);
+  const year = numbers.find((number) => number > 31);
+  const [first = 0, second = 0] = numbers.filter((number) => number !== year);
+  const day = (month: number, date: number) => dayIn(`${year}-${String(month).padStart(2, '0')}`, date);
+  const named = MONTHS.findIndex((month) => written.toLowerCase().includes(month)) + 1;
+  if (named) return [day(named, first)];
+  return numbers[0] === year ? [day(first, second)] : [day(first, second), day(second, first)];
+}
+
+function topicNearest(sentence: string, position: number) {
+  const mentions = (Object.keys(TOPICS) as Topic[]).flatMap((topic) =>
+    [...sentence.matchAll(TOPICS[topic])].map(({ index }) => ({
+      topic,
+      distance: Math.abs(index - position),
+    })),
+  );
+  return mentions.sort((a, b) => a.distance - b.distance)[0]?.topic;
+}
+
+function straysIn(section: Section, original: string, terms: LeaseTerms, locale: string): string[] {
+  const sumIn = (written: string) => {
+    const reading = readAmount(written.replace(/[a-z]/gi, ''), terms.currency, locale);
+    return reading.ok ? reading.value : null;
+  };
+  const isMoney = (written: string) => !/[A-Z]{3}/.test(written) || written.includes(terms.currency);
+  const amounts = (list: { amount: number }[]) => list.map(({ amount }) => amount);
+  const agreed: Record<Topic, (number | null)[]> = {
+    rent: [terms.rentAmount, ...amounts(terms.rentSteps), ...amounts(terms.extras)],
+    deposit: [terms.deposit],
+    'late fee': [terms.lateFeeType === 'flat' ? terms.lateFeeValue : terms.lateFeeCap],
+  };
+  const originalSums = (original.match(AMOUNT) ?? []).map(sumIn);
+  const agreedDays = [terms.startDate, terms.endDate, ...(original.match(DATE) ?? []).flatMap(readingsOf)];
+  const termInWords = `the term ${terms.endDate ? `runs from ${formatDate(terms.startDate, locale)} through ${formatDate(terms.endDate, locale)}` : `starts on ${formatDate(terms.startDate, locale)}`}`;
+  const inWords = (topic: Topic) => {
+    const [sum] = agreed[topic];
+    if (topic === 'late fee' && terms.lateFeeType === 'percent')
+      return `the late fee is ${terms.lateFeeValue}%`;
+    return sum ? `the ${topic} is ${formatMoney(sum, terms.currency, locale)}` : `there is no ${topic}`;
+  };
+
+  const straySums = (sentence: string) =>
+    [...sentence.matchAll(AMOUNT)].flatMap(({ 0: written, index }) => {
+      const [sum, topic] = [sumIn(written), topicNearest(sentence, index) ?? SECTION_TOPICS[section.id]];
+      const isStray =
+        topic && sum !== null && isMoney(written) && ![...agreed[topic], ...originalSums].includes(sum);
+      return isStray ? [`${formatMoney(sum, terms.currency, locale)}, but ${inWords(topic)}`] : [];
+    });
+  const strayDates = (sentence: string) =>
+    (['term', 'rent'].includes(section.id) || ABOUT_THE_TERM.test(sentence)
+      ? (sentence.match(DATE) ?? [])
+      : []
+    )
+      .filter((written) => !readingsOf(written).some((day) => agreedDays.includes(day)))
+      .map((written) => `${written}, but ${termInWords}`);
+  const strayDueDays = (sentence: string) =>
+    [...sentence.matchAll(DUE_DAY)]
+      .filter(({ 1: day, index }) => topicNearest(sentence, index) === 'rent' && Number(day) !== terms.dueDay)
+      .map(([written]) => `“${written}”, but rent is not billed on that day`);
+
+  const unchanged = new Set(sentencesOf(original));
+  return sentencesOf(section.text)
+    .filter((sentence) => !unchanged.has(sentence))
+    .flatMap((sentence) => [...straySums(sentence), ...strayDates(sentence), ...strayDueDays(sentence)]);
+}
+
+/** Where the manager's own words give a rent, deposit, late fee or date other than the one that is billed. */
+export function strayFigures(
+  edited: LeaseDocument,
+  generated: LeaseDocument,
+  terms: LeaseTerms,
+  locale: string,
+) {
+  const fromLibrary = generated.sections.filter(({ id }) => !id.startsWith('special-'));
+  return edited.sections
+    .filter(({ id }) => !id.startsWith('official-'))
+    .flatMap((section) => {
+      const original = fromLibrary.find(({ id }) => id === section.id)?.text ?? '';
+      return [...new Set(straysIn(section, original, terms, locale))].map((stray) => ({
+        sectionId: section.id,
+        message: `“${headingOf(section)}” says ${stray}.`,
+      }));
+    });
+}
