@@ -33,5 +33,5 @@ export const users = defineCollection('users', userSchema);
 /** A one-time sign-in link, stored under its token's hash. */
 export const signInLinks = defineCollection(
   'signInLinks',
-  v.object({ id: idSchema, email: emailSchema, expiresAt: instantSchema }),
+  v.object({ id: idSchema, email: emailSchema, requestHash: v.string(), expiresAt: instantSchema }),
 );

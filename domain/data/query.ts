@@ -102,3 +102,17 @@ export function cursorAfter<Row extends Identified>(query: Query<Row>, row: Row)
 
 /** How many records match a query, and the sum of each field that it names in `sum`. */
 export type Totals<Summed extends string> = Record<Summed | 'count', number>;
+
+// Firestore refuses a dot in an aggregate's name.
+const aliasOf = (field: string) => field.replace('.', '_');
+
+export const aliasedSums = <Sum>(query: Query, sumOf: (field: string) => Sum) =>
+  Object.fromEntries(query.sum.map((field) => [aliasOf(field), sumOf(field)]));
+
+export const totalsFrom = <Summed extends string>(
+  query: Query<Identified, Summed>,
+  found: Record<string, number>,
+) =>
+  Object.fromEntries(
+    ['count', ...query.sum].map((field) => [field, found[aliasOf(field)] ?? 0]),
+  ) as Totals<Summed>;

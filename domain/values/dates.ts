@@ -13,6 +13,10 @@ export type Month = string;
 /** A moment, as `Date.toISOString` writes it. It sorts as text. */
 export type Instant = string;
 
+export interface Clock {
+  now(): Instant;
+}
+
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 

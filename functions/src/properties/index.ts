@@ -1,0 +1,4 @@
+import type { Job } from '../core/job';
+import { createProperty } from './createProperty';
+
+export const propertiesJob: Job = { handlers: [createProperty] };
