@@ -1,0 +1,119 @@
+rules_version = '2';
+
+// Whatever is not allowed here is refused. The server is not bound by these rules, so a collection with
+// no write rule is written only by functions, and one with no rule at all is also read only by them.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function signedIn() { return request.auth != null; }
+    function isMe(id) { return signedIn() && request.auth.uid == id; }
+    function includesMe(ids) { return signedIn() && request.auth.uid in ids; }
+    function missing() { return signedIn() && resource == null; }
+    function manages() { return isMe(resource.data.managerId); }
+    function owns() { return isMe(resource.data.ownerId); }
+
+    function lease(id) { return get(/databases/$(database)/documents/leases/$(id)).data; }
+    function property(id) { return get(/databases/$(database)/documents/properties/$(id)).data; }
+    function onLease(id) { return isMe(lease(id).managerId) || includesMe(lease(id).memberIds); }
+    function sharedOnLease() { return manages() || onLease(resource.data.leaseId); }
+
+    function incoming() { return request.resource.data; }
+    function hasExactly(fields) { return incoming().keys().hasOnly(fields) && incoming().keys().hasAll(fields); }
+    function changesOnly(fields) { return incoming().diff(resource.data).affectedKeys().hasOnly(fields); }
+    function text(value, most) { return value is string && value.size() <= most; }
+    function filled(value, most) { return text(value, most) && value.trim().size() > 0; }
+    function anId(value) { return value.matches('[\\w-]{1,200}'); }
+    function madeOnDevice(id) { return incoming().id == id && id.matches('[a-zA-Z0-9][\\w-]{7,63}'); }
+
+    // Accounts
+    match /users/{id} {
+      function topics(muted) {
+        return muted is list && muted.size() <= 5
+          && muted.hasOnly(['messages', 'maintenance', 'signing', 'payments', 'reminders']);
+      }
+      allow get: if isMe(id);
+      allow update: if isMe(id)
+        && changesOnly(['name', 'phone', 'country', 'aiConsent', 'mutedEmail', 'mutedPush'])
+        && filled(incoming().name, 120) && text(incoming().phone, 40)
+        && incoming().country.matches('[A-Z]{2}') && incoming().aiConsent is bool
+        && topics(incoming().mutedEmail) && topics(incoming().mutedPush);
+    }
+    match /plans/{id} { allow get: if isMe(id); }
+    match /notifications/{id} {
+      allow read: if isMe(resource.data.userId);
+      allow update: if isMe(resource.data.userId) && changesOnly(['read']) && incoming().read is bool;
+    }
+
+    // Properties and people
+    match /lessors/{id} { allow read: if manages(); }
+    match /properties/{id} { allow read: if owns(); }
+    match /units/{id} { allow read: if owns(); }
+    match /tenants/{id} { allow read: if manages(); }
+
+    // Leases and signing
+    match /leases/{id} { allow read: if manages() || includesMe(resource.data.memberIds); }
+    match /leaseVersions/{id} {
+      allow read: if manages();
+      allow get: if onLease(resource.data.leaseId) && lease(resource.data.leaseId).signedVersionId == id;
+    }
+    match /templates/{id} { allow read: if owns(); }
+    match /reviews/{id} { allow read: if manages(); }
+    match /signatureRequests/{id} { allow read: if manages(); }
+    match /signers/{id} { allow read: if manages(); }
+    match /auditEvents/{id} { allow read: if manages(); }
+
+    // Rent
+    match /ledgers/{leaseId} { allow get: if onLease(leaseId); }
+    match /charges/{id} { allow read: if sharedOnLease(); }
+    match /payments/{id} { allow read: if sharedOnLease(); }
+    match /adjustments/{id} { allow read: if sharedOnLease(); }
+    match /incomeTotals/{id} { allow read: if manages(); }
+
+    // Messages and maintenance
+    function addsToTenancy(id) {
+      let tenancy = lease(incoming().leaseId);
+      return madeOnDevice(id) && anId(incoming().leaseId) && onLease(incoming().leaseId)
+        && incoming().managerId == tenancy.managerId && tenancy.status in ['signed', 'active', 'ended'];
+    }
+    function ownPhoto(key) { return key.matches('[\\w-]{1,128}/[\\w-]{1,128}[.]jpg') && isMe(key.split('/')[0]); }
+
+    match /messages/{id} {
+      // A device that never heard back looks for its own message before sending it again.
+      allow get: if missing() || isMe(resource.data.senderId);
+      allow read: if onLease(resource.data.leaseId);
+      allow create: if addsToTenancy(id)
+        && hasExactly(['id', 'managerId', 'leaseId', 'senderId', 'body', 'imageKey', 'sentAt', 'readAt'])
+        && isMe(incoming().senderId) && incoming().sentAt == request.time && incoming().readAt == null
+        && text(incoming().body, 4000)
+        && (incoming().imageKey == null ? filled(incoming().body, 4000) : ownPhoto(incoming().imageKey));
+    }
+    match /readMarkers/{id} {
+      allow create, update: if anId(incoming().leaseId) && onLease(incoming().leaseId)
+        && hasExactly(['id', 'leaseId', 'userId', 'readUpTo']) && isMe(incoming().userId)
+        && incoming().id == id && id == incoming().leaseId + '_' + incoming().userId
+        && text(incoming().readUpTo, 24);
+    }
+    match /threads/{leaseId} {
+      allow get: if onLease(leaseId);
+      allow list: if includesMe(resource.data.participantIds) || includesMe(resource.data.unreadBy);
+    }
+    match /maintenanceRequests/{id} {
+      function ownPhotoAt(place) { return incoming().photoKeys.size() <= place || ownPhoto(incoming().photoKeys[place]); }
+      allow get: if missing() || isMe(resource.data.requesterId);
+      allow read: if sharedOnLease();
+      allow create: if addsToTenancy(id)
+        && hasExactly(['id', 'managerId', 'leaseId', 'requesterId', 'leaseTitle', 'title', 'description',
+          'category', 'urgency', 'photoKeys', 'status', 'contractor', 'updates', 'rank', 'createdAt'])
+        && isMe(incoming().requesterId) && incoming().createdAt == request.time
+        && incoming().status == 'open' && incoming().updates == []
+        && incoming().contractor == {'name': '', 'phone': ''}
+        && filled(incoming().title, 120) && text(incoming().description, 4000)
+        && text(incoming().leaseTitle, 200) && text(incoming().rank, 26)
+        && incoming().photoKeys is list && incoming().photoKeys.size() <= 6
+        && ownPhotoAt(0) && ownPhotoAt(1) && ownPhotoAt(2) && ownPhotoAt(3) && ownPhotoAt(4) && ownPhotoAt(5)
+        && incoming().urgency in ['low', 'normal', 'emergency']
+        && incoming().category in ['plumbing', 'electrical', 'climate', 'appliance', 'access', 'structure',
+          'pests', 'grounds', 'signage', 'engine', 'tires', 'bodywork', 'interior', 'hull', 'rigging',
+          'instruments', 'airframe', 'breakdown', 'damage', 'service', 'safety', 'other'];
+    }
+  }
+}
