@@ -50,6 +50,7 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.browser } } },
   LAYERS.map((layer, depth) => ({
     files: [`${layer}/**`],

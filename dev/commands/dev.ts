@@ -1,0 +1,58 @@
+import path from 'node:path';
+import { setInterval } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+import { startDesk } from '../desk/startDesk';
+import { addSampleData } from '../sample/addSampleData';
+import { bundleForEmulator, warmFunctions } from '../stack/devFunctions';
+import { startEmulators } from '../stack/emulators';
+import { checkPrerequisites } from '../stack/prerequisites';
+import { startServer } from '../stack/processes';
+import { stackFor, type Stack } from '../stack/stack';
+import { runJobOf } from '../standIns/calendar';
+import { connectWorld } from '../world/world';
+import { command, keep } from './command';
+
+async function startBackend(stack: Stack) {
+  await keep(bundleForEmulator(stack));
+  await keep(startDesk(stack));
+  await keep(startEmulators(stack, { functions: true, keepData: true }));
+  const world = connectWorld(stack);
+  await Promise.all([warmFunctions(stack), addSampleData(world)]);
+  await world.close();
+}
+
+async function startMetro({ host, ports, appUrl, dataDir }: Stack, forPhone: boolean) {
+  await keep(
+    startServer('expo', ['start', '--port', String(ports.app), ...(forPhone ? [] : ['--localhost'])], {
+      cwd: 'dev',
+      // Headless keeps Expo from announcing itself on the local network; CI would turn reloading off.
+      env: {
+        EXPO_UNSTABLE_HEADLESS: '1',
+        CI: 'false',
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
+      },
+      ready: /Waiting on/,
+      log: path.join(dataDir, 'metro.log'),
+    }),
+  );
+  // Metro bundles on the first request, which would otherwise be a minute of blank page.
+  const script = /<script src="([^"]+)"/.exec(await (await fetch(appUrl)).text())?.[1];
+  await (await fetch(appUrl + script)).arrayBuffer();
+}
+
+command(async (args) => {
+  const { host } = parseArgs({ args, options: { host: { type: 'string' } } }).values;
+  const stack = stackFor('dev', host);
+  await checkPrerequisites(stack);
+
+  console.log('Starting Leasemoor. The first run takes about two minutes.');
+  await Promise.all([startBackend(stack), startMetro(stack, Boolean(host))]);
+  console.log(`
+  App    ${stack.appUrl}${host ? `   (Expo Go: exp://${host}:${stack.ports.app})` : ''}
+  Desk   ${stack.deskUrl}   (test logins, mail, the date)
+
+Data and logs are in ${path.relative('.', stack.dataDir)}. Ctrl-C saves the data and stops everything.`);
+
+  for await (const _ of setInterval(5 * 60_000)) await runJobOf(stack);
+});

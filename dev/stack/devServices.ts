@@ -1,0 +1,22 @@
+import { servicesFromSettings, type Services } from '@/functions/src/services/services';
+import { deskMediaStore } from '../standIns/mediaClient';
+import { deskPush } from '../standIns/pushClient';
+import { selfSignedSeal } from '../standIns/seal';
+import { movableClock } from './movableClock';
+import type { Stack } from './stack';
+
+export const mailSettings = ({ appUrl, ports }: Stack) => ({
+  APP_URL: appUrl,
+  SMTP_HOST: '127.0.0.1',
+  SMTP_PORT: String(ports.smtp),
+  MAIL_FROM: 'mail@leasemoor.test',
+});
+
+/** The production adapters aimed at the desk, and local versions of the services that have no adapter. */
+export const devServices = (stack: Stack): Services => ({
+  ...servicesFromSettings({ ...mailSettings(stack) }),
+  clock: movableClock(stack),
+  push: deskPush(`${stack.deskUrl}/push`),
+  seal: selfSignedSeal(),
+  media: deskMediaStore(`${stack.deskUrl}/media`),
+});
