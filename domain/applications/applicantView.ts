@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+import { consentSchema } from '../signing/consent';
+import { unfinishedFormSchema } from './form';
+import { offerSchema, type Application, type ApplicationLink } from './records';
+
+const ownApplicationSchema = v.object({
+  email: v.string(),
+  stage: v.picklist(['unfinished', 'in_review', 'approved', 'conditional', 'declined']),
+  form: unfinishedFormSchema,
+  authorization: consentSchema,
+  consent: v.boolean(),
+});
+export type OwnApplication = v.InferOutput<typeof ownApplicationSchema>;
+
+/** All that the holder of a link may see. The shared link shows no application, and none shows screening. */
+export const applicantViewSchema = v.object({
+  offer: offerSchema,
+  open: v.boolean(),
+  application: v.nullable(ownApplicationSchema),
+});
+export type ApplicantView = v.InferOutput<typeof applicantViewSchema>;
+
+export function applicantViewOf(
+  { offer, open }: ApplicationLink,
+  application: Application | null,
+): ApplicantView {
+  if (!application) return { offer, open, application };
+  const { email, status, decision, form, authorization, consent } = application;
+  const stage = decision?.outcome ?? (status === 'invited' ? 'unfinished' : 'in_review');
+  return { offer, open, application: { email, stage, form, authorization, consent } };
+}
