@@ -61,6 +61,11 @@ service cloud.firestore {
     match /signers/{id} { allow read: if manages(); }
     match /auditEvents/{id} { allow read: if manages(); }
 
+    // Applications
+    match /applicationLinks/{id} { allow read: if manages(); }
+    match /applications/{id} { allow read: if manages(); }
+    match /screeningRecords/{id} { allow read: if manages(); }
+
     // Rent
     match /ledgers/{leaseId} { allow get: if onLease(leaseId); }
     match /charges/{id} { allow read: if sharedOnLease(); }

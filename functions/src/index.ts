@@ -1,7 +1,10 @@
+import { fileURLToPath } from 'node:url';
 import { defineJsonSecret } from 'firebase-functions/params';
+import { onRequest } from 'firebase-functions/v2/https';
 import { createFunctions } from './core/createFunctions';
 import { servicesFromSettings } from './services/services';
 import type { Settings } from './services/settings';
+import { webApp } from './web/webApp';
 
 // One secret holds them all, because a deployment must create every secret that is declared, needed or not.
 const secrets = defineJsonSecret<Settings>('LEASEMOOR_SECRETS');
@@ -9,4 +12,9 @@ const secrets = defineJsonSecret<Settings>('LEASEMOOR_SECRETS');
 export const { account, link, documents, hooks, hourly, redeliver, after } = createFunctions(
   () => servicesFromSettings({ ...process.env, ...secrets.value() }),
   [secrets],
+);
+
+export const web = onRequest(
+  { memory: '512MiB', timeoutSeconds: 30 },
+  webApp(fileURLToPath(new URL('../web', import.meta.url)), process.env),
 );

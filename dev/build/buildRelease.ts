@@ -1,0 +1,22 @@
+import { cpSync, rmSync } from 'node:fs';
+import { build } from 'esbuild';
+import { exportApp } from './exportApp';
+import { functionsBundle } from './functionsBundle';
+
+// Metro's cache does not notice a changed EXPO_PUBLIC_ setting, so a release starts without it.
+export const buildWeb = () => exportApp('.', ['web'], 'dist', ['--clear']);
+
+/** The functions' folder holds the web build too, since one of them serves it. */
+async function buildFunctions() {
+  for (const folder of ['functions/lib', 'functions/web']) rmSync(folder, { recursive: true, force: true });
+  await build(functionsBundle('functions/src/index.ts', 'functions/lib'));
+  cpSync('dist', 'functions/web', { recursive: true });
+}
+
+export async function buildRelease() {
+  await buildWeb();
+  await buildFunctions();
+  // Hermes ships no compiler for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  await exportApp('.', ['ios', 'android'], '.build/phones', flags);
+}
