@@ -18,8 +18,10 @@ const SUM = '([$£€₹]|\\d)';
 const PAYS =
   '(pay*|paid|responsib*|bear|borne|provid*|furnish*|includ(ed|es)|cover(s|ed)?|arrang*|split|shared?)';
 const UTILITY =
-  '(utilit(y|ies)|electric(ity)?|hydro|water(,| and| charges| bills?| usage| rates)|gas(,| and)|sewer*|internet|council tax)';
+  '(utilit(y|ies)|electric(ity)?|hydro|heat(,| and)|water(,| and| charges| bills?| usage| rates)|gas(,| and)|sewer*|internet|council tax)';
 const CONSENT = '(consent|permission|approval|prohibited|not (be )?(allowed|permitted))';
+const STREET = '(street|st|road|rd|avenue|ave|lane|drive|boulevard|blvd|way|court|terrace)';
+const NOT_OF_THE_LEASE = `(?!s?( or \\w+)? ((of|to) )?(this ${LEASE}|the terms))`;
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)*';
 
 export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
@@ -37,7 +39,9 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     `${ASSET} ~ (located|situated?|known as|described (as|below|in|on)|identified (as|below|in|on)|listed (below|in|on))`,
     `${ASSET} (at|address|no\\.?|number):? ~ \\d`,
     `(leases|subleases|rents|lets|hires|charters|demises|(agrees? to|does) (lease|sublease|sublet|rent|let|hire|charter)) ~~ (${ASSET}|following|located)`,
+    `(above|below) (described|identified|listed|mentioned) ${ASSET}`,
     'vin|(vehicle|hull) identification|(serial|registration|tail|hull) (number|no)|make ~ model|square (feet|met*)',
+    `(^address:|rent(s|ing)?|leas(es|ing)|lets) ~ \\d+* ~ ${STREET}`,
   ),
   term: topic(
     '(?<!other )term|duration|(lease|rental|hire|charter|tenancy) period|^period|(start|commencement|end|expiration|expiry) date|commencement',
@@ -45,15 +49,18 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     `(term|duration) (of|is|shall be|will be) ~ \\d+ (calendar )?(day|week|month|year)s?`,
     `(${LEASE}|let|leased|rented) ~ (period of|for) \\d+ (week|month|year)s?`,
     '(begin*|commenc*|start*) ~ (end(s|ing)?|expir*|terminat(es|ing))(?! of)',
-    `(is|on|creates?) an? (month to month|week to week|periodic|fixed term)`,
+    `(is|on|creates?) (an? )?(month to month|week to week|periodic|fixed term)`,
     `\\d+ (month|year) (term|${LEASE})`,
+    `from ~ \\d+,? (to|until|through|till) ~ \\d{4}`,
   ),
   rent: topic(
-    'rent|rentals?|(rent|rental|lease|hire|charter|monthly) (payment|amount|rate|fee|charge|price)s?|^payments?( terms)?',
+    'rent|rentals?|(rent|rental|lease|hire|charter|(monthly|weekly|daily|hourly)( \\w+)?) (payment|amount|rate|fee|charge|price)s?|^payments?( terms)?',
     `(rent|rentals?|hire|(lease|monthly) payments?|charter (fee|price)|installments?) ~ (of|is|be|at|are) ~ ${SUM}`,
     `(${MUST} pay|pays) ~ (rent|rentals?|hire|charter (fee|price)|lease payments?)`,
     'pay* ~~ \\d ?(per |a |each |every |/ ?)(calendar |flight )?(month|week|day|hour|year|annum)',
     'rent (is|shall be|will be|must be) (due|payable|paid)',
+    '(billed|charged|rate) ~ \\d+ ?(per|an?|/) ?(\\w+ )?(month|week|day|hour)',
+    '(monthly|weekly) licen[cs]e fee',
   ),
   security_deposit: topic(
     `${DEPOSIT}( amount)?|bond`,
@@ -64,14 +71,17 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     'no (security |damage )?deposit',
     'deposit(s|ed)? with landlord',
     '(sum|amount|\\d+) ~ as (a )?security',
+    'refundable advance|advance (amount|deposit)',
   ),
   late_fee: topic(
     'late( payment| rent)?( fee| charge| penalt(y|ie)| interest)?s?|(overdue|past due|delinquent) (rent|payments?|amounts?)|default interest',
     `late (payment |rent )?(fee|charge|penalt(y|ie))s?:? ~ (${SUM}|appl*|assessed|charged|imposed|due|added|accrue*)`,
     '(pay|incurs?|charged?|assess*|subject to|owes?|impos*|no|result in) ~ late (payment )?(fee|charge|penalt(y|ie))s?(?!,)',
-    `(late|overdue|past due|delinquent|unpaid|arrears|delay* (in )?pay*|not (been )?(paid|received)) ~~ (interest (at|of|on|from|will|shall)|(bears?|accrues?|incurs?|attracts?) interest|(fee|charge|penalty|surcharge) (of|equal))`,
-    '(interest|penalty|(fee|charge) of) ~~ (late|overdue|past due|delinquent|arrears|not paid|of delay)',
+    `(late|overdue|past due|delinquent|unpaid|arrears|delay* (in )?pay*|not (been )?(paid|received)) ~~ (interest (at|of|on|from|will|shall)|(bears?|accrues?|incurs?|attracts?) interest|(fee|charge|surcharge) (of|equal)|penalty)`,
+    '((?<!security |s |its |or )interest|penalty|(fee|charge|amount) of ~ \\d+) ~~ (late(?! (fee|charge|return))|overdue|past due|delinquent|arrears|not (paid|received)|of delay)',
     `(paid|received|payments?) ~ after ~~ (fee|charge|penalty)`,
+    'pay* (late|after) ~ (extra|additional|fee|charge)',
+    'late (fee|charge)s? ~ (if|for any|on any|when|after)',
   ),
   use: topic(
     '(?<!(water|utility|drug) )(uses?|usage)( restrictions?| limitations?)?|purpose|occupancy|(operating|operation|flight|driving) (limitations|restrictions|rules)',
@@ -80,54 +90,64 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     `${MUST_NOT} (be )?(use|used|operate|operated) ~~ (purposes?|business|commercial|illegal*|unlawful*|hire|rac(e|es|ing)|other than|violation)`,
     '(use|used) ~ (for|as) ~ (purposes?|residence|dwelling|home|offices?)',
     'for no other (use|purpose)|(residential|personal|private|business|pleasure) (use|purposes?) only',
+    `${MUST_NOT} (drive|fly|sail|take|carry on|conduct|run) ~~ (business|trade|for hire|rac(e|es|ing)|off road|illegal*|unlawful*)`,
+    '(let|leased|rented|occupy) ~ (as|for) ~ (dwelling|residence|(residential|commercial|business) (purposes?|use))',
+    '(use|operate)* ~ (careful|lawful|proper) ~ manner',
+    'no (other )?(business|trade|commercial (use|activity))(?! day)',
   ),
   maintenance: topic(
     'maintenance( responsibilit*)?|repairs?|upkeep|^care|servicing',
     `${MUST},? ~ (maintain(?! .{0,50}(insurance|polic|coverage|records))|repair|service the|fix)`,
     'keeps? ~ (clean|good|sanitary|tidy|tenantable|habitable|working order|airworthy|seaworthy)',
     '(responsib*|pays? for|bear|handles?|perform|carry out|make|makes|take care of) ~ (repairs?|maintenance|upkeep)',
-    '(repairs?|maintenance) ~ (responsibility|borne|paid|expense|carried out|done by)',
+    '(repairs?|maintenance) ~ (responsibility|borne|paid|expense|included|be (carried out|performed|done|attended|handled))',
     'take (good|reasonable|proper|due) care',
+    '(landlord|tenant) (fix|fixes|repairs?|maintains)(?! .{0,50}insurance)',
+    "(repairs?|maintenance|servicing) ~ (landlord|tenant)'s (own |sole )?cost",
   ),
   utilities: topic(
     'utilit(y|ies)( charges| bills| services| included)?|electricity( charges)?|outgoings',
     `${PAYS} ~ ${UTILITY}`,
     `${UTILITY} ~~ (paid|payable|responsibility|borne|included|billed|metered|tenant's (name|expense|cost))`,
+    'pays? (for )?(the |all )?(power|heat|water|gas|trash|broadband)',
   ),
   pets: topic(
     '(pet|animal)s?( (deposit|fee|rent|allowed|addendum|restriction)s?)?',
     'no (pets?|animals?|dogs?|cats?)',
     `(${MUST_NOT}|may (keep|have)|allows?) ~ (pets?|animals?|dogs?|cats?)`,
-    `(pets?|animals?|dogs?|cats?) ~~ (allowed|permitted|welcome|kept|deposit|fee|${CONSENT})`,
+    `(pets?|animals?|dogs?|cats?) ~~ (allowed|permitted|welcome|is (fine|ok*)|kept|deposit|fee|${CONSENT})`,
   ),
   entry: topic(
     '(?<!(keyless|internet) )(entry|access)|^(right )?inspections?|right (enter|inspect)|showings?',
     `landlord ~~ ${MAY} ~ (enter(?! into (a|an|this|any) )|inspect|access|come in*|visit|examine)`,
     `landlord ~ ${MAY} ~~ to (enter|inspect)(?! into (a|an|this|any) )`,
     '(allow|permit|give|grant|let|make)s? ~ landlord ~~ (enter|entry|access|inspect*)',
-    'landlord ~ (have|has|given|reserves?) ~ (access|right of (entry|inspection))',
+    'landlord ~ (have|has|given|reserves?) ~ (?<!tenant )(access|right of (entry|inspection))',
     'notice ~ (before|prior to) (enter*|entry|any visit)',
-    'available ~ for inspection',
+    'available ~ for inspection(?! by tenant)',
+    'before landlord (comes? in|enters?|visits?)|be (inspected|entered) by landlord',
   ),
   alterations: topic(
     'alterations?|improvements|^modifications|additions|decorat*|renovations?',
-    `(${MUST_NOT}|may) ~~ (alter|alterations?|remodel*|redecorat*|paint(?! hazard| chips)|renovat*|structural changes?)`,
+    `(${MUST_NOT}|may) ~~ (alter|alterations?|remodel*|redecorat*|paint(?! hazard| chips)|renovat*|structural changes?)${NOT_OF_THE_LEASE}`,
     `${MUST_NOT} ~ (modify|modifications?|changes?|additions?|improvements?) ~ ${ASSET}`,
-    `(alterations?|improvements|painting|renovations?) ~~ ${CONSENT}`,
-    'no (structural )?alterations?',
+    `(alterations?|improvements|painting|renovations?|${ASSET} modifications?|modifications? (to|of) the ${ASSET})${NOT_OF_THE_LEASE} ~~ ${CONSENT}`,
+    `no (structural )?(alterations?|additions)${NOT_OF_THE_LEASE}`,
+    '(before|consent|permission|approval) ~ (paint(ing)?(?! hazard)|(make|making) ~ (alterations?|improvements))',
   ),
   assignment: topic(
     'assignments?|sublet*|subleas(ing|es)|^(no )?transfers?|assignability',
     `(${MUST_NOT}|tenant may) ~~ (assign|sublet|underlet|sub ?(charter|hire|rent|licen[cs]e)|part with)`,
     `(${MUST_NOT}|tenant may) (\\w+,? (or )?){0,3}(sublease|lend|loan|rent out|re ?rent|be (assigned|subleased|transferred)|transfer (this|the|any|its))`,
-    `(assignment|subletting|subleasing) ~~ ${CONSENT}`,
+    `(assignment|subletting|subleasing|sublending|sub ?(chartering|hiring)) ~~ ${CONSENT}`,
     'no (assignment|sublet*|subleas*)|(not|non) ?(assignable|transferable)',
+    '(approval|consent|permission|no power) ~ to (sublet|sublease|assign|transfer this)',
   ),
   insurance: topic(
     'insurance( (coverage|requirements?|required))?|^coverage',
     `(maintain|carry|carries|obtain|purchase|procure|provide|keep|have|hold|take out|get|buy|secure|arrange|responsible for|proof of)* ~ insurance`,
     `${MUST} ~~ (liability|hull|property|contents|collision|comprehensive) (insurance|coverage)`,
-    'insurance ~ (required|recommended|encouraged|cover*|includ(ed|es)|provided|maintained)',
+    'insurance ~ (deductible|required|recommended|encouraged|cover*|includ(ed|es)|provided|maintained)',
     '(be|is|are|fully) insured|keep ~ insured|(to|shall|must|will|not) insure(?! that)',
   ),
   indemnity: topic(
@@ -144,16 +164,16 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
   ),
   default: topic(
     'defaults?|breach*|remedies|forfeiture|reentry|evictions?|repossession|noncompliance|nonpayment|violations?',
-    '(default*|breach*|violat*|fail*|nonpayment|arrears|(does|do) not (pay|comply)|unpaid|breaks?) ~~ (terminat*|evict*|reent*|repossess*|(re)?take (back|possession)|remedies|cure|cancel*|end (this|the))',
+    '(default*|breach*|violat*|fail*|nonpayment|arrears|(does|do) not (pay|comply)|unpaid|breaks?) ~~ (terminat*|evict*|reent*|repossess*|(re)?take (back|possession)|seize|eject|remove tenant|shall vacate|remedies|cure|cancel*|end (this|the))',
     '(terminat*|evict*|repossess*|end (this|the)) ~~ (if|for|upon|event|case) ~ (default*|breach*|violat*|fails?|nonpayment)',
-    'events? of default|(is|be) in default (if|under)',
+    'events? of default|(is|be) in default (if|under)|(constitutes?|considered|deemed) (a )?(material )?default',
   ),
   termination: topic(
     'terminat(ion|ing)( (notice|fee|option))?|cancell?ations?|^ending( early)?|^break(ing)?|notice (period|vacate|quit)',
     `${MAY} ~ (terminate|cancel|end (this|the|it))`,
     '(may|can) (only |also )?be (terminated|cancell?ed|ended|determined)|terminable',
     '(terminate|end|cancel|vacate|move out|leave) ~ (by giving|with|upon|on) ~ notice',
-    'notice ~ (to (terminate|vacate|end|quit)|of (termination|intent*)|before (moving|leaving|vacating))',
+    'notice ~ (to (terminate|vacate|end|quit)|of (termination|intent*)|(before|prior to) (moving|leaving|vacating))',
     'early termination (fee|charge)',
   ),
   renewal_or_holdover: topic(
@@ -161,9 +181,10 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     'hold(s|ing)? ?over|overhold*',
     `(${LEASE}|term|period) ~~ (renews?|renewed|renewable|(be|is) extended)`,
     `${MAY} (renew|extend (the|this))`,
-    '(continues?|converts?|becomes?|thereafter|after|remains?|rolls?) ~~ (month to month|periodic tenancy|monthly tenancy|at sufferance)',
+    '(continues?|converts?|becomes?|automatically|reverts?|thereafter|after|remains?|rolls?) ~~ (month to month|periodic tenancy|monthly tenancy|at sufferance)',
     '(remains?|stays?|continues?|keeps?|retains?) ~ (after|beyond|past) ~ (expir*|end|ends|term)',
-    'late return|(return*|redeliver*) ~ late',
+    '(late|delay* (in|on|of)) (return*|redeliver*)|(returns?|redeliver*) ~ late(?! (fee|charge))',
+    'options? to (renew|extend)|renews automatically|automatically renews',
   ),
   return_condition: topic(
     'surrender|^return( condition)?|redelivery|mov(e|ing) out|yield* up',
@@ -175,12 +196,13 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     'notices ~ (in writing|delivered|sent|served|addressed|mailed|given|go to|by e ?mail)',
     'notices? ~~ ((certified|registered|first class) (mail|post)|(hand|personal*) deliver*|delivered (personally|by hand)|courier|following address*)',
     'address* for ~ (notices?|service)',
+    '(send|deliver|mail) notices to|notices? ~ (effective|deemed|treated as) ~ (mailing|posting|receipt|received|delivery|served|given)',
   ),
   governing_law: topic(
     '(governing|applicable|choice|controlling|proper) laws?|jurisdiction|^law',
-    '(governed|construed|interpreted|enforced) ~~ laws?',
-    'laws? ~ (governs?|appl(y|ies) to this)',
-    `${LEASE} ~ (governed by|subject to|made under) ~ (laws? of|act|code)`,
+    'governed ~~ laws?|(construed|interpreted|enforced) ~ (under|accord*|by|pursuant) ~ laws?',
+    'laws? ~ (governs?|appl(y|ies) to this)|laws? ((shall|will) apply|applies)(?=\\W{0,2}$| and)',
+    `${LEASE} ~ (governed by|subject to|made under) ~ (laws? of|(?<!applicable )law(?=\\W{0,2}$)|act|code)`,
     '(exclusive )?jurisdiction of ~ courts?|courts? ~ have ~ jurisdiction',
   ),
   association: topic(

@@ -14,7 +14,7 @@ export interface Rent {
 }
 
 const RENT =
-  '(?<!(pet|additional|parking|prorated|total|percentage) )(rent|rentals?|hire|(lease|monthly|weekly) payments?|charter (fee|price))';
+  '(?<!(pet|additional|parking|prorated|total|percentage) )(rent|rentals?|hire|(lease|monthly|weekly) payments?|(charter|base) (fee|price))';
 const OTHER_CHARGE =
   '(late|deposit|pets?|parking|penalty|returned|increase*|utilit*|insurance|fee of|charge of)';
 /** Words that stay on the subject: no other charge or amount comes between. */

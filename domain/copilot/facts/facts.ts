@@ -15,6 +15,7 @@ export interface Known {
   place?: string | null;
 }
 
+const EXAMPLE = /\b(?:for|by way of) example\b|\be\.g\.,? (?:[$£€₹\d]|\w+ \d)/;
 const SIGNS: Record<string, string> = { '£': 'GBP', '€': 'EUR', '₹': 'INR' };
 const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD'];
 
@@ -27,7 +28,8 @@ export function factsOf(passages: Passage[], known: Known) {
   const words = passages.map((passage) => passage.words).join(' ');
   const place = known.place ?? findPlace(words);
   const { currency: local, locale } = placeOf(place ?? 'US');
-  const rent = findRent(passages);
+  const binding = passages.filter((passage) => !EXAMPLE.test(passage.words));
+  const rent = findRent(binding);
   const monthlyRent = rent && monthlyAmount(rent.value);
   const sign = rent?.value.sign ?? /[$£€₹]/.exec(words)?.[0] ?? '$';
   return {
@@ -37,11 +39,11 @@ export function factsOf(passages: Passage[], known: Known) {
     locale,
     currency: SIGNS[sign] ?? (DOLLARS.includes(local) ? local : 'USD'),
     ...findParties(passages),
-    ...findTerm(passages, writesDayFirst(place)),
+    ...findTerm(binding, writesDayFirst(place)),
     rent,
     monthlyRent,
-    deposit: findDeposit(passages, monthlyRent),
-    lateFees: findLateFees(passages),
+    deposit: findDeposit(binding, monthlyRent),
+    lateFees: findLateFees(binding),
     graceDays: findGraceDays(passages),
   };
 }

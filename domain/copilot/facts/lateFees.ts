@@ -17,11 +17,11 @@ export interface LateFee {
 }
 
 const LATENESS = wording(
-  'late (payment |rent )?(fee|charge|penalt(y|ie))s?|late (payments?|rent)',
+  'late (payment |rent )?(fee|charge|penalt(y|ie))s?|late (payments?|rent)|(fails? to|not) pay (the )?rent',
   '(rent|payments?|install?ments?|amounts?|sums?) ~~ (late|overdue|past due|delinquent|delay*|not (been )?(paid|received|made)|(paid|received) after|unpaid)',
   '(overdue|past due|delinquent|delay* in|unpaid) (rent|pay*|amounts?|sums?)',
 );
-const CHARGING = wording('fees?|charge*|penalt*|interest|surcharge|fine|additional|incur*');
+const CHARGING = wording('fees?|charge*|penalt*|interest|surcharge|fine|additional|incur*|plus|extra');
 const NOT_LATENESS = wording(
   'returned|dishono*|bounce*|insufficient|nsf|deposit|legal fees|hold(ing)? ?over',
 );
@@ -74,8 +74,9 @@ const GRACE_PHRASES = [
   wording(`(within|more than|unpaid( for)?) ${DAYS} (late|overdue|past|(of|after|from) ~ due)`),
 ];
 
-export const findGraceDays = (passages: Passage[]) =>
-  firstStated(
-    passages.filter(({ words }) => words.includes('grace') || (LATENESS.test(words) && CHARGING.test(words))),
-    ...GRACE_PHRASES.map(figureIn),
-  );
+/** Later sentences add fees for being later still, so only the first that charges one sets the grace. */
+export function findGraceDays(passages: Passage[]) {
+  const firstFee = firstStated(passages, lateFeeIn)?.passage;
+  const relevant = passages.filter((passage) => passage === firstFee || passage.words.includes('grace'));
+  return firstStated(relevant, ...GRACE_PHRASES.map(figureIn));
+}

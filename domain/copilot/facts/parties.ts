@@ -4,7 +4,7 @@ import { firstStated } from './stated';
 
 const NAME = String.raw`(?<name>[^\s_,:;()[\]][^\n_,:;()[\]]{1,70}?(?:, (?:inc|llc|ltd|lp)\b\.?)?)`;
 const NOT_A_NAME =
-  /\b(?:landlord|lessor|tenant|lessee|name|signature|date|undersigned|shall|will|agrees?|this|address)\b|^\d/i;
+  /\b(?:landlord|lessor|tenant|lessee|name|signature|date|undersigned|shall|will|agrees?|this|it|above|address)\b|^\d/i;
 
 function nameIn(text: string, phrase: RegExp) {
   const name = phrase.exec(text)?.groups?.name;
@@ -13,11 +13,11 @@ function nameIn(text: string, phrase: RegExp) {
 
 function nameOf(passages: Passage[], role: string) {
   const labelled = new RegExp(
-    String.raw`(?:^|\n)(?:[\d.]+ )?(?:${role})(?:\(s\)|s|['’]s)?(?: names?)?: ${NAME}(?=\.?$|\n|[,;]| \()`,
+    String.raw`(?:^|\n|between:? |\) and )(?:[\d.]+ )?(?:${role})(?:\(s\)|s|['’]s)?(?: names?)?: ${NAME}(?=\.?$|\n|[,;]| \()`,
     'i',
   );
   const defined = new RegExp(
-    String.raw`(?:\bbetween:?|[),] and) ${NAME}(?:,[^()]{0,160})? \([^()]{0,45}\b(?:${role})s?\W{0,3}\)`,
+    String.raw`(?:\bbetween:?|[),] and) ${NAME}(?:,[^()]{0,160}?)? (?:\([^()]{0,45}|herein\w* (?:called|referred to as) \W?(?:the )?\W?)(?<!head |master |prime )\b(?:${role})s?\b(?!['’]s)`,
     'i',
   );
   return firstStated(passages, ({ text }) => nameIn(text, labelled) ?? nameIn(oneLine(text), defined));

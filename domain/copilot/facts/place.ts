@@ -30,7 +30,10 @@ const LAW_BEFORE = wording('(laws?|courts?|statutes) (of|in) (the )?((state|comm
 const LAW_AFTER = /^(?:'s)? (?:state )?(?:laws?|(?:\w+ ){0,3}(?:code|statutes|act))\b/;
 const SOMETHING_ELSE =
   /^ (?:corporation|limited|llc|company|general|nonprofit|street|st|avenue|ave|road|blvd|boulevard|drive|city)\b/;
-const WEIGHTS = { law: 10, address: 2, mention: 1 };
+/** Jordan, Georgia and Victoria are people too. The bar stands for the name. */
+const ENDS_AN_ADDRESS =
+  /(?:,|\bin|\b(?:state|province) of) \|(?: ?[,.;()]| \w?\d|$)|^\| (?:residential|commercial|lease|rental|standard)/;
+const WEIGHTS = { law: 10, address: 2 };
 
 /** Whose law the lease names; failing that, where its addresses are. Null if it names no place. */
 export function findPlace(words: string): string | null {
@@ -41,10 +44,9 @@ export function findPlace(words: string): string | null {
     const before = words.slice(Math.max(0, index - 70), index);
     const after = words.slice(index + name.length, index + name.length + 50);
     if (SOMETHING_ELSE.test(after) || /\b(?:organi[sz]ed|incorporated|existing)\b/.test(before)) continue;
-    add(
-      CODES.get(name) ?? '',
-      LAW_BEFORE.test(before) || LAW_AFTER.test(after) ? WEIGHTS.law : WEIGHTS.mention,
-    );
+    const code = CODES.get(name) ?? '';
+    if (LAW_BEFORE.test(before) || LAW_AFTER.test(after)) add(code, WEIGHTS.law);
+    else if (ENDS_AN_ADDRESS.test(`${before}|${after}`)) add(code, WEIGHTS.address);
   }
   for (const [country, form] of Object.entries(POSTAL_FORMS)) {
     for (const [, region = ''] of words.matchAll(form)) {

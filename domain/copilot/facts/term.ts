@@ -14,7 +14,8 @@ const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH = `(${MONTHS.join('|')})*\\.?`;
 const DAY = '\\d{1,2} ?(st|nd|rd|th)?';
 const DATE = `(?<date>\\d{4}-\\d\\d-\\d\\d|${MONTH} ${DAY},? \\d{4}|(?<!\\d)${DAY} (day )?(of )?${MONTH},? \\d{4}|(?<!\\d)\\d{1,2}[/.-]\\d{1,2}[/.-](\\d{4}|\\d\\d))`;
-const NEARBY = '\\b[^\\d;]{1,45}?';
+const TIME = '(at \\d{1,2}(:\\d\\d)? ?[a-z.]{2,8} )';
+const NEARBY = `:? ${TIME}?[^\\d;]{0,45}?`;
 
 const STARTS = [
   wording(`(begin*|commenc*|start*|move in)${NEARBY}${DATE}`),
@@ -22,10 +23,11 @@ const STARTS = [
   wording(`from (the )?${DATE},? (to|until|through|till)`),
 ];
 const ENDS = [
-  wording(`(end|ends|ending|expir*|terminat*)${NEARBY}${DATE}`),
+  wording(`(?<!year )(end|ends|ending|expir*|terminat*)${NEARBY}${DATE}`),
   wording(`\\d{2,4} ~ (to|until|through|till) (the )?${DATE}`),
 ];
-const LENGTH = '(?<length>\\d+ (day|week|month|year))s?';
+const LENGTH =
+  "(?<length>\\d+ (day|week|month|year))s?(?!s?'? (prior|before|after|of|from the date|written|notice))";
 const LENGTHS = [
   wording(`(term|duration|(lease|rental|hire|charter) period)(:| ~ (of|is|be|for)) ${LENGTH}`),
   wording(`(${LEASE}|let|leased|rented) ~ for (a period of )?${LENGTH}`),

@@ -39,12 +39,13 @@ export function lateFeeRisks(facts: Facts, cap: MoneyLimit | null): Risk[] {
   const statedRent = facts.monthlyRent && facts.rent?.value.amount;
 
   return facts.lateFees.flatMap(({ value: fee, passage }) => {
-    const interest = fee.charges.find(({ per, percent }) => percent && per === 'year');
-    if (interest && interest.size > STEEP_YEARLY_INTEREST) {
-      return riskAt(
-        passage,
-        words('medium', `Interest of ${interest.size}% a year may be past usury limits.`),
-      );
+    const interest = fee.charges.find(
+      ({ per, percent }) =>
+        percent && (per === 'year' || (per === 'month' && passage.words.includes('interest'))),
+    );
+    const yearly = interest ? interest.size * (interest.per === 'month' ? 12 : 1) : 0;
+    if (yearly > STEEP_YEARLY_INTEREST) {
+      return riskAt(passage, words('medium', `Interest of ${yearly}% a year may be past usury limits.`));
     }
     if (fee.charges.every((charge) => charge === interest)) return [];
     if (!statedRent && facts.currency === 'INR' && fee.charges.some(({ percent }) => !percent)) return [];

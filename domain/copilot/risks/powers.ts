@@ -4,8 +4,9 @@ import { HOMES, PREMISES } from '../topics';
 import type { RiskRule } from './riskRule';
 
 const ENTER = '(enter(?! into (a|an|any) )|entry|access|inspect|come in*)';
-const NO_NOTICE = '(without (\\w+ ){0,4}(notice|notif*|warning)|(with )?no (\\w+ )?notice|unannounced)';
-const AT_WILL = `(at any time|any ?time|(sole|absolute|its|landlord's) discretion|without (\\w+\\S{0,2} ){0,3}(notice|consent)|unilateral*|at will)`;
+const NO_NOTICE =
+  '(without (\\w+ ){0,4}(notice|notif*|warning|telling)|(with )?no (\\w+ )?notice|unannounced)';
+const AT_WILL = `(at any time|any ?time|(sole|absolute|its|landlord's) discretion|without (\\w+\\S{0,2} ){0,3}(notice|consent)|unilateral*|at will|by posting)`;
 const CHANGE = '(change|modify|amend|alter|revise|vary|increase|raise|adjust|update)';
 const TERMS = `(rent|rates?|fees|charges|terms?|provisions?|conditions|this ${LEASE})`;
 const PERIODIC = wording(
@@ -30,7 +31,8 @@ export const POWERS: RiskRule[] = [
       `landlord ~ (${MAY}|have|has|right of) ~ ${ENTER}(?= ~~ ${NO_NOTICE})`,
       `(allow|permit)s? landlord ~ ${ENTER}(?= ~~ ${NO_NOTICE})`,
       `landlord ~ ${NO_NOTICE} ~ enter`,
-      `^(?!.{0,600}(notice|reasonable|appointment|business hours)).{0,200}landlord ~ ${MAY} ~ ${ENTER}(?= ~ (at any time|any ?time|whenever))`,
+      `(may|can) be (entered|inspected)(?= ~ ${NO_NOTICE})`,
+      `^(?!.{0,600}(notice|reasonable|appointment|agree[sd] to\\W*$|arrange*|business hours)).{0,200}landlord ~ ${MAY} ~ ${ENTER}(?= ~ (at any time|any ?time|whenever))`,
     ),
     denies: wording(
       '(no notice (is|will be|shall be) (required|given|needed)|(need not|not (be )?required to) (give|provide) ~ notice) ~ (enter*|entry)',
@@ -65,11 +67,16 @@ export const POWERS: RiskRule[] = [
     note: 'The lease carries on unless someone gives notice in time. Several states require a reminder before a new fixed term begins.',
     advice: 'Renew month to month, or send a written reminder before the notice deadline.',
     grants: wording(
-      '(automatically|auto) ?(be )?(renew*|extend*|roll*)',
+      '(automatically|auto|self) ?(be )?(renew*|extend*|roll*|continue* for)',
+      'deemed (to be |to have been )?renewed for',
       '(renew*|extend*|rolls? over) ~ automatically|(subject to|be an) automatic (renewal|extension)',
       '(shall|will) (be )?(deemed )?(to be |to have )?(renew|renewed|extended) ~ (successive|additional|another|further|like|same)(?= ~~ unless)',
       '(unless|if neither|if no|fail*) ~~ notice ~~ (renews|(shall|will) (be )?(deemed )?renew*)',
       'renews (for|each|every|annually|yearly)',
+      'automatically ~ month to month|month to month ~ automatically',
+    ),
+    unless: wording(
+      'letter of credit|insurance|delay*|(date|deadline|time) (shall|will) (be )?automatically|by (law|statute)',
     ),
   },
   {
@@ -86,7 +93,9 @@ export const POWERS: RiskRule[] = [
       '(nonrefundable|nonreturnable) ((?!fee)\\S+ ){0,3}deposit',
       `(forfeits?|forfeiture of) (the |their |tenant's )?(entire|full|whole) (security )?${DEPOSIT}`,
       `(keep|retain)s? ~ ${DEPOSIT}(?= ~ (regardless|for any reason|in all cases|no matter))`,
-      `${DEPOSIT} ~ (automatically forfeited|forfeited in (full|its entirety))`,
+      `${DEPOSIT} ~ (automatically (be )?forfeited|forfeited (in full|in its entirety|entirely|as (liquidated|a penalty)))`,
+      `(entire|full|whole) (security )?${DEPOSIT} ~ (forfeited|kept)`,
+      `${DEPOSIT} (is|(shall|will) be) forfeited(?! (to the extent|in part))|forfeits? (the|their|tenant's) (security )?${DEPOSIT}`,
     ),
     denies: wording(
       `${DEPOSIT} ~ not refundable`,

@@ -9,6 +9,8 @@ const BELONGINGS =
   "(belongings|possessions|personal property|furniture|furnishings|goods|chattels|effects|inventory|contents|tenant's (\\w+ )?(property|assets|equipment)|(property|assets) of tenant)";
 const NO_COURT =
   '(without ~ (court|(legal|judicial|due) (process|proceedings?|action)|process of law|eviction (process|proceedings?))|(by|with|us(e|ing)( of)?) (\\w+ )?force|forcibl*|self help)';
+const NEW_LOCKS = '(change|alter|replace|rekey) (\\w+ ){0,3}locks';
+const ENFORCEMENT_COSTS = '(legal fees|costs of (collection|enforcement)|(collection|enforcement) costs)';
 const TAKE_BACK =
   '(reent*|(re)?take (immediate )?possession|retake|repossess*|evict*|expel|remove tenant|dispossess)';
 const REST_OF_TERM =
@@ -33,8 +35,8 @@ export const REMEDIES: RiskRule[] = [
     advice: 'Say that possession is recovered only by lawful process.',
     grants: wording(
       `landlord ~~ ${CAN} ~~ (lock (tenant |them )?out|padlock)`,
-      `(default*|late|unpaid|fail*|nonpayment|arrears|overdue|behind|breach*|not pa(y|id)|miss*) ~~ landlord ~ ${CAN} ~~ (change (the |all )?locks|(shut|cut|turn) off ~ (utilit*|water|electric*|power|heat)|(disconnect|discontinue) ~ (utilit*|water|electric*))`,
-      `landlord ~ ${CAN} ~ (change (the |all )?locks|(shut|cut|turn) off|disconnect)(?= ~~ (default*|late|unpaid|nonpayment|overdue|not pa(y|id)|fails to pay|${NO_COURT}))`,
+      `(default*|late|unpaid|fail*|nonpayment|arrears|overdue|behind|breach*|not pa(y|id)|miss*) ~~ landlord ~ ${CAN} ~~ (${NEW_LOCKS}|(shut|cut|turn) off ~ (utilit*|water|electric*|power|heat)|(disconnect|discontinue) ~ (utilit*|water|electric*))`,
+      `landlord ~ ${CAN} ~ (${NEW_LOCKS}|(shut|cut|turn) off|disconnect)(?= ~~ (default*|late|unpaid|nonpayment|overdue|not pa(y|id)|fails to pay|${NO_COURT}))`,
       `${CAN} ~~ ${TAKE_BACK}(?= ~~ ${NO_COURT})`,
       `${CAN} ~~ ${NO_COURT} ~~ ${TAKE_BACK}`,
     ),
@@ -50,10 +52,12 @@ export const REMEDIES: RiskRule[] = [
     advice: 'Claim rent as it falls due, less what a new lease brings in.',
     grants: wording(
       `accelerate ~ (${RENTS}|balance|amounts|sums)|${RENTS} ~ accelerated?`,
-      `(all|entire|whole|total|full) ~ (remaining|future|balance of( the)?) (\\w+ ){0,2}(${RENTS}|balance) ~~ ${AT_ONCE}`,
+      `(all|entire(ty)?|whole|total|full) ~ (remaining|future|balance of( the)?) (\\w+ ){0,2}(${RENTS}|balance) ~~ ${AT_ONCE}`,
       `(${RENTS}|balance|amounts?|sums) ~ ${REST_OF_TERM} ~ ${AT_ONCE}`,
+      `(entire|whole) (\\w+ )?${RENTS} ~ term ~ ${AT_ONCE}`,
       `declare ~ ((entire|whole|remaining|future) ~ (${RENTS}|balance|amount)|all ~ (${RENTS}|to become due)) ~~ (due|payable)`,
       `(immediately (pay|owe)|(pay|owes?) (immediately|at once)|immediate payment of) ~ (${RENTS} ~ ${REST_OF_TERM}|(remaining|future) ${RENTS})`,
+      `(pay|owes?|recover|liable for)(?= ~ ((remaining|future) ${RENTS}|${RENTS} ~ ${REST_OF_TERM}) ~ (liquidated damages|lump sum|penalty|immediately|up ?front))`,
     ),
     unless: wording(
       '(less|minus|reduced by|exceeds?|credit*) ~~ (relet*|re ?rent*|rental value|reasonably (be )?avoided|new (lease|tenant)|proceeds|market)|mitigat*',
@@ -67,9 +71,9 @@ export const REMEDIES: RiskRule[] = [
     advice: 'Remove the lien and rely on the deposit and the courts.',
     grants: wording(
       `(landlord ~ (have|has|granted|given|holds?|retains?|entitled to|place|claim)|(grants?|gives?) ~ landlord) ~ (lien|security interest) ~ (${BELONGINGS}|all (\\w+ )?(property|assets))`,
-      `landlord ~ ${CAN} ~ (seize|distrain|confiscate|impound) ~ ${BELONGINGS}`,
+      `landlord ~ ${CAN} ~~ (seize|distrain|confiscate|impound) ~ ${BELONGINGS}`,
       `landlord ~ ${CAN} ~ (hold|keep|retain|sell|take) ~ ${BELONGINGS}(?= ~ (until ~ paid|to (satisfy|cover|recover|pay) ~ (rent|owed|debt)|as (security|payment)|for unpaid))`,
-      `${BELONGINGS} ~~ subject to (a |landlord's )?(lien|distress|distraint)`,
+      `(${BELONGINGS}|all property) ~~ subject to (a )?(\\S+ )?(lien|distress|distraint)`,
     ),
   },
   {
@@ -80,12 +84,12 @@ export const REMEDIES: RiskRule[] = [
     note: 'The owner recovers legal fees but never pays them. Some states void this, and others apply it to both sides anyway.',
     advice: 'Give reasonable legal fees to whichever side wins.',
     grants: wording(
-      'tenant ~ (pay|pays|reimburses?|responsible|liable|bears?|covers?) ~~ legal fees',
-      'landlord ~ (recover|collect|entitled to) ~~ legal fees',
-      'legal fees ~~ (paid|borne|reimbursed|payable) by tenant',
+      `tenant ~ (pay|pays|reimburses?|responsible|liable|bears?|covers?)(?= ~~ ${ENFORCEMENT_COSTS})`,
+      `landlord ~ (recover|collect|entitled to)(?= ~~ ${ENFORCEMENT_COSTS})`,
+      `${ENFORCEMENT_COSTS}.{0,400} ((paid|borne|reimbursed|payable) by|charged to) tenant`,
     ),
     unless: wording(
-      'indemnif*|harmless|defend|each party|either party|liens?|assign*|subleas*|sublet*|prepar*|stamp duty',
+      'indemnif*|harmless|defend|each party|either party|liens?|(request*|proposed) ~ (consent|assign*|subl*|transfer)|prepar*|stamp duty|hazardous',
     ),
     unlessAnywhere: wording(
       '(prevailing|successful|winning|losing|unsuccessful|defaulting) (party|side) ~~ (legal fees|costs)',

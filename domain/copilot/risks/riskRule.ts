@@ -38,15 +38,16 @@ export const riskAt = (
   byAi: false,
 });
 
-const says = ({ grants, denies, unless }: RiskRule, words: string) =>
-  (denies?.test(words) || (grants && affirms(words, grants))) && !unless?.test(words);
+function says({ grants, denies, unless }: RiskRule, { words, title }: Passage) {
+  const isHeading = title && words.replace(/[.:]$/, '').endsWith(title);
+  return (denies?.test(words) || (grants && !isHeading && affirms(words, grants))) && !unless?.test(words);
+}
 
 /** Every passage that breaks the rule. */
 export function applyRule(rule: RiskRule, facts: Facts): Risk[] {
   if (rule.only && !rule.only.includes(facts.assetType)) return [];
   const risks = facts.passages.flatMap((passage) => {
-    const isHeading = passage.title && passage.words.replace(/\W+$/, '').endsWith(passage.title);
-    if (isHeading || !says(rule, passage.words)) return [];
+    if (!says(rule, passage)) return [];
     const severity =
       typeof rule.severity === 'function' ? rule.severity(passage.words, facts) : rule.severity;
     return severity ? [riskAt(passage, { ...rule, severity })] : [];

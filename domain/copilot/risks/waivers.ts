@@ -2,9 +2,9 @@ import { wording } from '../text/wording';
 import { HOMES, PREMISES } from '../topics';
 import type { RiskRule } from './riskRule';
 
-const WAIVES = '(waives?|waiving|gives? up|giving up|relinquish*|forgo*|renounc*)';
+const WAIVES = '(waives?|waived|waiving|gives? up|giving up|relinquish*|forgo*|renounc*)';
 const IS_WAIVED = '(is|are|be) (waived|disclaimed|excluded)';
-const HARM = '(injur*|death|damages?|loss|losses|harm|claims?|liabilit*)';
+const HARM = '(injur*|death|damages?|loss|losses|harm|anything|accidents?|claims?|liabilit*)';
 const OWN_FAULT = wording(
   '(even|including|includes|regardless|whether|notwithstanding|irrespective) ~~ (negligen*|fault)',
   "(from|by|of|for|to) landlord's (own |sole )?negligence",
@@ -15,6 +15,9 @@ const ANY_CAUSE = wording(
 const KEEPS_FAULT = wording(
   "(except*|unless|other than|save|excluding|not (caused|due|resulting|arising)) ~~ (negligen*|fault|misconduct|wil+ful*|landlord's (breach|acts?|failure)|(caused|required|provided) by (landlord|law))",
 );
+
+/** An exception this narrow still excuses ordinary carelessness. */
+const ONLY_WORST_FAULT = wording('(gross(ly)?|sole(ly)?) ~ negligen*');
 
 /** Terms by which the lessee gives up a protection. */
 export const WAIVERS: RiskRule[] = [
@@ -31,13 +34,13 @@ export const WAIVERS: RiskRule[] = [
       `habitability ~ ${IS_WAIVED}`,
       'tenant ~ (responsib*|pay|pays|make|bears?|perform) ~ all ~ (repairs?|maintenance) ~~ (structural|roof|foundation|regardless of)',
       'tenant ~ (responsib*|pay|pays|bears?) ~ all ~ repairs?,? ~ including ~ (plumbing|heating|electrical|hvac)',
-      "all repairs ~ (structural|major) ~~ (by tenant|tenant's)",
+      "all repairs ~ (structural|major|roof|plumbing) ~~ (by tenant|tenant's)",
     ),
     denies: wording(
       '(no|without( any)?|not make any) (\\w+,? ){0,4}(warrant*|guarant*|representations?) ~~ habitab*',
       'not (warrant|guarantee|promise) ~ (habitab*|livable|fit (to live|for habitation))',
       'landlord ~ (no (obligation|duty|responsibility)|not (be )?(obligated|obliged|required|responsible)) (whatsoever )?(to|for) (make |making |perform |provide )?(any )?(repairs?|maintain*|maintenance|heat)',
-      'landlord (will|shall) (make no|not make any) repairs',
+      'landlord (will|shall) (make no|not make any) repairs|landlord (will|shall) not (fix|repair) anything',
     ),
     unless: wording(
       "(caused by|due to|result* from) ~ tenant|tenant's (own )?(appliances|belongings|property)|(except*|other than|excluding) ~ (structural|roof|law)",
@@ -47,7 +50,8 @@ export const WAIVERS: RiskRule[] = [
     kind: 'liability_waiver',
     severity(words, { assetType }) {
       const home = HOMES.includes(assetType);
-      if (KEEPS_FAULT.test(words)) return home && /\bgross(?:ly)? negligen/.test(words) ? 'medium' : null;
+      if (KEEPS_FAULT.test(words))
+        return ONLY_WORST_FAULT.test(words) && ANY_CAUSE.test(words) ? 'medium' : null;
       if (OWN_FAULT.test(words)) return 'high';
       if (!ANY_CAUSE.test(words)) return null;
       return home ? 'high' : 'medium';
@@ -56,8 +60,8 @@ export const WAIVERS: RiskRule[] = [
     note: 'The owner is released from harm even where the owner was careless. Many places void this, above all for homes.',
     advice: 'Add an exception for harm caused by the owner’s negligence or willful misconduct.',
     grants: wording(
-      `tenant ~ (releases?|discharges?|exonerates?|absolves?) ~~ from ~ ${HARM}`,
-      `tenant ~ ${WAIVES} ~ (claims?|right to sue) ~~ (negligen*|injur*|damage*)`,
+      `(releases?|discharges?|exonerates?|absolves?)(?! (or \\w+ )?tenant| of)(?= ~~ from ~ (liabilit*|claims?) ~~ (negligen*|injur*|damage*|loss))`,
+      `(?<!landlord )${WAIVES}(?= ~ (claims?|right to sue).{0,400}(negligen*|injur*|damage))`,
       "(indemnif*|harmless) ~~ (even (if|when|where|though)|regardless of|whether or not|including) ~ (landlord's (own |sole )?(negligence|fault)|negligence of landlord)",
     ),
     denies: wording(
@@ -76,7 +80,7 @@ export const WAIVERS: RiskRule[] = [
     note: 'Disputes would be decided without a jury. Several states refuse to enforce this, especially against a consumer.',
     advice: 'Remove the jury waiver, or confirm that it is allowed and binds both sides.',
     grants: wording(
-      `${WAIVES} ~~ jury`,
+      `${WAIVES}(?= ~~ jury)`,
       `jury ~~ ${IS_WAIVED}`,
       '(tried|heard|decided) ~ (without|not( by)?) a jury',
     ),

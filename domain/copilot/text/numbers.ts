@@ -13,7 +13,7 @@ const VALUES = new Map([
 ]);
 
 const WORD = `(?:${[...VALUES.keys()].join('|')})\\b`;
-const SPELLED = new RegExp(`\\b${WORD}(?:(?: |(?<=hundred|thousand) and )${WORD}){0,12}`, 'g');
+const SPELLED = new RegExp(`\\b${WORD}(?:(?: |(?<=hundred|thousand)(?:,| and) )${WORD}){0,12}`, 'g');
 const SPELLED_DAY = new RegExp(`\\b(${ORDINALS.join('|')})(?= (?:day|of|calendar|business)\\b| \\(\\d)`, 'g');
 
 function valueOf(spelled: string) {
@@ -53,6 +53,7 @@ export function withDigits(words: string): string {
     .replace(SPELLED, valueOf)
     .replace(SPELLED_DAY, (ordinal) => `${ORDINALS.indexOf(ordinal) + 1}th`)
     .replace(/ (?:and|&) (?:\d\d|no|xx)\/100(?:ths)?/g, '')
+    .replace(/(\d) dollars and (\d\d) cents/g, '$1.$2 dollars')
     .replace(/(\d) and (?:1|a) half/g, '$1.5')
     .replace(/ ?(?:%|\bper ?cent\b)/g, '%');
   return CURRENCIES.reduce(

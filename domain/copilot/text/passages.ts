@@ -1,4 +1,5 @@
 import type { Span } from '../records';
+import { lessorNameIn } from './lessorName';
 import { plainWords } from './plainWords';
 
 /** A sentence, a heading or a line of a form. */
@@ -20,7 +21,7 @@ const LEADING_MARKS = new RegExp(
 );
 const LABEL = /^([a-z][^:.\n]{1,48}?)\**(?::| [-–—] )/i;
 const VERB =
-  /\b(?:shall|will|must|may|agrees?|is|are|has|have|be|pays|can|cannot|does|if|not|follows|following|including)\b/i;
+  /\b(?:shall|will|must|may|agrees?|waives?|gives?|accepts?|forfeits?|accrues?|owes?|renews|won['’]t|is|are|has|have|be|pays|can|cannot|does|if|not|follows|following|including)\b/i;
 const RUNS_ON =
   /(?:[,(-]|\b(?:the|an?|of|to|and|or|for|in|on|by|with|without|any|all|no|such|that|this|at|as|from))$/i;
 const ABBREVIATION =
@@ -42,12 +43,12 @@ function labelOf(text: string) {
 }
 
 /** Neither capitals nor blank lines are trusted, since both depend on how the file was saved. */
-function endsAtLineBreak(before: string, nextLine: string) {
+function endsAtLineBreak(before: string, nextLine: string, isWholeLine: boolean) {
   if (!before.replace(LEADING_MARKS, '')) return false;
   if (RUNS_ON.test(before.slice(-9))) return false;
   if (NUMBERED.test(nextLine) || labelOf(nextLine)) return true;
   if (before.endsWith(':')) return false;
-  return isTitleLine(before) || (isTitleLine(nextLine) && !/[.;,:]/.test(nextLine));
+  return (isWholeLine && isTitleLine(before)) || (isTitleLine(nextLine) && !/[.;,:]/.test(nextLine));
 }
 
 function endsAtStop(before: string, after: string) {
@@ -70,7 +71,7 @@ function spansOf(text: string): Span[] {
     if (
       tooLong ||
       (afterStop && endsAtStop(before, nextLine)) ||
-      (space.includes('\n') && endsAtLineBreak(before, nextLine))
+      (space.includes('\n') && endsAtLineBreak(before, nextLine, text[start - 1] !== ' '))
     ) {
       spans.push({ start, end });
       start = next;
@@ -86,10 +87,15 @@ function titleOf(text: string) {
 
 export function passagesOf(lease: string): Passage[] {
   let under = '';
-  return spansOf(lease).map((span) => {
+  const passages = spansOf(lease).map((span) => {
     const text = lease.slice(span.start, span.end);
     const title = titleOf(text);
     under = title || under;
     return { span, text, words: plainWords(text), title, under };
   });
+
+  const name = lessorNameIn(passages.map(({ words }) => words).join(' '));
+  if (!name) return passages;
+  const named = new RegExp(`\\b(?:the )?${name}\\b`, 'g');
+  return passages.map((passage) => ({ ...passage, words: passage.words.replace(named, 'landlord') }));
 }

@@ -20,7 +20,7 @@ const SAME_MEANING: [RegExp, string][] = [
   [/\b(?:can't|cannot)\b/g, 'can not'],
   [/\bwon't\b/g, 'will not'],
   [/n't\b/g, ' not'],
-  [/\b(sub|non|re|pre) (?=let|leas|refund|return|pay|paid|ent[er]|renew|complian)/g, '$1'],
+  [/\b(sub|non|re|pre) (?=let|leas|refund|return|pay|paid|ent[er]|renew|complian|deliver|lend)/g, '$1'],
   [/\b(?:hereby|expressly|irrevocably|knowingly|voluntarily|unconditionally),? (?:and )?/g, ''],
   [/\bjudgement/g, 'judgment'],
 ];
