@@ -106,7 +106,8 @@ function takeBack(allocation: Allocation, entry: AdjustmentEntry, amount: Minor)
     // Returned money never arrived, whereas refunded money arrived and left again.
     if (!isRefund) funds.amount -= amount - wanted;
   }
-  return take(wanted, 'rent');
+  if (wanted > 0) allocation.refunds.push({ entry, type: 'rent', amount: wanted });
+  return wanted;
 }
 
 /** Replays a ledger day by day to find which money settled which debt. */

@@ -11,36 +11,38 @@ import { maxAmount } from '../values/money';
 import { priceReading } from './meterPrices';
 import type { MeterReading } from './records';
 
-const DAYS_TO_PAY = 10;
+export const DAYS_TO_PAY_METERED = 10;
+const MAX_READINGS = 500;
 
-export type NewReading = Pick<MeterReading, 'meter' | 'date' | 'value'>;
+export type MeterKind = MeteredCharge['kind'];
+export type NewReading = Pick<MeterReading, 'date' | 'value'> & { kind: MeterKind };
 
-export const meterName = (meter: MeteredCharge) =>
+const meterName = (meter: MeteredCharge) =>
   meter.kind === 'hours' ? meter.label : { mileage: 'Excess mileage', sales: 'Percentage rent' }[meter.kind];
 
 /** A meter's readings in order. One whose charge was reversed as a mistake no longer counts. */
-export const readingsOf = ({ readings, entries }: Book, meter: number) =>
+export const readingsOf = ({ lease, readings, entries }: Book, kind: MeterKind) =>
   readings.filter(
     (reading) =>
-      reading.meter === meter && !adjustmentsOf(reading, entries).some(({ type }) => type === 'reversal'),
+      lease.metered[reading.meter]?.kind === kind &&
+      !adjustmentsOf(reading, entries).some(({ type }) => type === 'reversal'),
   );
 
-function meterOf({ lease }: Book, index: number) {
-  const meter = lease.metered[index];
+/** The last figure on an odometer or hour meter. Sales are reported afresh each time, so they have none. */
+export function lastFigure(book: Book, kind: MeterKind): number | null {
+  const meter = book.lease.metered.find((each) => each.kind === kind);
   if (!meter) throw new AppError('not_found');
-  return meter;
+  return meter.kind === 'sales' ? null : (readingsOf(book, kind).at(-1)?.value ?? meter.startReading);
 }
 
 /** Why a reading cannot follow those before it, and which field is at fault; or null. */
 export function readingProblem(book: Book, reading: NewReading) {
-  const meter = meterOf(book, reading.meter);
   const { date, number } = formatsOf(book.lease);
-  const last = readingsOf(book, reading.meter).at(-1);
-  const earliest = last?.date ?? book.lease.startDate;
+  const earliest = readingsOf(book, reading.kind).at(-1)?.date ?? book.lease.startDate;
   if (reading.date < earliest)
     return { field: 'date', problem: `Choose ${date(earliest)} or later.` } as const;
   if (reading.date > book.today) return { field: 'date', problem: 'Choose today or earlier.' } as const;
-  const lowest = meter.kind === 'sales' ? 0 : (last?.value ?? meter.startReading);
+  const lowest = lastFigure(book, reading.kind) ?? 0;
   if (reading.value >= lowest) return null;
   return {
     field: 'value',
@@ -48,37 +50,42 @@ export function readingProblem(book: Book, reading: NewReading) {
   } as const;
 }
 
-/** What a reading adds to the ledger under the signed terms, and the working. */
+/** What a reading adds to the ledger under each signed charge that its meter drives, with the working. */
 export const quoteReading = (book: Book, reading: NewReading) =>
-  priceReading(book, meterOf(book, reading.meter), reading, readingsOf(book, reading.meter));
-
-export function addReading(book: Book, requestId: string, { meter, date, value }: NewReading): Book {
-  const id = entryId(book.lease, requestId);
-  if (book.readings.some((reading) => reading.id === id)) return book;
-  refuse(readingProblem(book, { meter, date, value })?.problem ?? null);
-  const price = quoteReading(book, { meter, date, value });
-  if (price.amount > maxAmount(book.lease.currency))
-    refuse('That would charge more than 1,000,000. Check the figure.');
-
-  const terms = meterOf(book, meter);
-  const charge = newCharge({
-    id,
-    type: terms.kind === 'sales' ? 'rent' : 'other',
-    label: meterName(terms),
-    date: book.today,
-    dueDate: addDays(book.today, DAYS_TO_PAY),
-    ...price,
+  book.lease.metered.flatMap((terms, meter) => {
+    if (terms.kind !== reading.kind) return [];
+    const before = readingsOf(book, terms.kind).filter((each) => each.meter === meter);
+    return [{ meter, label: meterName(terms), ...priceReading(book, terms, reading, before) }];
   });
-  return append({ ...book, readings: [...book.readings, { id, meter, date, value, ...price }] }, [charge]);
+
+export function addReading(book: Book, requestId: string, reading: NewReading): Book {
+  if (book.readings.some((each) => each.requestId === requestId)) return book;
+  if (book.readings.length >= MAX_READINGS) refuse(`A lease holds at most ${MAX_READINGS} readings.`);
+  refuse(readingProblem(book, reading)?.problem ?? null);
+
+  const { kind, date, value } = reading;
+  const type = kind === 'sales' ? 'rent' : 'other';
+  const dueDate = addDays(book.today, DAYS_TO_PAY_METERED);
+  return quoteReading(book, reading).reduce((before, { meter, label, ...price }) => {
+    if (price.amount > maxAmount(book.lease.currency))
+      refuse('That would charge over 1,000,000. Check the figure.');
+    const id = entryId(book.lease, `${requestId}_${meter}`);
+    const readings = [...before.readings, { id, requestId, meter, date, value, ...price }];
+    return append({ ...before, readings }, [
+      newCharge({ id, type, label, date: book.today, dueDate, ...price }),
+    ]);
+  }, book);
 }
 
-/** Takes back a meter's latest reading, and reverses its charge if it made one. */
-export function removeReading(book: Book, id: string): Book {
-  const reading = book.readings.find((each) => each.id === id);
-  if (!reading) return book;
-  if (readingsOf(book, reading.meter).at(-1) !== reading) refuse('Only the latest reading can be removed.');
-  const without = { ...book, readings: book.readings.filter((each) => each !== reading) };
-  if (reading.amount === 0) return without;
+/** Takes back a meter's latest reading, and reverses whatever it charged. */
+export function removeReading(book: Book, requestId: string): Book {
   const reason = 'The reading was entered by mistake';
-  return applyCorrection(without, { entryId: id, correction: 'reverse', reason, chargeFee: false });
+  const mistaken = book.readings.filter((each) => each.requestId === requestId);
+  return mistaken.reduce((before, reading) => {
+    const latest = before.readings.filter((each) => each.meter === reading.meter).at(-1);
+    if (latest !== reading) refuse('Only the latest reading can be removed.');
+    const without = { ...before, readings: before.readings.filter((each) => each !== reading) };
+    if (reading.amount === 0) return without;
+    return applyCorrection(without, { entryId: reading.id, correction: 'reverse', reason, chargeFee: false });
+  }, book);
 }

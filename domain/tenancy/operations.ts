@@ -44,7 +44,7 @@ export const recordReading = defineOperation({
   input: v.object({
     requestId: requestIdSchema,
     leaseId: idSchema,
-    meter: v.pipe(v.number(), v.integer()),
+    kind: v.picklist(['mileage', 'hours', 'sales']),
     ...readingFormSchema.entries,
   }),
   output: noOutput,
@@ -53,7 +53,7 @@ export const recordReading = defineOperation({
 export const undoReading = defineOperation({
   name: 'undoReading',
   access: 'manager',
-  input: v.object({ leaseId: idSchema, readingId: idSchema }),
+  input: v.object({ leaseId: idSchema, requestId: requestIdSchema }),
   output: noOutput,
 });
 

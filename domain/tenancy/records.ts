@@ -6,6 +6,8 @@ import { idSchema } from '../values/text';
 /** An odometer or hour-meter reading, or a report of gross sales. Its charge, if any, has the same id. */
 export const meterReadingSchema = v.object({
   id: idSchema,
+  /** Shared by the charges that one figure drives, such as an aircraft's hourly rent and engine reserve. */
+  requestId: idSchema,
   /** The position of its metered charge in the lease's terms. */
   meter: v.number(),
   date: dateSchema,
