@@ -1,4 +1,6 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -18,6 +20,8 @@ export function Providers({ appearance = 'system', children }: Props) {
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? deviceScheme : appearance;
   const fonts = useSans();
+  // Otherwise the first icon fetches its font, and that may be the offline banner's.
+  useFonts(Ionicons.font);
   const theme = useMemo(() => ({ ...palettes[scheme], scheme, fonts }), [scheme, fonts]);
   const navigationTheme = useMemo(
     () => ({

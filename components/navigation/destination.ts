@@ -1,10 +1,6 @@
 import type { IconName } from '../ui/Icon';
 
-type FilledIcon = IconName extends infer Name
-  ? Name extends `${infer Filled extends IconName}-outline`
-    ? Filled
-    : never
-  : never;
+type FilledIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
 
 export interface Destination {
   label: string;

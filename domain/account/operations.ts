@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { defineOperation, noOutput } from '../data/operation';
+import { inviteCodeSchema } from '../tenants/inviteCode';
 import { countrySchema, emailSchema, nameSchema, requestIdSchema, tokenSchema } from '../values/text';
 
 export const requestSignInLink = defineOperation({
@@ -27,5 +28,13 @@ export const setUpManager = defineOperation({
   name: 'setUpManager',
   access: 'signedIn',
   input: v.object({ name: nameSchema, country: countrySchema }),
+  output: noOutput,
+});
+
+export const setUpTenant = defineOperation({
+  name: 'setUpTenant',
+  access: 'signedIn',
+  perHour: 20,
+  input: v.object({ ...setUpManager.input.entries, code: inviteCodeSchema }),
   output: noOutput,
 });

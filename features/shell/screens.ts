@@ -1,1 +1,3 @@
-export {};
+export { MainTabs } from './MainTabs';
+export { MoreScreen } from './MoreScreen';
+export { Shell } from './Shell';

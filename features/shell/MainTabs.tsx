@@ -1,0 +1,31 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { router, Tabs } from 'expo-router';
+import { enableScreens } from 'react-native-screens';
+import { TabBar } from '@/components/navigation/TabBar';
+import { TabRootContext } from '@/components/navigation/TabRootContext';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import { MORE } from './destinations';
+import { useTabs } from './useTabs';
+
+// Off by default on the web, where a hidden tab's controls would stay within the keyboard's reach.
+enableScreens();
+
+function RoleTabBar({ state }: BottomTabBarProps) {
+  const currentHref = `/${state.routes[state.index]?.name.replace(/\/?index$/, '')}`;
+  return (
+    <TabBar tabs={[...useTabs(), MORE]} currentHref={currentHref} onOpen={(href) => router.navigate(href)} />
+  );
+}
+
+export function MainTabs() {
+  const { isDesktop } = useScreenSize();
+  return (
+    <TabRootContext value>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => !isDesktop && <RoleTabBar {...props} />}
+      />
+    </TabRootContext>
+  );
+}

@@ -1,0 +1,49 @@
+import { Stack as RouteStack } from 'expo-router';
+import { TabRootContext } from '@/components/navigation/TabRootContext';
+import { QueryScreen, Row, Stack } from '@/components/ui';
+import { users, type User } from '@/domain/account/records';
+import { useRecord } from '@/hooks/useRecords';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import { useSession } from '@/hooks/useSession';
+import { UserContext } from '@/hooks/useUser';
+import { RoleSetupScreen } from '../account/RoleSetupScreen';
+import { DESTINATIONS, SUPPORT } from './destinations';
+import { WorkspaceSidebar } from './WorkspaceSidebar';
+
+function Workspace({ user }: { user: User }) {
+  const { isDesktop } = useScreenSize();
+  const sidebarHrefs = isDesktop
+    ? [...DESTINATIONS[user.role].tools, ...SUPPORT].map(({ href }) => href)
+    : [];
+  const isInSidebar = ({ name, params = {} }: { name: string; params?: object }) =>
+    sidebarHrefs.includes(`/${name.replace('/index', '')}`) && Object.keys(params).length === 0;
+
+  return (
+    <UserContext value={user}>
+      <Row grow gap="none" align="stretch">
+        {isDesktop && <WorkspaceSidebar />}
+        <Stack grow>
+          <RouteStack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => (
+              <TabRootContext value={isInSidebar(route)}>{children}</TabRootContext>
+            )}
+          />
+        </Stack>
+      </Row>
+    </UserContext>
+  );
+}
+
+/** Frames every signed-in screen. An account with no profile yet gets Role setup in its place. */
+export function Shell() {
+  const profile = useRecord(users, useSession());
+  if (profile.data === null) return <RoleSetupScreen />;
+  return (
+    <TabRootContext value>
+      <QueryScreen title="Leasemoor" query={profile}>
+        {(user) => <Workspace user={user} />}
+      </QueryScreen>
+    </TabRootContext>
+  );
+}
