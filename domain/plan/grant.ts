@@ -27,3 +27,8 @@ export function nextCheck({ state, purchasedAt, expiresAt }: StoreFacts, now: In
   const tomorrow = addMs(now, DAY_MS);
   return expiresAt && expiresAt > now ? earlier(expiresAt, tomorrow) : tomorrow;
 }
+
+export function standingOf({ state, expiresAt }: StoreFacts, now: Instant): 'active' | 'pending' | 'over' {
+  if (state === 'pending') return state;
+  return state === 'paid' && (!expiresAt || expiresAt > now) ? 'active' : 'over';
+}

@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import type Stripe from 'stripe';
 import { AppError, hasCode, type ErrorCode } from '@/domain/errors/AppError';
 
@@ -38,7 +38,11 @@ export function stripeCaller(secretKey: string, apiUrl: string): CallStripe {
       return await work(stripe);
     } catch (error) {
       if (!(error instanceof stripe.errors.StripeError)) throw error;
-      warn('A call to Stripe failed', { type: error.type, code: error.code, request: error.requestId });
+      logger.warn('A call to Stripe failed', {
+        type: error.type,
+        code: error.code,
+        request: error.requestId,
+      });
       throw new AppError(codeFor(error));
     }
   };

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { toast } from '@/components/ui';
+import type { ProductId } from '@/domain/plan/catalogue';
+import { useRead } from '@/hooks/useRecords';
+import { useUser } from '@/hooks/useUser';
+import { services } from '@/lib/services';
+import { askStore, deliver, deliverAll } from './store';
+import { thanksFor } from './words';
+
+/** `data` is null in a build that has no store. */
+export function useStorefront() {
+  const accountId = useUser().id;
+  return useRead(['storefront'], async () => {
+    if (!services().billing) return null;
+    const { prices, manageUrl } = await askStore((billing) => billing.getPlan(accountId));
+    return { prices, manageUrl };
+  });
+}
+
+async function purchase(productId: ProductId, accountId: string) {
+  const result = await askStore((billing) => billing.purchase(productId, accountId));
+  const standing = result.status === 'purchased' ? (await deliver(result)).standing : result.status;
+  if (standing === 'active') toast.success(thanksFor(productId));
+  if (standing === 'pending')
+    toast.info('Your purchase is waiting for approval. It is added as soon as it is paid.');
+  return standing === 'active';
+}
+
+async function restore(accountId: string) {
+  const { active, refusal } = await deliverAll(await askStore((billing) => billing.restore(accountId)));
+  if (active.length > 0) toast.success('Your purchases are restored');
+  else if (refusal) throw refusal;
+  else toast.info('This store account has no active purchases.');
+  return active.length > 0;
+}
+
+/** `onGranted` runs after the account has gained something and the screen has been refreshed. */
+export function usePurchases(onGranted?: () => void) {
+  const accountId = useUser().id;
+  const { mutateAsync } = useMutation({ mutationFn: (deal: () => Promise<boolean>) => deal() });
+  async function run(deal: () => Promise<boolean>) {
+    if (await mutateAsync(deal)) onGranted?.();
+  }
+  return {
+    purchase: (productId: ProductId) => run(() => purchase(productId, accountId)),
+    restore: () => run(() => restore(accountId)),
+  };
+}
