@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { ownedByAccount, type Owned } from './account';
 import { device, deviceSchema } from './device';
 import { outbox, queuedSchema } from './outbox';
+import { shareOutbox } from './shareOutbox';
 import { drafts, savedReads, shelvedSchema } from './shelves';
 
 const FORMAT_VERSION = 1;
@@ -23,6 +24,7 @@ export function createStore(storage: Storage) {
         storage,
         // By default a slow read is abandoned, and the empty state then overwrites what was stored.
         timeout: 0,
+        throttle: key === savedReads.name ? 100 : 0,
         migrate: (state) =>
           Promise.resolve(
             state?._persist.version === FORMAT_VERSION && v.is(schema, state) ? state : undefined,
@@ -46,7 +48,7 @@ export function createStore(storage: Storage) {
       outbox: owned(outbox, queuedSchema),
     }),
     // redux-persist's own actions carry functions.
-    middleware: (defaults) => defaults({ serializableCheck: false }),
+    middleware: (defaults) => defaults({ serializableCheck: false }).concat(shareOutbox),
     devTools: false,
   });
 }

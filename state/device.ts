@@ -5,7 +5,7 @@ import { accountClosed } from './account';
 /** What belongs to the device, whoever is signed in. */
 export const deviceSchema = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
-  signInRequest: v.nullable(v.object({ email: v.string(), requestId: v.string() })),
+  signInRequest: v.nullable(v.object({ email: v.string(), requestId: v.string(), next: v.string() })),
 });
 type Device = v.InferOutput<typeof deviceSchema>;
 export type ThemePreference = Device['theme'];

@@ -2,14 +2,24 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 /** A value is kept as JSON text: its size is known, and the store cannot freeze an object still in use. */
-export const shelvedSchema = v.object({ key: v.string(), json: v.string(), savedAt: v.number() });
+export const shelvedSchema = v.object({
+  key: v.string(),
+  json: v.string(),
+  savedAt: v.number(),
+  /** The last to be dropped. */
+  essential: v.optional(v.boolean()),
+});
 export type Shelved = v.InferOutput<typeof shelvedSchema>;
 
 const MOST_ENTRIES = 300;
 
 function newestThatFit(entries: Shelved[], characters: number) {
   let room = characters;
-  return entries.slice(0, MOST_ENTRIES).filter(({ key, json }) => {
+  const byNeed = [
+    ...entries.filter(({ essential }) => essential),
+    ...entries.filter(({ essential }) => !essential),
+  ];
+  return byNeed.slice(0, MOST_ENTRIES).filter(({ key, json }) => {
     const fits = key.length + json.length <= room;
     if (fits) room -= key.length + json.length;
     return fits;

@@ -3,9 +3,9 @@ import path from 'node:path';
 import express from 'express';
 import * as v from 'valibot';
 import { MAX_MEDIA_BYTES, mediaKeySchema } from '@/domain/media/mediaStore';
+import type { MakeStandIn } from '../desk/standIn';
 
-/** Keeps media as files in `folder`, where every local device and the functions can reach it. */
-export function mediaRouter(folder: string) {
+function filesIn(folder: string) {
   const fileFor = (request: express.Request) => path.join(folder, request.path);
 
   return express
@@ -31,3 +31,8 @@ export function mediaRouter(folder: string) {
     })
     .use(express.static(folder), (_, response) => response.sendStatus(404));
 }
+
+/** Keeps media as files, where every local device and the functions can reach them. */
+export const mediaFiles: MakeStandIn = ({ dataDir }) => ({
+  routes: express.Router().use('/media', filesIn(path.join(dataDir, 'media'))),
+});

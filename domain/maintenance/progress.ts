@@ -8,7 +8,6 @@ import {
   type MaintenanceRequest,
   type MaintenanceStatus,
   type MaintenanceUpdate,
-  type NewMaintenanceRequest,
   type Problem,
   type Urgency,
 } from './records';
@@ -32,7 +31,7 @@ export const newRequest = (
   problem: Problem,
   lease: Pick<Lease, 'id' | 'managerId' | 'title'>,
   { id, requesterId, now }: { id: string; requesterId: string; now: Instant },
-): NewMaintenanceRequest => ({
+): MaintenanceRequest => ({
   id,
   managerId: lease.managerId,
   leaseId: lease.id,
@@ -43,6 +42,7 @@ export const newRequest = (
   contractor: { name: '', phone: '' },
   updates: [],
   rank: rankOf('open', problem.urgency, now),
+  createdAt: now,
 });
 
 /** A tenant may withdraw a request, confirm a repair, or say that it did not hold. */
@@ -92,3 +92,6 @@ export function headlineOf({ status, assignedTo, by }: MaintenanceUpdate) {
   if (assignedTo === null) return `Note from the ${by}`;
   return assignedTo ? 'Contractor assigned' : 'Contractor removed';
 }
+
+export const detailOf = ({ assignedTo, note }: MaintenanceUpdate) =>
+  [assignedTo && `Contractor: ${assignedTo}`, note].filter(Boolean).join('\n');

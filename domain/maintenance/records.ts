@@ -50,9 +50,10 @@ const requestSchema = v.object({
   /** Urgency, then time, as one value to order lists by. */
   rank: v.string(),
   createdAt: instantSchema,
+  /** Set by the server once it has told the others. */
+  announced: v.optional(v.boolean()),
 });
 export type MaintenanceRequest = v.InferOutput<typeof requestSchema>;
-export type NewMaintenanceRequest = Omit<MaintenanceRequest, 'createdAt'>;
 export const maintenanceRequests = defineCollection('maintenanceRequests', requestSchema, {
   serverTime: 'createdAt',
   unindexed: ['description', 'updates', 'contractor'],

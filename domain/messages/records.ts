@@ -16,19 +16,24 @@ const messageSchema = v.object({
   sentAt: instantSchema,
   /** When someone other than its sender first read it. The thread says who has. */
   readAt: v.nullable(instantSchema),
+  /** Set by the server once it has told the others. */
+  announced: v.optional(v.boolean()),
 });
 export type Message = v.InferOutput<typeof messageSchema>;
-export type NewMessage = Omit<Message, 'sentAt'>;
 export const messages = defineCollection('messages', messageSchema, {
   serverTime: 'sentAt',
   unindexed: ['body'],
 });
 
 /** How far one person has read one thread. Only they write it. */
-export const readMarkers = defineCollection(
-  'readMarkers',
-  v.object({ id: idSchema, leaseId: idSchema, userId: idSchema, readUpTo: instantSchema }),
-);
+const readMarkerSchema = v.object({
+  id: idSchema,
+  leaseId: idSchema,
+  userId: idSchema,
+  readUpTo: instantSchema,
+});
+export type ReadMarker = v.InferOutput<typeof readMarkerSchema>;
+export const readMarkers = defineCollection('readMarkers', readMarkerSchema);
 export const readMarkerId = (leaseId: string, userId: string) => `${leaseId}_${userId}`;
 
 const participantSchema = v.object({

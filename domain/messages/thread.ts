@@ -2,6 +2,8 @@ import type { Lease } from '../leases/records';
 import { listOf, oneLine } from '../values/text';
 import type { Message, Participant, Thread } from './records';
 
+/** How many messages are read at a time, and so how far an unread count goes. */
+export const THREAD_PAGE = 30;
 const PREVIEW_CHARACTERS = 140;
 
 type Reader = Omit<Participant, 'unread'>;
@@ -12,6 +14,17 @@ export const TENANCY_STATUSES = ['signed', 'active', 'ended'] as const;
 export const participantIdsOf = (lease: Pick<Lease, 'managerId' | 'memberIds'>) => [
   ...new Set([lease.managerId, ...lease.memberIds]),
 ];
+
+export const newMessage = (
+  lease: Pick<Lease, 'id' | 'managerId'>,
+  written: Pick<Message, 'id' | 'senderId' | 'body' | 'imageKey' | 'sentAt'>,
+): Message => ({ ...written, leaseId: lease.id, managerId: lease.managerId, readAt: null });
+
+/** The newest page followed by the older messages in hand, which are dropped if a gap may lie between. */
+export function joinNewest(newest: readonly Message[], held: readonly Message[]) {
+  const seam = held.findIndex(({ id }) => id === newest.at(-1)?.id);
+  return [...newest, ...(seam < 0 ? [] : held.slice(seam + 1))];
+}
 
 export function excerptOf(text: string) {
   const letters = Array.from(oneLine(text));

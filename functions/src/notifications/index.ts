@@ -1,4 +1,11 @@
 import type { Job } from '../core/job';
-import { noticeMail } from './notify';
+import { devicePush, dropGoneDevices } from './devicePush';
+import { forgetDevice } from './forgetDevice';
+import { noticeInApp, noticeMail } from './notify';
+import { registerDevice } from './registerDevice';
 
-export const notificationsJob: Job = { deliveries: [noticeMail] };
+export const notificationsJob: Job = {
+  handlers: [registerDevice, forgetDevice],
+  deliveries: [noticeMail, noticeInApp, devicePush],
+  tasks: [dropGoneDevices],
+};

@@ -1,6 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { users, type NotificationTopic } from '@/domain/account/records';
+import { hasCode } from '@/domain/errors/AppError';
+import { excerptOf } from '@/domain/messages/thread';
+import { devicesOf } from '@/domain/notifications/queries';
+import { notifications } from '@/domain/notifications/records';
+import type { Context } from '../core/job';
+import { limitRate } from '../core/limitRate';
 import type { Transaction } from '../core/transaction';
 import { defineMail } from '../outgoing/defineMail';
+import type { Delivery } from '../outgoing/delivery';
+import { devicePush } from './devicePush';
+
+const MOST_DEVICES = 10;
 
 export interface Notice {
   topic: NotificationTopic;
@@ -10,16 +21,52 @@ export interface Notice {
   body: string;
   /** The screen that a tap opens. */
   path: string;
+  /** For what follows a notice that is still unread, and needs no mail or list entry of its own. */
+  pushOnly?: boolean;
 }
 
 export const noticeMail = defineMail<Notice>({
   kind: 'notice',
-  async write({ to, title, body, path }, { store, services }) {
-    const person = 'userId' in to ? await store.get(users, to.userId) : to;
-    if (!person?.email) return null;
+  async write({ topic, to, title, body, path }, { store, services }) {
+    const person = 'userId' in to ? await store.get(users, to.userId) : { ...to, mutedEmail: [] };
+    if (!person?.email || person.mutedEmail.some((muted) => muted === topic)) return null;
     const action = { label: 'Open Leasemoor', url: services.appUrl + path };
-    return { to: person, subject: title, heading: title, paragraphs: [body], action };
+    const footnote =
+      'userId' in to ? 'You can choose which e-mails you get in Settings, under Notifications.' : undefined;
+    return { to: person, subject: title, heading: title, paragraphs: [body], action, footnote };
   },
 });
 
-export const notify = (tx: Transaction, notice: Notice) => tx.send(noticeMail, notice);
+export const noticeInApp: Delivery<Omit<Notice, 'to'> & { id: string; userId: string }> = {
+  kind: 'noticeInApp',
+  async send({ pushOnly, ...notice }, { store, services, now }) {
+    const { id, userId, topic, title, body, path } = notice;
+    const user = await store.get(users, userId);
+    if (!user) return;
+    const wantsPush = services.push && !user.mutedPush.includes(topic);
+    const devices = wantsPush ? await store.list(devicesOf({ userId }), { limit: MOST_DEVICES }) : [];
+
+    await store.transact(async (tx) => {
+      if (await tx.get(notifications, id)) return;
+      if (!pushOnly) tx.create(notifications, { ...notice, read: false, createdAt: now });
+      const push = { userId, title: excerptOf(title), body: excerptOf(body), path };
+      for (const device of devices) tx.send(devicePush, { ...push, tokenId: device.id });
+    });
+  },
+};
+
+/** Tells someone by mail, push and the in-app list, as far as their choices allow. It only writes. */
+export function notify(tx: Transaction, { to, ...notice }: Notice) {
+  if (!notice.pushOnly) tx.send(noticeMail, { ...notice, to });
+  if ('userId' in to) tx.send(noticeInApp, { ...notice, id: randomUUID(), userId: to.userId });
+}
+
+/** Rules cannot count a device's direct writes, so past this many an hour they are saved without notice. */
+export const mayNotify = (context: Context, topic: NotificationTopic, authorId: string, perHour: number) =>
+  limitRate(context, ['notify', topic, authorId], perHour).then(
+    () => true,
+    (error: unknown) => {
+      if (hasCode(error, 'rate_limited')) return false;
+      throw error;
+    },
+  );
