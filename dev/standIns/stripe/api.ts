@@ -3,8 +3,7 @@ import { accountsApi } from './accountsApi';
 import { checkoutApi } from './checkoutApi';
 import { Refusal, type Objects, type Simulation } from './objects';
 import { paymentsApi } from './paymentsApi';
-
-export const SECRET_KEY = 'sk_test_stand_in';
+import { SECRET_KEY } from './settings';
 
 export interface Call {
   /** The connected account that the call is made on. */

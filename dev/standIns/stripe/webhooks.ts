@@ -1,7 +1,6 @@
 import Stripe from 'stripe';
 import { find, ownedBy, type Event, type Objects } from './objects';
-
-export const WEBHOOK_SECRET = 'whsec_stand_in';
+import { WEBHOOK_SECRET } from './settings';
 
 export function postWebhook(url: string, event: object, secret = WEBHOOK_SECRET) {
   const payload = JSON.stringify(event);
