@@ -72,6 +72,9 @@ service cloud.firestore {
     match /payments/{id} { allow read: if sharedOnLease(); }
     match /adjustments/{id} { allow read: if sharedOnLease(); }
     match /incomeTotals/{id} { allow read: if manages(); }
+    match /payoutAccounts/{id} { allow read: if manages(); }
+    match /paymentAttempts/{id} { allow get: if isMe(resource.data.payerId); }
+    match /autopays/{id} { allow read: if manages() || isMe(resource.data.payerId); }
 
     // Messages and maintenance
     function addsToTenancy(id) {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { connectFirebase } from '@/lib/firebase/connectFirebase';
 import { startApp } from '@/startApp';
 import { addressesOf, portsFrom } from './stack/addresses';
+import { deskBilling } from './standIns/appStoreClient';
 import { deskClock } from './standIns/deskClock';
 import { deskMediaStore } from './standIns/mediaClient';
 
@@ -26,5 +27,5 @@ startApp({
   appUrl,
   clock: deskClock(deskUrl),
   media: deskMediaStore(`${deskUrl}/media`),
-  billing: null,
+  billing: deskBilling(deskUrl),
 });

@@ -1,4 +1,5 @@
 import { servicesFromSettings, type Services } from '@/functions/src/services/services';
+import { deskReceipts } from '../standIns/appStoreClient';
 import { deskMediaStore } from '../standIns/mediaClient';
 import { deskPush } from '../standIns/pushClient';
 import { selfSignedSeal } from '../standIns/seal';
@@ -12,11 +13,17 @@ export const mailSettings = ({ appUrl, ports }: Stack) => ({
   MAIL_FROM: 'mail@leasemoor.test',
 });
 
+const aiSettings = ({ deskUrl }: Stack) =>
+  process.env.AI_URL
+    ? Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('AI_')))
+    : { AI_URL: `${deskUrl}/ai/v1`, AI_MODEL: 'stand-in' };
+
 /** The production adapters aimed at the desk, and local versions of the services that have no adapter. */
 export const devServices = (stack: Stack): Services => ({
-  ...servicesFromSettings({ ...mailSettings(stack) }),
+  ...servicesFromSettings({ ...mailSettings(stack), ...aiSettings(stack) }),
   clock: movableClock(stack),
   push: deskPush(`${stack.deskUrl}/push`),
+  receipts: deskReceipts(stack.deskUrl),
   seal: selfSignedSeal(),
   media: deskMediaStore(`${stack.deskUrl}/media`),
 });
