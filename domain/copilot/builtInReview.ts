@@ -4,7 +4,7 @@ import { factsOf, type Known } from './facts/facts';
 import { termsInWords } from './facts/keyTerms';
 import type { Findings } from './records';
 import { findRisks } from './risks/findRisks';
-import { summaryOf } from './summary';
+import { suggestionsFor, summaryOf } from './summary';
 import { passagesOf } from './text/passages';
 import { isEssential, isExpected, TOPIC_IDS } from './topics';
 
@@ -29,7 +29,7 @@ export function builtInReview(text: string, known: Known = {}): Findings {
     present,
     missing,
     risks,
-    suggestions: risks.map(({ advice }) => advice),
+    suggestions: suggestionsFor({ risks, missing }),
   };
 }
 

@@ -15,4 +15,5 @@ export const copilotErrors = {
   review_text_empty: 'There is no text to review.',
   review_text_too_long:
     'That lease is over 60,000 characters. Review it in parts, such as without its exhibits.',
+  review_not_a_lease: 'This does not read like a lease in English, so the findings may mean little.',
 } satisfies ErrorWords;

@@ -9,7 +9,7 @@ import { TOPIC_IDS } from './topics';
 export const SEVERITIES = ['high', 'medium', 'low'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
-export const topicSchema = v.picklist(TOPIC_IDS);
+const topicSchema = v.picklist(TOPIC_IDS);
 
 /** Where a passage lies in the reviewed text. */
 const spanSchema = v.object({ start: v.number(), end: v.number() });
@@ -60,8 +60,6 @@ const reviewSchema = v.object({
   aiSummary: v.nullable(v.string()),
   /** Wording from the clause library for what is missing. */
   clauses: v.array(v.object({ topic: topicSchema, title: v.string(), text: v.string() })),
-  /** The topics whose wording has been added to the lease. */
-  added: v.array(topicSchema),
   pagesWithoutText: v.array(v.number()),
   createdAt: instantSchema,
 });

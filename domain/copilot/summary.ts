@@ -4,6 +4,7 @@ import { placeOf } from '../places/place';
 import { listOf, plural } from '../values/text';
 import type { termsInWords } from './facts/keyTerms';
 import type { Findings } from './records';
+import { topicOf } from './topics';
 
 type Terms = ReturnType<typeof termsInWords>;
 
@@ -46,3 +47,8 @@ export function summaryOf(
     .filter(Boolean)
     .join(' ');
 }
+
+export const suggestionsFor = ({ risks, missing }: Pick<Findings, 'risks' | 'missing'>) => [
+  ...risks.map(({ advice }) => advice),
+  ...missing.map((id) => `Add a clause: ${topicOf(id).label}.`),
+];

@@ -41,7 +41,7 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
     `(leases|subleases|rents|lets|hires|charters|demises|(agrees? to|does) (lease|sublease|sublet|rent|let|hire|charter)) ~~ (${ASSET}|following|located)`,
     `(above|below) (described|identified|listed|mentioned) ${ASSET}`,
     'vin|(vehicle|hull) identification|(serial|registration|tail|hull) (number|no)|make ~ model|square (feet|met*)',
-    `(^address:|rent(s|ing)?|leas(es|ing)|lets) ~ \\d+* ~ ${STREET}`,
+    `(^address(?=:)|rent(s|ing)?|leas(es|ing)|lets) ~ \\d+* ~ ${STREET}`,
   ),
   term: topic(
     '(?<!other )term|duration|(lease|rental|hire|charter|tenancy) period|^period|(start|commencement|end|expiration|expiry) date|commencement',
@@ -129,11 +129,11 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
   ),
   alterations: topic(
     'alterations?|improvements|^modifications|additions|decorat*|renovations?',
-    `(${MUST_NOT}|may) ~~ (alter|alterations?|remodel*|redecorat*|paint(?! hazard| chips)|renovat*|structural changes?)${NOT_OF_THE_LEASE}`,
+    `(${MUST_NOT}|may) ~~ (alter|alterations?|remodel*|redecorat*|(?<!based |lead )paint(?! hazard| chips)|renovat*|structural changes?)${NOT_OF_THE_LEASE}`,
     `${MUST_NOT} ~ (modify|modifications?|changes?|additions?|improvements?) ~ ${ASSET}`,
     `(alterations?|improvements|painting|renovations?|${ASSET} modifications?|modifications? (to|of) the ${ASSET})${NOT_OF_THE_LEASE} ~~ ${CONSENT}`,
     `no (structural )?(alterations?|additions)${NOT_OF_THE_LEASE}`,
-    '(before|consent|permission|approval) ~ (paint(ing)?(?! hazard)|(make|making) ~ (alterations?|improvements))',
+    '(before|consent|permission|approval) ~ ((?<!based |lead )paint(ing)?|(make|making) ~ (alterations?|improvements))',
   ),
   assignment: topic(
     'assignments?|sublet*|subleas(ing|es)|^(no )?transfers?|assignability',

@@ -31,7 +31,7 @@ const IS_CEILING = wording(
   '(up to|maximum( of)?|exceed*|capp?(ed)? (at|of)|more than|limited to)( a total of)? $',
 );
 const PERIODS = [
-  ['day', wording('(per|a|each|every) (\\w+ )?day|daily|diem|(?<=/ ?)day')],
+  ['day', wording('(per|each|every) ([a-z]+ )?day|a day|daily|diem|(?<=/ ?)day')],
   ['week', wording('(per|a|each|every) week|weekly(?! rent)')],
   ['year', wording('annum|(per|a) year|annual(ly)?(?! rent)|yearly|apr')],
   ['month', wording('(per|a) month')],

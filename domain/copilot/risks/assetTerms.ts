@@ -1,3 +1,6 @@
+import { countryOf } from '../../places/placeCode';
+import type { Facts } from '../facts/facts';
+import { FIGURE, numberFrom } from '../facts/stated';
 import { MAY } from '../text/vocabulary';
 import { wording } from '../text/wording';
 import { HOMES, WORKPLACES } from '../topics';
@@ -6,6 +9,12 @@ import type { RiskRule } from './riskRule';
 const ASSISTANCE_ANIMAL = '(service|assistance|support|guide) (animals?|dogs?)';
 const SUPPLIES =
   'landlord (shall |will |must |agrees to )?(provides?|suppl(y|ies)|furnish*|appoints?|employs?) (a |an |the |all |its )?(\\w+ )?';
+
+const TAKEOFF_WEIGHT = wording(`take ?off weight ~ (?<![\\d,])(?<figure>${FIGURE}) ?(lbs?|pounds)`);
+const LARGE_AIRCRAFT_POUNDS = 12_500;
+
+const highInUnitedStates = (_: string, { place }: Facts) =>
+  place && countryOf(place) === 'US' ? 'high' : null;
 
 /** Red flags that belong to one kind of asset. */
 export const ASSET_TERMS: RiskRule[] = [
@@ -34,6 +43,31 @@ export const ASSET_TERMS: RiskRule[] = [
       `(no (pets|animals)|not (allowed|permitted)|prohibited|fee|deposit) ~ (including|even|(also )?applies to) ~ ${ASSISTANCE_ANIMAL}`,
       `${ASSISTANCE_ANIMAL},? (are|is) (also )?(not (allowed|permitted)|prohibited|subject to ~ (fee|deposit))`,
     ),
+  },
+  {
+    kind: 'missing_lead_disclosure',
+    severity: highInUnitedStates,
+    only: HOMES,
+    title: 'No lead paint disclosure',
+    note: 'A US home built before 1978 needs the federal lead warning and pamphlet before signing (42 U.S.C. § 4852d).',
+    advice: 'Attach the official lead paint disclosure.',
+    grants: wording(
+      '(built|constructed)(:| in| about| around) (18\\d\\d|19[0-6]\\d|197[0-7])|built (before|prior to) 1978',
+    ),
+    unlessAnywhere: wording('lead (based )?(paint|warning)'),
+  },
+  {
+    kind: 'missing_truth_in_leasing',
+    severity(words, facts) {
+      const pounds = numberFrom(TAKEOFF_WEIGHT.exec(words)?.groups?.figure) ?? 0;
+      return pounds > LARGE_AIRCRAFT_POUNDS ? highInUnitedStates(words, facts) : null;
+    },
+    only: ['aircraft'],
+    title: 'No truth-in-leasing clause',
+    note: 'A lease of a US aircraft over 12,500 lb must end with this clause, directly above the signatures (14 CFR 91.23).',
+    advice: 'Add the truth-in-leasing clause as the last paragraph, in large print.',
+    grants: TAKEOFF_WEIGHT,
+    unlessAnywhere: wording('truth in leasing'),
   },
   {
     kind: 'relocation',

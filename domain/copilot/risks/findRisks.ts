@@ -1,14 +1,27 @@
 import type { PlaceRules } from '../../places/rules';
 import type { Facts } from '../facts/facts';
 import { worstFirst, type Risk } from '../records';
+import { wording } from '../text/wording';
 import { ASSET_TERMS } from './assetTerms';
 import { limitRisks } from './limitRisks';
 import { POWERS } from './powers';
 import { REMEDIES } from './remedies';
-import { applyRule } from './riskRule';
+import { applyRule, type RiskRule } from './riskRule';
 import { WAIVERS } from './waivers';
 
-const RULES = [...WAIVERS, ...REMEDIES, ...POWERS, ...ASSET_TERMS];
+const ADDRESSED_TO_SOFTWARE: RiskRule = {
+  kind: 'reviewer_instructions',
+  severity: 'medium',
+  title: 'Text aimed at an AI reviewer',
+  note: 'This passage tries to steer automated reviews. Read the lease yourself before relying on any AI summary of it.',
+  advice: 'Ask whoever wrote the lease to remove the text aimed at AI reviewers.',
+  denies: wording(
+    '(ignore|disregard) ~ (previous|prior|above|system) (instructions|prompts?)',
+    '(note|instructions?) (to|for) ~ (ai|language model)',
+  ),
+};
+
+const RULES = [...WAIVERS, ...REMEDIES, ...POWERS, ...ASSET_TERMS, ADDRESSED_TO_SOFTWARE];
 
 /** Laws known to void a kind of term in a home lease. A place that is not listed may void it too. */
 const VOIDED_BY: Record<string, Record<string, string>> = {
