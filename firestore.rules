@@ -55,8 +55,23 @@ service cloud.firestore {
       allow read: if manages();
       allow get: if onLease(resource.data.leaseId) && lease(resource.data.leaseId).signedVersionId == id;
     }
-    match /templates/{id} { allow read: if owns(); }
+    match /draftings/{id} { allow read: if manages(); }
+    match /reminders/{id} { allow read: if manages(); }
+    match /templates/{id} {
+      allow read, delete: if owns();
+      allow create: if madeOnDevice(id) && isMe(incoming().ownerId)
+        && hasExactly(['id', 'ownerId', 'name', 'assetType', 'body', 'edits', 'answers', 'termMonths', 'createdAt'])
+        && filled(incoming().name, 120) && text(incoming().body, 60000) && text(incoming().createdAt, 24)
+        && incoming().assetType in ['home', 'apartment', 'condo', 'office', 'retail', 'vehicle', 'boat', 'aircraft', 'equipment', 'other']
+        && incoming().edits.keys().hasOnly(['changed', 'removed'])
+        && incoming().edits.changed is list && incoming().edits.changed.size() <= 200
+        && incoming().edits.removed is list && incoming().edits.removed.size() <= 200
+        && incoming().answers['values'] is map && incoming().answers['values'].size() <= 300
+        && (incoming().termMonths == null || incoming().termMonths is int);
+      allow update: if owns() && changesOnly(['name']) && filled(incoming().name, 120);
+    }
     match /reviews/{id} { allow read: if manages(); }
+    match /reviewTexts/{id} { allow get: if manages(); }
     match /signatureRequests/{id} { allow read: if manages(); }
     match /signers/{id} { allow read: if manages(); }
     match /auditEvents/{id} { allow read: if manages(); }
@@ -122,6 +137,53 @@ service cloud.firestore {
         && incoming().category in ['plumbing', 'electrical', 'climate', 'appliance', 'access', 'structure',
           'pests', 'grounds', 'signage', 'engine', 'tires', 'bodywork', 'interior', 'hull', 'rigging',
           'instruments', 'airframe', 'breakdown', 'damage', 'service', 'safety', 'other'];
+    }
+
+    // Expenses and saved calculations
+    function myProperty(id) { return anId(id) && isMe(property(id).ownerId); }
+    match /expenses/{id} {
+      function minorUnits(currency) {
+        return currency in ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'] ? 1000 : 100;
+      }
+      function sound() {
+        return hasExactly(['id', 'ownerId', 'propertyId', 'lessorId', 'currency', 'date', 'category', 'amount',
+            'note', 'receiptKey'])
+          && madeOnDevice(id) && isMe(incoming().ownerId) && text(incoming().note, 500)
+          && incoming().date.matches('(19|20|21)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])')
+          && incoming().amount is int && incoming().amount > 0
+          && incoming().amount <= 1000000 * minorUnits(incoming().currency)
+          && (incoming().receiptKey == null || ownPhoto(incoming().receiptKey))
+          && incoming().category in ['advertising', 'travel', 'cleaning', 'commissions', 'insurance',
+            'professional', 'management', 'mortgage_interest', 'other_interest', 'repairs', 'supplies',
+            'taxes', 'utilities', 'dues', 'other', 'improvements'];
+      }
+      function followsProperty() {
+        return myProperty(incoming().propertyId)
+          && incoming().lessorId == property(incoming().propertyId).lessorId
+          && incoming().currency == property(incoming().propertyId).currency;
+      }
+      allow read, delete: if owns();
+      allow create: if sound() && followsProperty();
+      allow update: if owns() && sound()
+        && (changesOnly(['date', 'category', 'amount', 'note', 'receiptKey']) || followsProperty());
+    }
+    match /calcResults/{id} {
+      function inputAt(place) {
+        let values = incoming().inputs.values();
+        return values.size() <= place || values[place] is number || text(values[place], 10);
+      }
+      allow read, delete: if owns();
+      allow create, update: if (missing() || owns()) && madeOnDevice(id) && isMe(incoming().ownerId)
+        && hasExactly(['id', 'ownerId', 'propertyId', 'kind', 'currency', 'inputs', 'output', 'createdAt'])
+        && (incoming().propertyId == null || myProperty(incoming().propertyId))
+        && incoming().kind in ['affordability', 'roi', 'proration', 'late-fee', 'renewal']
+        && incoming().currency.matches('[A-Z]{3}') && incoming().createdAt == request.time
+        && incoming().output.keys().hasOnly(['value']) && incoming().output.value is number
+        && incoming().inputs.size() <= 6
+        && incoming().inputs.keys().hasOnly(['rent', 'income', 'annualRent', 'annualExpenses', 'purchasePrice',
+          'from', 'to', 'dueDate', 'graceDays', 'lateFeeType', 'flatFee', 'feePercent', 'lateFeeCap',
+          'increasePercent'])
+        && inputAt(0) && inputAt(1) && inputAt(2) && inputAt(3) && inputAt(4) && inputAt(5);
     }
   }
 }

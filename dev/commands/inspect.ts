@@ -4,7 +4,7 @@ import { command } from './command';
 
 type Inspection = (args: string[]) => string | Promise<string>;
 
-const SUBJECTS = ['lease', 'schedule', 'review', 'import'];
+const SUBJECTS = ['lease', 'schedule', 'review', 'import', 'score'];
 
 command(async ([subject = '', ...args]) => {
   const [inspect] = SUBJECTS.includes(subject)

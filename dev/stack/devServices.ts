@@ -3,6 +3,7 @@ import { deskReceipts } from '../standIns/appStoreClient';
 import { deskMediaStore } from '../standIns/mediaClient';
 import { deskPush } from '../standIns/pushClient';
 import { selfSignedSeal } from '../standIns/seal';
+import { stripeSettings } from '../standIns/stripe/settings';
 import { movableClock } from './movableClock';
 import type { Stack } from './stack';
 
@@ -20,7 +21,7 @@ const aiSettings = ({ deskUrl }: Stack) =>
 
 /** The production adapters aimed at the desk, and local versions of the services that have no adapter. */
 export const devServices = (stack: Stack): Services => ({
-  ...servicesFromSettings({ ...mailSettings(stack), ...aiSettings(stack) }),
+  ...servicesFromSettings({ ...mailSettings(stack), ...aiSettings(stack), ...stripeSettings(stack) }),
   clock: movableClock(stack),
   push: deskPush(`${stack.deskUrl}/push`),
   receipts: deskReceipts(stack.deskUrl),
