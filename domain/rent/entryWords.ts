@@ -1,4 +1,4 @@
-import type { Lease } from '../leases/records';
+import type { Lease, Party } from '../leases/records';
 import { dayIn, lastDayIn, monthOf } from '../values/dates';
 import { listOf } from '../values/text';
 import type { AdjustmentEntry, Entry, PaymentEntry } from './entries';
@@ -42,5 +42,5 @@ export function titleOf(entry: Entry, { date }: Formats): string {
 export const destinationTitle = (entry: Entry | null, formats: Formats) =>
   entry ? titleOf(entry, formats) : 'Credit toward the next charge';
 
-export const tenantNames = ({ parties }: Pick<Lease, 'parties'>) =>
-  listOf(parties.filter((party) => party.role === 'tenant').map((party) => party.name));
+export const partyNames = ({ parties }: Pick<Lease, 'parties'>, role: Party['role']) =>
+  listOf(parties.filter((party) => party.role === role).map((party) => party.name));

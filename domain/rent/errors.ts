@@ -6,8 +6,6 @@ export const rentErrors = {
     `A ledger holds at most ${Number(limit).toLocaleString('en-US')} entries. Renew the lease to start a new one.`,
   entry_not_correctable: 'This entry cannot be changed by hand. Add a charge or a credit instead.',
   receipt_not_ready: 'A receipt is issued once the payment has succeeded.',
-  unit_already_leased: ({ title }) =>
-    `${title} already has a lease for some of those days. Record its move-out first, or change the dates.`,
   lease_renewed: 'This lease has been renewed. Make the change on the renewal.',
   lease_over: 'This tenancy is over, so its rent can no longer change.',
   deposit_settled: 'The deposit has been settled, so this can no longer change.',

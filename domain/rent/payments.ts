@@ -3,7 +3,7 @@ import { earlier, todayIn } from '../values/dates';
 import { sumOf, type Minor } from '../values/money';
 import { adjustmentTo, append, findEntry, type Book } from './book';
 import { adjustmentsOf, standingAmounts, wasDeclined } from './cancellations';
-import { newAdjustment, type PaymentEntry } from './entries';
+import { newAdjustment, type Entry, type PaymentEntry } from './entries';
 
 export type NewPayment = Omit<PaymentEntry, 'kind' | 'status' | 'receiptNumber'>;
 
@@ -36,10 +36,20 @@ export function findPayment(book: Pick<Book, 'entries'>, id: string): PaymentEnt
 
 /** Receipts count up within a lease, so that no two leases contend for a counter. */
 function nextReceiptNumber({ lease, entries }: Book) {
-  const issued = entries.filter((entry) => entry.kind === 'payment' && entry.receiptNumber).length;
+  const issued = entries.filter(hasReceipt).length;
   const series = lease.id.replace(/[\W_]/g, '').slice(-6).toUpperCase();
   return `${series}-${String(issued + 1).padStart(4, '0')}`;
 }
+
+const hasReceipt = (entry?: Entry): entry is PaymentEntry =>
+  entry?.kind === 'payment' && entry.receiptNumber !== null;
+
+/** The payments that have succeeded since the book was read. */
+export const newlyReceipted = ({ entries, stored }: Book) =>
+  entries
+    .filter((_, index) => !hasReceipt(stored[index]))
+    .filter(hasReceipt)
+    .filter(({ status }) => status === 'succeeded');
 
 function withStatus(book: Book, id: string, status: PaymentEntry['status']): Book {
   const payment = findPayment(book, id);
