@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { layout, radius, space } from '@/constants/tokens';
+import { folded } from '@/domain/values/sortKey';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Layout';
@@ -27,13 +28,6 @@ interface Props<Value extends OptionValue> extends OptionSource<Value> {
   onChange: (value: Value) => void;
   onClose: () => void;
 }
-
-const folded = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
 
 function OptionRow({ label, hint, icon, checked, onPress }: ChoiceProps) {
   const { tones } = useTheme();

@@ -2,6 +2,7 @@ export { ChoiceField, ChoiceInput, MultiChoiceField, MultiChoiceInput } from './
 export { DateField, DateInput } from './DateField';
 export { FieldFrame } from './FieldFrame';
 export { FormError } from './FormError';
+export { FormSheet } from './FormSheet';
 export { MoneyField, MoneyInput, NumberField, NumberInput } from './NumberField';
 export { OptionSheet } from './OptionSheet';
 export { SelectField, SelectInput } from './SelectField';

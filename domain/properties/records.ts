@@ -45,12 +45,14 @@ export const propertyDetailsSchema = v.object({
   lessorId: idSchema,
 });
 
+export type PropertyDetails = v.InferOutput<typeof propertyDetailsSchema>;
+
 const propertySchema = v.object({
   id: idSchema,
   ownerId: idSchema,
   ...propertyDetailsSchema.entries,
   unitCount: v.number(),
-  /** The name in lower case, which lists are ordered by. */
+  /** The name as lists order it. */
   sortName: v.string(),
   searchTerms: searchTermsSchema,
   createdAt: instantSchema,
@@ -64,11 +66,15 @@ export const unitDetailsSchema = v.object({
   marketRent: v.nullable(amountSchema),
 });
 
+export type UnitDetails = v.InferOutput<typeof unitDetailsSchema>;
+
 const unitSchema = v.object({
   id: idSchema,
   ownerId: idSchema,
   propertyId: idSchema,
   ...unitDetailsSchema.entries,
+  /** The label as lists order it. No two units of a property share one. */
+  sortLabel: v.string(),
 });
 export type Unit = v.InferOutput<typeof unitSchema>;
 export const units = defineCollection('units', unitSchema);

@@ -1,27 +1,36 @@
 import * as operations from '@/domain/properties/operations';
 import { lessors, properties, units } from '@/domain/properties/records';
-import { searchTermsFor } from '@/domain/values/search';
+import { propertyFields, unitFields } from '@/domain/properties/storedFields';
 import { derivedId } from '../core/hashes';
 import { handle } from '../core/job';
+import { requirePropertyRoom } from '../plan/gates';
+import { requireMarketRent, requireUnitsAllowed } from './unitChecks';
 
-export const createProperty = handle(operations.createProperty, (input, { store, uid, now }) =>
-  store.transact(async (tx) => {
+export const createProperty = handle(operations.createProperty, (input, context) =>
+  context.store.transact(async (tx) => {
+    const { uid: ownerId, now } = context;
     const { requestId, units: newUnits, ...details } = input;
-    const propertyId = derivedId('property', uid, requestId);
+    const propertyId = derivedId('property', ownerId, requestId);
     if (await tx.get(properties, propertyId)) return { propertyId };
-    await tx.owned(lessors, details.lessorId, uid);
+    await tx.owned(lessors, details.lessorId, ownerId);
+    requireUnitsAllowed(details.assetType, newUnits.length);
+    newUnits.forEach((unit) => requireMarketRent(unit, details.currency));
+    await requirePropertyRoom(tx, context, ownerId);
 
     tx.create(properties, {
-      ...details,
+      ...propertyFields(details),
       id: propertyId,
-      ownerId: uid,
+      ownerId,
       unitCount: newUnits.length,
-      sortName: details.name.toLowerCase(),
-      searchTerms: searchTermsFor(details.name, details.address, details.identifier),
       createdAt: now,
     });
     newUnits.forEach((unit, position) =>
-      tx.create(units, { ...unit, id: derivedId('unit', propertyId, position), ownerId: uid, propertyId }),
+      tx.create(units, {
+        ...unitFields(unit),
+        id: derivedId('unit', propertyId, position),
+        ownerId,
+        propertyId,
+      }),
     );
     return { propertyId };
   }),
