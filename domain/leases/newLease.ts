@@ -1,17 +1,14 @@
 import { unitTitle, type Property, type Unit } from '../properties/records';
 import type { Instant } from '../values/dates';
 import { searchTermsFor } from '../values/search';
-import type { Lease, Party } from './records';
-import type { LeaseTerms } from './terms';
+import type { Lease, LeaseVersion } from './records';
 
-interface Agreed {
-  terms: LeaseTerms;
-  parties: Party[];
-}
+type Agreed = Pick<LeaseVersion, 'terms' | 'parties' | 'jurisdiction'>;
 
 /** The fields of a lease that follow from one of its versions. */
-export const fieldsFromVersion = (title: string, { terms, parties }: Agreed) => ({
+export const fieldsFromVersion = (title: string, { terms, parties, jurisdiction }: Agreed) => ({
   ...terms,
+  ...(jurisdiction && { jurisdiction }),
   parties,
   searchTerms: searchTermsFor(
     title,

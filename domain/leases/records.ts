@@ -3,9 +3,10 @@ import { assetTypeSchema } from '../assets/assetType';
 import { defineCollection } from '../data/collection';
 import { placeCodeSchema } from '../places/placeCode';
 import { billingSchema } from '../rent/billing';
-import { instantSchema, timeZoneSchema } from '../values/dates';
+import { dateSchema, instantSchema, timeZoneSchema } from '../values/dates';
 import { searchTermsSchema } from '../values/search';
 import { emailSchema, idSchema, nameSchema, phoneSchema } from '../values/text';
+import { draftingSchema } from './drafting';
 import { termsSchema } from './terms';
 
 export const LEASE_STATUSES = ['draft', 'out_for_signature', 'signed', 'active', 'ended', 'voided'] as const;
@@ -69,9 +70,42 @@ const leaseVersionSchema = v.object({
   frozen: v.boolean(),
   terms: termsSchema,
   parties: v.array(partySchema),
+  jurisdiction: v.optional(placeCodeSchema),
+  /** What made this version: "Edited “Pets”". */
+  summary: v.optional(v.string()),
   createdAt: instantSchema,
 });
 export type LeaseVersion = v.InferOutput<typeof leaseVersionSchema>;
 export const leaseVersions = defineCollection('leaseVersions', leaseVersionSchema, {
   unindexed: ['body', 'terms', 'parties'],
 });
+
+/** A version's answers and edits, under its id. Tenants can read a signed version, so these are kept apart. */
+export const draftings = defineCollection(
+  'draftings',
+  v.object({ id: idSchema, managerId: idSchema, leaseId: idSchema, ...draftingSchema.entries }),
+  { unindexed: Object.keys(draftingSchema.entries) },
+);
+
+/** Prescribed wording that a manager pasted once, for each later lease that needs it. */
+export const officialTexts = defineCollection(
+  'officialTexts',
+  v.object({ id: idSchema, managerId: idSchema, itemId: v.string(), text: v.string() }),
+  { unindexed: ['text'] },
+);
+
+const reminderSchema = v.object({
+  id: idSchema,
+  managerId: idSchema,
+  leaseId: idSchema,
+  leaseTitle: v.string(),
+  dueDate: dateSchema,
+  title: v.string(),
+  detail: v.string(),
+  cite: v.string(),
+  done: v.boolean(),
+  /** Null once the manager has been told. */
+  notifyAt: v.nullable(instantSchema),
+});
+export type LeaseReminder = v.InferOutput<typeof reminderSchema>;
+export const reminders = defineCollection('reminders', reminderSchema, { unindexed: ['detail'] });

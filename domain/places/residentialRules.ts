@@ -1,4 +1,4 @@
-import type { AssetType } from '../assets/assetType';
+import { FAMILIES, type AssetType } from '../assets/assetType';
 import { placeOf } from './place';
 import type { PlaceRules } from './rules';
 import { ABROAD_DISCLOSURES, ABROAD_TOPICS } from './tables/abroad';
@@ -8,7 +8,6 @@ import { US_DISCLOSURES } from './tables/unitedStatesDisclosures';
 const AS_OF = '2027-01-07';
 const TOPICS = { ...US_TOPICS, ...ABROAD_TOPICS };
 const DISCLOSURES = { ...US_DISCLOSURES, ...ABROAD_DISCLOSURES };
-const DWELLINGS: AssetType[] = ['home', 'apartment', 'condo'];
 
 export const CHECKED_PLACES = Object.keys(TOPICS);
 
@@ -21,4 +20,4 @@ export function residentialRules(code: string): PlaceRules | null {
 
 /** The rules that bind a lease or property. Residential rules never touch commercial space or goods. */
 export const rulesFor = ({ assetType, jurisdiction }: { assetType: AssetType; jurisdiction: string }) =>
-  DWELLINGS.includes(assetType) ? residentialRules(jurisdiction) : null;
+  FAMILIES[assetType] === 'residential' ? residentialRules(jurisdiction) : null;

@@ -1,0 +1,101 @@
+import { withValues, type Answers } from '../drafting/answers';
+import { assembleLease } from '../drafting/assembleLease';
+import { placeOf } from '../places/place';
+import { readAmount } from '../values/typedNumbers';
+import { phrasePattern } from './masking';
+import { particularsOf, privacyOf, spellingsOf, type Particular } from './particulars';
+import { variable } from './variables';
+
+const CUE_DISTANCE = 80;
+const MAIN_SUMS = ['rent amount', 'deposit'];
+
+type Pass = [pattern: RegExp, replace: (found: string, position: number, text: string) => string];
+
+function privatePasses(particulars: Particular[], answers: Answers): Pass[] {
+  const wholes = particulars
+    .filter(privacyOf)
+    .flatMap((particular) =>
+      spellingsOf(particular).map((spelling) => ({ name: particular.name, spelling })),
+    );
+  const standardText = wholes.reduce(
+    (text, { spelling }) => text.replaceAll(spelling, ''),
+    assembleLease(withValues(answers, { specialTerms: '', houseRules: '' }))
+      .sections.map(({ text }) => text)
+      .join(' '),
+  );
+  // "Maria" stands for Maria Lopez, but "Equipment" does not stand for Acme Equipment LLC.
+  const parts = particulars
+    .filter((particular) => privacyOf(particular) === 'name')
+    .flatMap(({ name, value }) =>
+      (String(value).match(/\p{Lu}[\p{L}'’-]+/gu) ?? []).map((spelling) => ({ name, spelling })),
+    )
+    .filter(({ spelling }) => !phrasePattern(spelling, 'u').test(standardText));
+  return [
+    ...wholes
+      .sort((a, b) => b.spelling.length - a.spelling.length)
+      .map(({ name, spelling }): Pass => [phrasePattern(spelling), () => variable(name)]),
+    ...parts.map(({ name, spelling }): Pass => [phrasePattern(spelling, 'gu'), () => variable(name)]),
+  ];
+}
+
+/** Rent and deposit are often the same sum, so the nearest word that names one of them decides. */
+function amountPass(particulars: Particular[], { currency, jurisdiction }: Answers): Pass {
+  const number = '\\d(?:[\\d,.]{0,14}\\d)?';
+  const pattern = new RegExp(
+    `(?:[A-Z]{0,2}\\p{Sc}|${currency}) ?${number}|\\b${number} ?(?:€|dollars|euros|${currency})`,
+    'gu',
+  );
+  function replace(written: string, position: number, text: string) {
+    const sum = readAmount(written.replace(/[a-z]/gi, ''), currency, placeOf(jurisdiction).locale);
+    const equal = particulars.filter(
+      ({ question, value }) => question.kind === 'money' && sum.ok && value === sum.value,
+    );
+    const distanceTo = ({ name }: Particular) => {
+      const mentions = [...text.matchAll(phrasePattern(name.replace(/ (amount|\d).*/, '')))];
+      const between = mentions.map(({ index }) =>
+        text.slice(Math.min(index, position), Math.max(index, position)),
+      );
+      return Math.min(
+        ...between.filter((words) => !/[.;]\s|\n/.test(words)).map(({ length }) => length),
+        CUE_DISTANCE,
+      );
+    };
+    const [nearest] = [...equal].sort((a, b) => distanceTo(a) - distanceTo(b));
+    if (!nearest) return written;
+    const certain =
+      distanceTo(nearest) < CUE_DISTANCE || (equal.length === 1 && MAIN_SUMS.includes(nearest.name));
+    return certain ? variable(nearest.name) : written;
+  }
+  return [pattern, replace];
+}
+
+/**
+ * Turns a lease's parties, addresses, dates and amounts in a text back into variables. Given the answers
+ * that will replace them, it touches only those that differ.
+ */
+export function variableFinder(answers: Answers, next?: Answers) {
+  const staying = next ? particularsOf(next) : [];
+  const particulars = particularsOf(answers).filter(
+    ({ name, value }) => !staying.some((other) => other.name === name && other.value === value),
+  );
+  const changing = new Set(particulars.map(({ name }) => variable(name)));
+  const [sums, nameSum] = amountPass(particularsOf(answers), answers);
+  const passes: Pass[] = [
+    [
+      sums,
+      (written, ...where) =>
+        changing.has(nameSum(written, ...where)) ? nameSum(written, ...where) : written,
+    ],
+    ...privatePasses(particulars, answers),
+  ];
+  const isInVariable = (text: string, position: number) =>
+    text.lastIndexOf('{{', position) > text.lastIndexOf('}}', position);
+  return (text: string) =>
+    passes.reduce(
+      (current, [pattern, replace]) =>
+        current.replace(pattern, (found: string, position: number) =>
+          isInVariable(current, position) ? found : replace(found, position, current),
+        ),
+      text,
+    );
+}
