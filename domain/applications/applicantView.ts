@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { consentSchema } from '../signing/consent';
-import { unfinishedFormSchema } from './form';
-import { offerSchema, type Application, type ApplicationLink } from './records';
+import { blankForm, unfinishedFormSchema, type ApplicationForm } from './form';
+import { offerSchema, type Application } from './records';
 
 const ownApplicationSchema = v.object({
   email: v.string(),
@@ -20,12 +20,14 @@ export const applicantViewSchema = v.object({
 });
 export type ApplicantView = v.InferOutput<typeof applicantViewSchema>;
 
-export function applicantViewOf(
-  { offer, open }: ApplicationLink,
-  application: Application | null,
-): ApplicantView {
-  if (!application) return { offer, open, application };
-  const { email, status, decision, form, authorization, consent } = application;
+export function ownApplicationOf(application: Application, draft?: ApplicationForm): OwnApplication {
+  const { applicantName, email, status, decision, authorization, consent } = application;
   const stage = decision?.outcome ?? (status === 'invited' ? 'unfinished' : 'in_review');
-  return { offer, open, application: { email, stage, form, authorization, consent } };
+  return {
+    email,
+    stage,
+    form: application.form ?? draft ?? blankForm(applicantName),
+    authorization,
+    consent,
+  };
 }

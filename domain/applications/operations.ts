@@ -17,7 +17,7 @@ import { reportSchema } from './report';
 const ofLink = { token: tokenSchema };
 const ofApplication = { applicationId: idSchema };
 
-export const applicantSchema = v.object({ name: nameSchema, email: emailSchema });
+const applicantSchema = v.object({ name: nameSchema, email: emailSchema });
 
 const certified = v.pipe(v.boolean(), v.value(true, 'Certify your purpose to continue.'));
 
@@ -127,7 +127,7 @@ export const submitApplication = defineOperation({
   access: 'public',
   perHour: 20,
   input: v.object({ ...ofLink, form: finishedFormSchema }),
-  output: applicantViewSchema,
+  output: noOutput,
 });
 
 export const authorizeScreening = defineOperation({
@@ -139,12 +139,12 @@ export const authorizeScreening = defineOperation({
     agreed: v.pipe(v.boolean(), v.value(true, 'Check the box to authorize screening.')),
     signedName: requiredLine(120, 'Type your name to sign.'),
   }),
-  output: applicantViewSchema,
+  output: noOutput,
 });
 
 export const withdrawAuthorization = defineOperation({
   name: 'withdrawAuthorization',
   access: 'public',
   input: v.object(ofLink),
-  output: applicantViewSchema,
+  output: noOutput,
 });

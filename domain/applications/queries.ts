@@ -1,5 +1,5 @@
 import { defineQuery } from '../data/query';
-import { applicationLinks, applications, screeningRecords } from './records';
+import { applicationLinks, applications, applicationTokens, screeningRecords } from './records';
 
 export const linksOfManager = defineQuery(applicationLinks, {
   where: { managerId: '==', propertyId: '==?' },
@@ -17,3 +17,5 @@ export const recordsOfApplication = defineQuery(screeningRecords, {
   where: { managerId: '==', applicationId: '==' },
   orderBy: ['at', 'desc'],
 });
+
+export const tokensByExpiry = defineQuery(applicationTokens, { where: {}, orderBy: ['expiresAt', 'asc'] });

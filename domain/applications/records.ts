@@ -6,7 +6,7 @@ import { consentSchema } from '../signing/consent';
 import { instantSchema, timeZoneSchema } from '../values/dates';
 import { amountOrZeroSchema, amountSchema, currencySchema } from '../values/money';
 import { emailSchema, idSchema, nameSchema, textUpTo } from '../values/text';
-import { unfinishedFormSchema } from './form';
+import { finishedFormSchema, unfinishedFormSchema } from './form';
 import { reportSchema } from './report';
 
 /** What is on offer, as applicants see it. */
@@ -61,11 +61,11 @@ const applicationSchema = v.object({
   linkId: idSchema,
   applicantName: nameSchema,
   email: emailSchema,
-  /** The mail server refused the latest e-mail to the applicant. */
+  /** The mail server has not accepted the latest e-mail to the applicant. */
   undelivered: v.boolean(),
   /** Monthly; 0 until it is submitted. */
   income: amountOrZeroSchema,
-  form: unfinishedFormSchema,
+  form: v.nullable(finishedFormSchema),
   /** What the applicant is asked to agree to, fixed here so that what is stored is what was shown. */
   authorization: consentSchema,
   consent: v.boolean(),
@@ -81,6 +81,13 @@ export type Application = v.InferOutput<typeof applicationSchema>;
 export const applications = defineCollection('applications', applicationSchema, {
   unindexed: ['offer', 'form', 'authorization', 'screening', 'result', 'decision'],
 });
+
+/** Answers not yet submitted, under their application's id, where the manager cannot read them. */
+export const applicationDrafts = defineCollection(
+  'applicationDrafts',
+  v.object({ id: idSchema, managerId: idSchema, email: emailSchema, form: unfinishedFormSchema }),
+  { unindexed: ['form'] },
+);
 
 /** Proof of what was agreed or told, word for word. It outlasts the application, as the FCRA requires. */
 const screeningRecordSchema = v.object({

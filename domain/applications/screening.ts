@@ -14,18 +14,38 @@ export function requireScreenable(application: Application) {
   if (!application.consent) throw new AppError('no_consent');
 }
 
-/** Once an order has been placed, or asked after again. */
-export const awaitingReport = (application: Application, askedAt: Instant): Application => ({
-  ...application,
-  status: 'screening',
-  screening: { eventIds: [], ...application.screening, state: 'waiting', note: '', askedAt },
-});
+export function awaitingReport(application: Application, askedAt: Instant): Application {
+  if (application.result) return application;
+  const eventIds = application.screening?.eventIds ?? [];
+  return {
+    ...application,
+    status: 'screening',
+    screening: { state: 'waiting', note: '', askedAt, eventIds },
+  };
+}
 
-export const withReport = (application: Application, result: Report): Application => ({
+/** No reference means that the agency did not answer the order. Its callback may have come all the same. */
+export function afterOrder(application: Application, reference?: string): Application {
+  const { screening } = application;
+  if (reference) return { ...application, screeningRef: reference };
+  if (screening?.state !== 'waiting') return application;
+  return {
+    ...application,
+    screening: { ...screening, state: 'failed', note: 'The agency could not be reached.' },
+  };
+}
+
+const withReport = (application: Application, result: Report): Application => ({
   ...application,
   status: application.decision ? application.status : 'complete',
   result,
 });
+
+/** A manager may correct their own summary, but never what an agency reported. */
+export function withRecordedReport(application: Application, report: Report) {
+  if (application.screening?.state === 'complete') throw new AppError('report_received');
+  return withReport({ ...application, screening: null }, report);
+}
 
 /** Null when the update is a repeat, comes after the report, or is about no order of this application's. */
 export function afterUpdate(application: Application, update: ScreeningUpdate): Application | null {

@@ -1,8 +1,9 @@
 import { electronicRecordsDisclosures, type Consent } from '../signing/consent';
 import { formatDate } from '../values/dates';
 import { listOf } from '../values/text';
+import { isAdverseAction } from './decide';
 import { checksFor } from './localRules';
-import type { Decision, Offer } from './records';
+import type { Application, Decision, Offer } from './records';
 import type { Agency, Report } from './report';
 
 export function screeningAuthorization(offer: Offer, agency: Agency | null): Consent {
@@ -14,8 +15,11 @@ export function screeningAuthorization(offer: Offer, agency: Agency | null): Con
   };
 }
 
+export const WITHDRAWAL =
+  'I withdraw my authorization. No report may be ordered from now on, but one already ordered is not recalled.';
+
 /** The permissible purpose that 15 U.S.C. § 1681b(f) has the user of a report certify. */
-export const purposeCertification = (applicantName: string, offer: Offer) =>
+export const purposeCertification = ({ applicantName, offer }: Application) =>
   `I certify that ${applicantName} has applied to lease ${offer.title} and has authorized this report, and that I will use it only to decide that application.`;
 
 function scoreParagraphs({ agency, date, score, scoreRange, scoreFactors }: Report) {
@@ -41,10 +45,12 @@ const OUTCOMES = {
   declined: 'has been declined.',
 };
 
-/** The letter to the applicant. With a report, it is the adverse action notice. */
-export function decisionLetter(offer: Offer, { outcome, message }: Decision, report: Report | null) {
+/** The letter to the applicant. When a report counted against them, it is the adverse action notice. */
+export function decisionLetter(offer: Offer, decision: Decision, result: Report | null) {
+  const { outcome, message } = decision;
+  const report = isAdverseAction(decision) ? result : null;
   return {
-    heading: report ? 'Notice of adverse action' : 'Your application has been decided',
+    heading: report ? 'Notice of adverse action' : 'A decision on your application',
     paragraphs: [
       `Your application to ${offer.lessorName} for ${offer.title} ${OUTCOMES[outcome]}`,
       ...(message ? [message] : []),

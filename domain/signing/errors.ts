@@ -9,6 +9,7 @@ export const signingErrors = {
   request_completed: 'Everyone has already signed this lease.',
   already_signed: ({ name }) => `${name} has already signed.`,
   hash_mismatch: 'The document does not match the version that was sent, so signing is blocked.',
+  nothing_to_sign: 'This lease is not waiting for your signature.',
   not_sendable: 'Only a draft can be sent for signature.',
   newer_version: 'This lease has been edited since you opened it. Review the latest version before sending.',
   version_already_out: 'This version is already out for signature.',

@@ -5,9 +5,9 @@ import { emailSchema, idSchema, lineUpTo, requestIdSchema, requiredLine, tokenSc
 import { codeSchema } from './code';
 import { inviteesSchema } from './invitees';
 import { markSchema } from './mark';
-import { progressSchema, signerViewSchema } from './signerView';
+import { signerViewSchema } from './signerView';
 
-const LONGEST_REASON = 500;
+export const LONGEST_REASON = 500;
 
 const ofLink = { token: tokenSchema };
 const ofRequest = { signatureRequestId: idSchema };
@@ -71,7 +71,7 @@ export const signInApp = defineOperation({
   access: 'manager',
   perHour: 120,
   input: v.object({ leaseId: idSchema, ...signatureInputSchema.entries }),
-  output: progressSchema,
+  output: noOutput,
 });
 
 export const getUnsignedPdf = defineOperation({
@@ -87,6 +87,7 @@ export const getSignedPdf = defineOperation({
   name: 'getSignedPdf',
   access: 'member',
   heavy: true,
+  perHour: 300,
   input: v.object({ leaseId: idSchema }),
   output: fileSchema,
 });
@@ -102,7 +103,7 @@ export const markViewed = defineOperation({
   name: 'markViewed',
   access: 'public',
   input: v.object(ofLink),
-  output: progressSchema,
+  output: noOutput,
 });
 
 export const signByLink = defineOperation({
@@ -110,7 +111,7 @@ export const signByLink = defineOperation({
   access: 'public',
   perHour: 30,
   input: v.object({ ...ofLink, ...signatureInputSchema.entries }),
-  output: progressSchema,
+  output: noOutput,
 });
 
 export const declineToSign = defineOperation({
@@ -118,7 +119,7 @@ export const declineToSign = defineOperation({
   access: 'public',
   perHour: 30,
   input: v.object({ ...ofLink, reason: requiredLine(LONGEST_REASON, 'Say why you are declining.') }),
-  output: progressSchema,
+  output: noOutput,
 });
 
 /** The finished PDF, or until there is one an unsigned copy to read and keep. */
@@ -149,7 +150,6 @@ export const verifyCertificate = defineOperation({
       intact: v.boolean(),
       sha256: v.string(),
       pdfSha256: v.nullable(v.string()),
-      sealed: v.boolean(),
       timeZone: v.string(),
       sentAt: instantSchema,
       signatures: v.array(v.object({ role: v.string(), signedAt: instantSchema })),

@@ -1,6 +1,6 @@
 import { defineQuery } from '../data/query';
 import { leases } from '../leases/records';
-import { auditEvents, signatureRequests, signers } from './records';
+import { auditEvents, signatureRequests, signers, signingLinks } from './records';
 
 export const requestsOfLease = defineQuery(signatureRequests, {
   where: { managerId: '==', leaseId: '==' },
@@ -28,6 +28,8 @@ export const eventsOfRequest = defineQuery(auditEvents, {
   where: { managerId: '==', requestId: '==' },
   orderBy: ['sequence', 'asc'],
 });
+
+export const linksByExpiry = defineQuery(signingLinks, { where: {}, orderBy: ['expiresAt', 'asc'] });
 
 export const leasesHoldingUnit = defineQuery(leases, {
   where: { unitId: '==', status: 'in' },

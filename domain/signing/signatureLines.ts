@@ -1,6 +1,7 @@
 import type { SignatureBlock } from '../document/document';
 import type { Instant } from '../values/dates';
 import type { Mark } from './mark';
+import { signsFor } from './parties';
 import type { Invitee } from './records';
 
 export const ROLE_LABELS = { tenant: 'Tenant', guarantor: 'Guarantor', lessor: 'Owner' };
@@ -22,9 +23,7 @@ export const roleLabel = (blocks: readonly SignatureBlock[], role: Invitee['role
 export function signatureLines(blocks: readonly SignatureBlock[], signatories: readonly Signatory[]) {
   const unplaced = [...signatories];
   const named = blocks.map((block): SignatureLine => {
-    const index = unplaced.findIndex(
-      ({ role, name, party }) => role === block.role && (party || name) === block.name,
-    );
+    const index = unplaced.findIndex((signatory) => signsFor(signatory, block));
     const [signer] = index < 0 ? [] : unplaced.splice(index, 1);
     if (!signer) return { ...block, signerId: null, mark: null, signedAt: null };
     const isNamed = signer.name === block.name || block.capacity.includes(signer.name);

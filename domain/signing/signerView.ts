@@ -10,7 +10,7 @@ const signatorySchema = v.object({
 });
 
 /** All that a signer may know of a request. The others' addresses and devices stay out of it. */
-export const progressSchema = v.object({
+const progressSchema = v.object({
   ...v.pick(signatureRequestSchema, [
     'title',
     'versionNumber',

@@ -12,7 +12,7 @@ export interface ScreeningOrder {
   checks: Check[];
 }
 
-/** A consumer reporting agency. It answers an order later, by calling the `screeningCallback` function. */
+/** A consumer reporting agency. It answers an order later, with a request to `hooks/screening`. */
 export interface ScreeningService {
   agency: Agency;
   /** An `orderId` that it has seen places no second order: the first is resumed and its news sent again. */

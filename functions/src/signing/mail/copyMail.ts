@@ -1,0 +1,44 @@
+import type { Contact } from '@/domain/signing/consent';
+import { defineMail } from '../../outgoing/defineMail';
+import { pdfName } from '../../pdf/makePdf';
+import { issueLink, LINK_DAYS } from '../links';
+import { loadSigning } from '../loadSigning';
+import { readPdf, signedTitleOf } from '../pdfChunks';
+import { saveStep } from '../saveStep';
+
+export const copyMail = defineMail<{ requestId: string; to: Contact }>({
+  kind: 'signedCopy',
+
+  async write({ requestId, to }, context) {
+    const { request, signers } = await loadSigning(context.store, requestId);
+    const signer = signers.find(({ email, inApp }) => email === to.email && !inApp);
+    const content = await readPdf(context.store, request);
+    return {
+      to,
+      replyTo: request.sender,
+      subject: `Your signed lease for ${request.title}`,
+      heading: 'Everyone has signed',
+      paragraphs: [
+        'The signed lease is attached, with its certificate of completion. Keep it for your records.',
+      ],
+      facts: [
+        { label: 'Lease', value: request.title },
+        { label: 'Verification code', value: request.code },
+      ],
+      attachments: [{ filename: pdfName(signedTitleOf(request)), contentType: 'application/pdf', content }],
+      ...(signer && {
+        action: { label: 'View the signed lease', url: await issueLink(context, signer) },
+        footnote: `This link works for ${LINK_DAYS} days. After that, open it to ask for a new one.`,
+      }),
+    };
+  },
+
+  async report({ requestId, to }, outcome, { store, now }) {
+    if (outcome === 'delayed') return;
+    const type = outcome === 'delivered' ? 'copy_mailed' : 'not_delivered';
+    await store.transact(async (tx) => {
+      const signing = await loadSigning(tx, requestId);
+      saveStep(tx, { ...signing, happenings: [{ type, at: now, ...to }] }, signing.signers);
+    });
+  },
+});
