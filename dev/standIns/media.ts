@@ -11,13 +11,7 @@ function filesIn(folder: string) {
   return express
     .Router()
     .use((request, response, next) => {
-      response.set({
-        'access-control-allow-origin': '*',
-        'access-control-allow-methods': 'GET, PUT, DELETE',
-        'access-control-allow-headers': 'content-type',
-      });
       if (!v.is(mediaKeySchema, request.path.slice(1))) response.sendStatus(400);
-      else if (request.method === 'OPTIONS') response.sendStatus(204);
       else next();
     })
     .put('/*key', express.raw({ limit: MAX_MEDIA_BYTES }), async (request, response) => {

@@ -12,8 +12,8 @@ export interface MediaStore {
   remove(key: string): Promise<void>;
 }
 
-export const mediaKeySchema = v.pipe(v.string(), v.regex(/^[\w-]{1,128}\/[\w-]{1,128}\.(jpg|png)$/));
+export const mediaKeySchema = v.pipe(v.string(), v.regex(/^[\w-]{1,128}\/[\w-]{1,128}\.(jpg|svg)$/));
 
 /** A key begins with whoever added the image, so nobody can attach, or have deleted, another's. */
-export const mediaKey = (ownerId: string, id: string, format: 'jpg' | 'png') => `${ownerId}/${id}.${format}`;
+export const mediaKey = (ownerId: string, id: string, format: 'jpg' | 'svg') => `${ownerId}/${id}.${format}`;
 export const ownsMedia = (ownerId: string, key: string) => key.startsWith(`${ownerId}/`);

@@ -50,6 +50,7 @@ const threadSchema = v.object({
   managerId: idSchema,
   leaseId: idSchema,
   title: v.string(),
+  tenantNames: v.string(),
   participants: v.array(participantSchema),
   participantIds: v.array(idSchema),
   unreadBy: v.array(idSchema),

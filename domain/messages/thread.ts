@@ -11,6 +11,12 @@ type Reader = Omit<Participant, 'unread'>;
 /** A tenant can open a lease only once it is signed, so that is when its thread opens. */
 export const TENANCY_STATUSES = ['signed', 'active', 'ended'] as const;
 
+export const isTenancy = (lease: Pick<Lease, 'status'>) =>
+  TENANCY_STATUSES.some((status) => status === lease.status);
+
+export const tenantNamesOf = ({ parties }: Pick<Lease, 'parties'>) =>
+  listOf(parties.filter(({ role }) => role === 'tenant').map(({ name }) => name));
+
 export const participantIdsOf = (lease: Pick<Lease, 'managerId' | 'memberIds'>) => [
   ...new Set([lease.managerId, ...lease.memberIds]),
 ];
@@ -41,7 +47,7 @@ export const unreadFor = (reader: Reader, latest: readonly Message[]) =>
 
 /** Worked out afresh from the newest messages, so events that repeat or arrive out of order cannot skew it. */
 export function summarizeThread(
-  lease: Pick<Lease, 'id' | 'managerId' | 'title'>,
+  lease: Pick<Lease, 'id' | 'managerId' | 'title' | 'parties'>,
   readers: readonly Reader[],
   latest: readonly Message[],
 ): Thread | null {
@@ -53,6 +59,7 @@ export function summarizeThread(
     managerId: lease.managerId,
     leaseId: lease.id,
     title: lease.title,
+    tenantNames: tenantNamesOf(lease),
     participants,
     participantIds: participants.map(({ id }) => id),
     unreadBy: participants.filter(({ unread }) => unread > 0).map(({ id }) => id),
@@ -69,3 +76,12 @@ export function readStateOf(message: Message, participants: readonly Participant
   if (readers.length === 0) return 'Sent';
   return others.length === 1 ? 'Read' : `Read by ${listOf(readers.map(({ name }) => name))}`;
 }
+
+export const unreadIn = (thread: Thread, userId: string) =>
+  thread.participants.find(({ id }) => id === userId)?.unread ?? 0;
+
+/** Who is on the other side: the tenants for a manager, the manager for a tenant. */
+export const counterpartIn = (thread: Thread, userId: string) =>
+  userId === thread.managerId
+    ? thread.tenantNames
+    : (thread.participants.find(({ id }) => id === thread.managerId)?.name ?? 'Your manager');

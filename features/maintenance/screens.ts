@@ -1,1 +1,3 @@
-export {};
+export { MaintenanceScreen } from './MaintenanceScreen';
+export { NewRequestScreen } from './NewRequestScreen';
+export { RequestScreen } from './RequestScreen';

@@ -1,1 +1,2 @@
-export {};
+export { InboxScreen } from './InboxScreen';
+export { ThreadScreen } from './ThreadScreen';

@@ -1,1 +1,2 @@
-export {};
+export { NotificationSettingsScreen } from './NotificationSettingsScreen';
+export { NotificationsScreen } from './NotificationsScreen';

@@ -1,0 +1,150 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import {
+  ChoiceField,
+  FormError,
+  SelectField,
+  submitWith,
+  TextField,
+  useSchemaForm,
+} from '@/components/forms';
+import { Banner, Button, EmptyState, Screen } from '@/components/ui';
+import { AppError } from '@/domain/errors/AppError';
+import { leases } from '@/domain/leases/records';
+import { categoriesFor, CATEGORY_LABELS } from '@/domain/maintenance/categories';
+import { newRequest } from '@/domain/maintenance/progress';
+import { MOST_PHOTOS, problemSchema, URGENCIES } from '@/domain/maintenance/records';
+import { requiredLine } from '@/domain/values/text';
+import { useRecord } from '@/hooks/useRecords';
+import { useRequestId } from '@/hooks/useRequestId';
+import { useUser } from '@/hooks/useUser';
+import { now } from '@/lib/services';
+import { useDraft } from '@/state/useDraft';
+import { useTenancyChoice } from '../messages/useTenancyChoice';
+import { enqueue, useQueued } from '../offline/queue';
+import { PhotoField } from '../photos/PhotoField';
+import { CATEGORY_ICONS, URGENCY_WORDS } from './looks';
+
+const formSchema = v.object({ leaseId: requiredLine(200, 'Choose a lease.'), ...problemSchema.entries });
+const BLANK = {
+  leaseId: '',
+  title: '',
+  description: '',
+  category: null,
+  urgency: 'normal' as const,
+  photoKeys: [],
+};
+const URGENCY_OPTIONS = URGENCIES.map((value) => ({ value, ...URGENCY_WORDS[value] }));
+
+export function NewRequestScreen() {
+  const params = useLocalSearchParams<{ leaseId?: string; queued?: string }>();
+  const user = useUser();
+  const { requestId } = useRequestId();
+  const { only, none, choices } = useTenancyChoice();
+  const refused = useQueued('maintenance').find(({ id }) => id === params.queued);
+  const { draft, saveDraft, clearDraft } = useDraft<v.InferInput<typeof formSchema>>(
+    `maintenance:${params.queued ?? ''}`,
+  );
+
+  const start = { ...BLANK, ...refused?.payload, ...draft };
+  const form = useSchemaForm(formSchema, { ...start, leaseId: params.leaseId || start.leaseId });
+  const { control, setValue, subscribe } = form;
+  const [leaseId, urgency, photoKeys] = useWatch({ control, name: ['leaseId', 'urgency', 'photoKeys'] });
+  const lease = useRecord(leases, leaseId).data ?? only;
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
+    [subscribe, saveDraft],
+  );
+  useEffect(() => {
+    if (only && leaseId !== only.id) setValue('leaseId', only.id);
+  }, [only, leaseId, setValue]);
+
+  const send = submitWith(form, async ({ leaseId: _, ...problem }) => {
+    if (!lease) throw new AppError('offline');
+    const id = refused?.id ?? requestId;
+    const payload = newRequest(problem, lease, { id, requesterId: user.id, now: now() });
+    await enqueue({ id, kind: 'maintenance', leaseId: lease.id, summary: problem.title, payload, photoKeys });
+    clearDraft();
+    router.dismissTo(lease.managerId === user.id ? '/maintenance' : `/maintenance?leaseId=${lease.id}`);
+  });
+
+  const frame = { title: 'New request', back: '/maintenance', width: 'form' } as const;
+  if (none) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="construct-outline"
+          title="No signed lease yet"
+          hint="A request belongs to a lease, so one has to be signed first."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...frame}
+      subtitle={only?.title}
+      offlineNote="Your request will be sent when you reconnect."
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label="Send request" onPress={send} />
+        </>
+      }
+    >
+      {!only && (
+        <SelectField
+          control={control}
+          name="leaseId"
+          label="Lease"
+          selectedLabel={lease?.title}
+          {...choices}
+        />
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label="What is wrong?"
+        placeholder="In a few words"
+        limit={120}
+      />
+      <SelectField
+        control={control}
+        name="category"
+        label="Category"
+        disabled={!lease}
+        options={categoriesFor(lease?.assetType ?? 'other').map((value) => ({
+          value,
+          label: CATEGORY_LABELS[value],
+          icon: CATEGORY_ICONS[value],
+        }))}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        hint="Where it is, when it began, and when someone can come."
+        multiline
+        optional
+        limit={4000}
+      />
+      <PhotoField
+        label="Photos"
+        max={MOST_PHOTOS}
+        value={photoKeys}
+        onChange={(keys) => setValue('photoKeys', keys)}
+      />
+      <ChoiceField control={control} name="urgency" label="Urgency" options={URGENCY_OPTIONS} />
+      {urgency === 'emergency' && (
+        <Banner
+          tone="warning"
+          message="If anyone is in danger, or there is fire or a smell of gas, call the emergency services first."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { ChoiceField, FormError, submitWith, TextField, useSchemaForm } from '@/components/forms';
+import { Button, Sheet } from '@/components/ui';
+import { changeSchema, updateMaintenance } from '@/domain/maintenance/operations';
+import type { MaintenanceRequest } from '@/domain/maintenance/records';
+import { useOperation } from '@/hooks/useOperation';
+import { useRequestId } from '@/hooks/useRequestId';
+import { STATUS_OPTIONS } from './looks';
+
+interface Props {
+  request: MaintenanceRequest;
+  manages: boolean;
+  onClose: () => void;
+}
+
+export function UpdateSheet({ request: { id, status, contractor }, manages, onClose }: Props) {
+  const { requestId } = useRequestId();
+  const update = useOperation(updateMaintenance);
+  const form = useSchemaForm(changeSchema, { note: '', ...(manages && { status, contractor }) });
+  const { control } = form;
+
+  const save = submitWith(form, async (change) => {
+    await update.mutateAsync({ ...change, requestId, maintenanceId: id });
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={manages ? 'Update request' : 'Add a note'}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label="Save" needsConnection onPress={save} />
+        </>
+      }
+    >
+      {manages && <ChoiceField control={control} name="status" label="Status" options={STATUS_OPTIONS} />}
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        hint="Everyone on the lease sees this."
+        optional={manages}
+        multiline
+        rows={3}
+        limit={1000}
+      />
+      {manages && (
+        <>
+          <TextField control={control} name="contractor.name" label="Contractor" kind="name" optional />
+          <TextField
+            control={control}
+            name="contractor.phone"
+            label="Contractor’s phone"
+            kind="phone"
+            optional
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { LoadMore } from '@/components/ui';
+import { heldLeases, managedLeases } from '@/domain/messages/queries';
+import { TENANCY_STATUSES, tenantNamesOf } from '@/domain/messages/thread';
+import { searchTermOf } from '@/domain/values/search';
+import { usePaged, useRows } from '@/hooks/useRecords';
+import { useUser } from '@/hooks/useUser';
+
+export const useHeldLeases = () => useRows(heldLeases({ memberIds: useUser().id }), { limit: 20 });
+
+/** The signed leases that the user rents or manages, as the choices of a select. */
+export function useTenancyChoice() {
+  const { id, role } = useUser();
+  const [search, setSearch] = useState('');
+  const searchTerms = searchTermOf(search);
+  const held = useHeldLeases();
+  const managed = usePaged(
+    role === 'manager' ? managedLeases({ managerId: id, status: TENANCY_STATUSES, searchTerms }) : null,
+  );
+
+  const rented = held.data?.filter(
+    (lease) => lease.managerId !== id && (!searchTerms || lease.searchTerms.includes(searchTerms)),
+  );
+  const found = [...(rented ?? []), ...(managed.data ?? [])];
+  const seesAll =
+    !search && held.data && (role !== 'manager' || (managed.data && !managed.isPlaceholderData));
+
+  return {
+    none: Boolean(seesAll) && found.length === 0,
+    /** With one lease there is nothing to choose. */
+    only: seesAll && found.length === 1 ? found[0] : undefined,
+    choices: {
+      options: found.map((lease) => ({
+        value: lease.id,
+        label: lease.title,
+        hint: tenantNamesOf(lease) + (lease.status === 'ended' ? ' · Ended' : ''),
+      })),
+      onSearch: setSearch,
+      listFooter: <LoadMore query={managed} />,
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { SwitchInput } from '@/components/forms';
+import { Banner, Card, Screen, Section, toast } from '@/components/ui';
+import { NOTIFICATION_TOPICS, users, type NotificationTopic } from '@/domain/account/records';
+import { useOnline } from '@/hooks/useOnline';
+import { useUser } from '@/hooks/useUser';
+import { updateOwn } from '@/lib/records';
+import { PushPrompt } from './PushPrompt';
+import { TOPICS } from './topics';
+import { usePushPermission } from './usePush';
+
+function TopicSwitches({ field }: { field: 'mutedEmail' | 'mutedPush' }) {
+  const user = useUser();
+  const online = useOnline();
+  const save = useMutation({
+    mutationFn: (topics: NotificationTopic[]) => updateOwn(users, user.id, { [field]: topics }),
+    // Quick taps are saved in the order they were made.
+    scope: { id: field },
+    onError: (error) => toast.error(error),
+  });
+  const muted = save.isPending ? save.variables : user[field];
+
+  return (
+    <Card>
+      {NOTIFICATION_TOPICS.map((topic) => (
+        <SwitchInput
+          key={topic}
+          label={TOPICS[topic].label}
+          hint={TOPICS[topic].hint}
+          disabled={!online}
+          value={!muted.includes(topic)}
+          onChange={(wanted) =>
+            save.mutate(wanted ? muted.filter((other) => other !== topic) : [...muted, topic])
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function NotificationSettingsScreen() {
+  const { permission } = usePushPermission();
+  return (
+    <Screen title="Notifications" back="/settings" width="form">
+      <PushPrompt />
+      {permission === 'denied' && (
+        <Banner
+          tone="warning"
+          icon="notifications-off-outline"
+          title="Notifications are turned off on this device"
+          message="You will still find them in the app, and get the e-mails chosen below."
+          action={{ label: 'Open device settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      <Section title="By e-mail" hint="Links to sign in or to sign a lease are always sent.">
+        <TopicSwitches field="mutedEmail" />
+      </Section>
+      <Section
+        title="On your phone"
+        hint={permission === 'unsupported' ? 'These reach the phone app, not this browser.' : undefined}
+      >
+        <TopicSwitches field="mutedPush" />
+      </Section>
+    </Screen>
+  );
+}
