@@ -47,7 +47,15 @@ service cloud.firestore {
     match /lessors/{id} { allow read: if manages(); }
     match /properties/{id} { allow read: if owns(); }
     match /units/{id} { allow read: if owns(); }
-    match /tenants/{id} { allow read: if manages(); }
+    match /tenants/{id} {
+      allow read: if manages();
+      allow update: if manages() && changesOnly(['name', 'email', 'phone', 'sortName', 'searchTerms'])
+        && filled(incoming().name, 120) && text(incoming().sortName, 400) && text(incoming().phone, 40)
+        && text(incoming().email, 254) && incoming().email.matches('|[^A-Z@\\s,;<>]+@[a-z0-9.-]+[.][a-z0-9-]{2,}')
+        && (resource.data.userId == null || incoming().email == resource.data.email)
+        && incoming().searchTerms is list && incoming().searchTerms.size() <= 300
+        && incoming().searchTerms.join('').size() <= 9000;
+    }
 
     // Leases and signing
     match /leases/{id} { allow read: if manages() || includesMe(resource.data.memberIds); }

@@ -1,4 +1,5 @@
 import type { MakeStandIn } from '../desk/standIn';
+import { ai } from './ai';
 import { appStore } from './appStore';
 import { calendar } from './calendar';
 import { mailbox } from './mailbox';
@@ -15,4 +16,5 @@ export const STAND_INS: MakeStandIn[] = [
   stripe,
   pushRecorder,
   mediaFiles,
+  ai,
 ];
