@@ -1,6 +1,7 @@
 import type { RentFrequency } from '../leases/terms';
 import { periodsOf, type Period } from '../rent/periods';
 import { priceOf } from '../rent/schedule';
+import { DAYS_TO_PAY_METERED } from '../tenancy/meters';
 import { listOf } from '../values/text';
 import { ordinal, type Draft } from './clause';
 
@@ -44,3 +45,6 @@ export function periodToPeriod({ terms }: Draft) {
   const period = terms.endDate && terms.frequency !== 'weekly' ? 'month' : PERIOD[terms.frequency];
   return `${period} to ${period}`;
 }
+
+/** When the ledger makes a charge for miles, hours or sales due. */
+export const AFTER_BILLING = `within ${DAYS_TO_PAY_METERED} days after it is billed`;

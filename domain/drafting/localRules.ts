@@ -17,3 +17,7 @@ export const placeAsksAbout = (answers: Answers, topic: string) =>
 
 export const localMoney = ({ currency, jurisdiction }: Answers, amount: Minor) =>
   formatMoney(amount, currency, placeOf(jurisdiction).locale);
+
+export const usesMiles = ({ jurisdiction }: Answers) => ['US', 'GB'].includes(countryOf(jurisdiction));
+export const usesFeet = ({ jurisdiction }: Answers) =>
+  ['US', 'GB', 'CA', 'IN'].includes(countryOf(jurisdiction));

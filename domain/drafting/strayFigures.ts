@@ -1,16 +1,10 @@
 import { headingOf, type LeaseDocument, type Section } from '../document/document';
 import type { LeaseTerms } from '../leases/terms';
-import { dayIn, formatDate } from '../values/dates';
+import { formatDate } from '../values/dates';
 import { formatMoney } from '../values/money';
 import { readAmount } from '../values/typedNumbers';
+import { readingsOf, WRITTEN_DATE } from './writtenDates';
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}\\.?`;
-const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-const DATE = new RegExp(
-  `\\b(?:${MONTH} ${DAY},? \\d{4}|${DAY} (?:day )?(?:of )?${MONTH},? \\d{4}|\\d{4}-\\d\\d-\\d\\d|\\d\\d?[/.]\\d\\d?[/.]\\d{4})\\b`,
-  'gi',
-);
 const NUMBER = '\\d(?:[\\d,.\\u00a0\\u202f]{0,14}\\d)?';
 const AMOUNT = new RegExp(
   `(?:[$€£¥₹]|\\b[A-Z]{3})\\s?${NUMBER}|\\b${NUMBER}\\s?(?:€|dollars|euros|[A-Z]{3}\\b)|\\b(?:is|of|be|pay|to) (?=[\\d,.]{3})${NUMBER}(?=[.,;]?$|[,;]? (?:per|a|each|monthly|by|due)\\b)`,
@@ -29,17 +23,6 @@ type Topic = keyof typeof TOPICS;
 const SECTION_TOPICS: Record<string, Topic> = { rent: 'rent', deposit: 'deposit', 'late-fees': 'late fee' };
 
 const sentencesOf = (text: string) => text.replace(/([.!?]) +(?=[A-Z])/g, '$1\n').split('\n');
-
-/** Every day that a written date could mean: 3/4/2027 has two. */
-function readingsOf(written: string) {
-  const numbers = (written.match(/\d+/g) ?? []).map(Number);
-  const year = numbers.find((number) => number > 31);
-  const [first = 0, second = 0] = numbers.filter((number) => number !== year);
-  const day = (month: number, date: number) => dayIn(`${year}-${String(month).padStart(2, '0')}`, date);
-  const named = MONTHS.findIndex((month) => written.toLowerCase().includes(month)) + 1;
-  if (named) return [day(named, first)];
-  return numbers[0] === year ? [day(first, second)] : [day(first, second), day(second, first)];
-}
 
 function topicNearest(sentence: string, position: number) {
   const mentions = (Object.keys(TOPICS) as Topic[]).flatMap((topic) =>
@@ -64,7 +47,11 @@ function straysIn(section: Section, original: string, terms: LeaseTerms, locale:
     'late fee': [terms.lateFeeType === 'flat' ? terms.lateFeeValue : terms.lateFeeCap],
   };
   const originalSums = (original.match(AMOUNT) ?? []).map(sumIn);
-  const agreedDays = [terms.startDate, terms.endDate, ...(original.match(DATE) ?? []).flatMap(readingsOf)];
+  const agreedDays = [
+    terms.startDate,
+    terms.endDate,
+    ...(original.match(WRITTEN_DATE) ?? []).flatMap(readingsOf),
+  ];
   const termInWords = `the term ${terms.endDate ? `runs from ${formatDate(terms.startDate, locale)} through ${formatDate(terms.endDate, locale)}` : `starts on ${formatDate(terms.startDate, locale)}`}`;
   const inWords = (topic: Topic) => {
     const [sum] = agreed[topic];
@@ -82,7 +69,7 @@ function straysIn(section: Section, original: string, terms: LeaseTerms, locale:
     });
   const strayDates = (sentence: string) =>
     (['term', 'rent'].includes(section.id) || ABOUT_THE_TERM.test(sentence)
-      ? (sentence.match(DATE) ?? [])
+      ? (sentence.match(WRITTEN_DATE) ?? [])
       : []
     )
       .filter((written) => !readingsOf(written).some((day) => agreedDays.includes(day)))

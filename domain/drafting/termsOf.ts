@@ -6,8 +6,8 @@ import type { Answers, AnswerValues } from './answers';
 import { deposit } from './questions/deposit';
 import { extras, lateFeeTermsOf, returnedPaymentFee, signingCharges } from './questions/fees';
 import { guarantors, lessorEmail, lessorName, lessorPhone, tenants } from './questions/parties';
-import { dueDay, frequency, monthsRunFromDueDay, rentAmount, rentStepsOf } from './questions/rent';
-import { continuesAfterEnd, endDate, startDate } from './questions/term';
+import { rentTermsOf } from './questions/rent';
+import { continuesAfterEnd } from './questions/term';
 
 const charged = (...lists: (LeaseTerms['extras'] | undefined)[]) =>
   lists.flatMap((list = []) => list.filter(({ amount }) => amount > 0));
@@ -16,18 +16,12 @@ const charged = (...lists: (LeaseTerms['extras'] | undefined)[]) =>
 export function termsOf(answers: Answers): LeaseTerms {
   const profile = profileOf(answers);
   return {
-    startDate: startDate(answers),
-    endDate: endDate(answers) || null,
+    ...rentTermsOf(answers),
     afterEnd: continuesAfterEnd(answers) ? 'month_to_month' : 'ends',
     currency: answers.currency,
-    rentAmount: rentAmount(answers),
-    frequency: frequency(answers),
-    dueDay: dueDay(answers) || 1,
-    monthsRunFromDueDay: monthsRunFromDueDay(answers),
     ...lateFeeTermsOf(answers),
     returnedPaymentFee: returnedPaymentFee(answers),
     deposit: deposit(answers),
-    rentSteps: rentStepsOf(answers),
     extras: charged(profile.extras?.(answers), extras(answers)),
     signingCharges: charged(profile.signingCharges?.(answers), signingCharges(answers)),
     metered: present(profile.metered?.(answers)),

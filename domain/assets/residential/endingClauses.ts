@@ -9,6 +9,22 @@ const assignment: Clause = {
   ],
 };
 
+const sale: Clause = {
+  id: 'sale',
+  title: 'Sale or financing',
+  paragraphs: ({ Lease }) => [
+    `A sale of the Premises does not itself end this ${Lease}. The buyer takes Landlord’s place under it, and Landlord will promptly give Tenant the buyer’s name and address in writing. Until then, Tenant may go on paying Landlord. Within 10 days after a request, Tenant will confirm the terms of the tenancy in writing to a buyer or lender. Tenant keeps every protection that the law gives tenants in a foreclosure.`,
+  ],
+};
+
+const fairTreatment: Clause = {
+  id: 'fair-treatment',
+  title: 'Fair housing and privacy',
+  paragraphs: () => [
+    'Landlord will not discriminate against or harass Tenant, household members or guests because of race, color, religion, sex, national origin, family status, disability or any other ground that the law protects. Landlord will keep Tenant’s personal information secure, and will use or share it only to manage the tenancy, with Tenant’s consent, or as the law requires.',
+  ],
+};
+
 const casualty: Clause = {
   id: 'casualty',
   title: 'Fire and other casualty',
@@ -51,4 +67,12 @@ const movingOut: Clause = {
   ],
 };
 
-export const ENDING_CLAUSES = [assignment, casualty, leavingEarly, tenantDefault, movingOut];
+export const ENDING_CLAUSES = [
+  assignment,
+  sale,
+  casualty,
+  leavingEarly,
+  tenantDefault,
+  movingOut,
+  fairTreatment,
+];

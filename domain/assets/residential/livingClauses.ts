@@ -68,6 +68,15 @@ const parking: Clause = {
   ],
 };
 
+const sharedAreas: Clause = {
+  id: 'shared-areas',
+  title: 'Shared areas',
+  when: asked.sharesBuilding,
+  paragraphs: () => [
+    'Tenant will keep halls, stairs, entrances and fire exits clear, will not prop open a door that is meant to lock, and will put trash and recycling only in the places provided. Grills and open flames may be used only where the fire code allows. Laundry rooms and other shared facilities may be closed for a reasonable time for cleaning or repair.',
+  ],
+};
+
 const houseRules: Clause = {
   id: 'house-rules',
   title: 'House rules',
@@ -79,4 +88,4 @@ const houseRules: Clause = {
   ],
 };
 
-export const LIVING_CLAUSES = [utilities, use, pets, smoking, parking, houseRules];
+export const LIVING_CLAUSES = [utilities, use, pets, smoking, parking, sharedAreas, houseRules];

@@ -81,11 +81,19 @@ const alarms: Clause = {
   ],
 };
 
+const keys: Clause = {
+  id: 'keys',
+  title: 'Keys and locks',
+  paragraphs: () => [
+    'Landlord will provide working locks on the outside doors, rekeyed since the last tenancy where the law requires it, and will give each Tenant a set of keys and any access devices by the Start Date. Tenant will report a lost key or broken lock promptly and pay the actual cost of replacing what Tenant loses. Tenant may change or add a lock only with Landlord’s consent or as the law allows, and will then give Landlord a key unless the law says otherwise.',
+  ],
+};
+
 const alterations: Clause = {
   id: 'alterations',
-  title: 'Alterations and locks',
+  title: 'Alterations',
   paragraphs: () => [
-    'Tenant will not paint, remodel, install fixtures or change locks without Landlord’s written consent, except as the law allows. Tenant may hang pictures with small nails. Landlord will permit reasonable modifications, and make reasonable accommodations, that a person with a disability needs.',
+    'Tenant will not paint, remodel or install fixtures without Landlord’s written consent, except as the law allows. Tenant may hang pictures with small nails. Landlord will permit reasonable modifications, and make reasonable accommodations, that a person with a disability needs.',
   ],
 };
 
@@ -113,6 +121,7 @@ export const UPKEEP_CLAUSES = [
   tenantCare,
   grounds,
   alarms,
+  keys,
   alterations,
   entry,
   insurance,

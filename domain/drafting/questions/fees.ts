@@ -86,8 +86,7 @@ const charges = list('charge', 12, {
 
 export const extras = ask('fees', 'extras', charges, {
   label: 'Charges with each payment',
-  hint: (answers) =>
-    isGoods(answers) ? 'Such as rental tax or a service plan.' : 'Such as parking or storage.',
+  hint: (answers) => (isGoods(answers) ? 'Such as a service plan.' : 'Such as parking or storage.'),
 });
 
 export const signingCharges = ask('fees', 'signingCharges', charges, {

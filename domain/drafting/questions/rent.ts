@@ -30,14 +30,14 @@ export const frequency = ask('rent', 'frequency', choice(FREQUENCY_LABELS), {
     chosen === 'once' && !isFixedTerm(answers) && 'A single payment needs an end date.',
 });
 
-export const dueDay = ask('rent', 'dueDay', number(1, 28), {
+const dueDay = ask('rent', 'dueDay', number(1, 28), {
   label: 'Due day of the month',
   required: true,
   initial: 1,
   when: (answers) => frequency(answers) === 'monthly',
 });
 
-export const monthsRunFromDueDay = ask('rent', 'monthsRunFromDueDay', yesNo, {
+const monthsRunFromDueDay = ask('rent', 'monthsRunFromDueDay', yesNo, {
   label: 'Run each month from the due day',
   hint: 'The first payment is then a whole month. Otherwise months follow the calendar and the first is prorated.',
   initial: true,
@@ -103,6 +103,17 @@ export const rentStepsOf = (answers: Answers) =>
   increasePercent(answers)
     ? compounded(increasePercent(answers), answers)
     : rentSteps(answers).sort((a, b) => (a.from < b.from ? -1 : 1));
+
+/** The terms that fix what rent falls due, and when. */
+export const rentTermsOf = (answers: Answers) => ({
+  startDate: startDate(answers),
+  endDate: endDate(answers) || null,
+  rentAmount: rentAmount(answers),
+  frequency: frequency(answers),
+  dueDay: dueDay(answers) || 1,
+  monthsRunFromDueDay: monthsRunFromDueDay(answers),
+  rentSteps: rentStepsOf(answers),
+});
 
 export const RENT_QUESTIONS = [
   rentAmount,
