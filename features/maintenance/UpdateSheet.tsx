@@ -1,5 +1,4 @@
-import { ChoiceField, FormError, submitWith, TextField, useSchemaForm } from '@/components/forms';
-import { Button, Sheet } from '@/components/ui';
+import { ChoiceField, FormSheet, TextField, useSchemaForm } from '@/components/forms';
 import { changeSchema, updateMaintenance } from '@/domain/maintenance/operations';
 import type { MaintenanceRequest } from '@/domain/maintenance/records';
 import { useOperation } from '@/hooks/useOperation';
@@ -18,22 +17,13 @@ export function UpdateSheet({ request: { id, status, contractor }, manages, onCl
   const form = useSchemaForm(changeSchema, { note: '', ...(manages && { status, contractor }) });
   const { control } = form;
 
-  const save = submitWith(form, async (change) => {
-    await update.mutateAsync({ ...change, requestId, maintenanceId: id });
-    onClose();
-  });
-
   return (
-    <Sheet
+    <FormSheet
       title={manages ? 'Update request' : 'Add a note'}
+      form={form}
+      submit={{ label: 'Save' }}
+      onSubmit={(change) => update.mutateAsync({ ...change, requestId, maintenanceId: id })}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Save" needsConnection onPress={save} />
-        </>
-      }
     >
       {manages && <ChoiceField control={control} name="status" label="Status" options={STATUS_OPTIONS} />}
       <TextField
@@ -58,6 +48,6 @@ export function UpdateSheet({ request: { id, status, contractor }, manages, onCl
           />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -53,7 +53,7 @@ export function NotificationSettingsScreen() {
           action={{ label: 'Open device settings', onPress: () => Linking.openSettings() }}
         />
       )}
-      <Section title="By e-mail" hint="Links to sign in or to sign a lease are always sent.">
+      <Section title="By e-mail" hint="Sign-in links, leases to sign and autopay notices are always sent.">
         <TopicSwitches field="mutedEmail" />
       </Section>
       <Section

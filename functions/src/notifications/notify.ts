@@ -23,21 +23,25 @@ export interface Notice {
   path: string;
   /** For what follows a notice that is still unread, and needs no mail or list entry of its own. */
   pushOnly?: boolean;
+  /** Mailed even to someone who has muted the topic, as notice of a debit must be. */
+  essential?: boolean;
 }
 
 export const noticeMail = defineMail<Notice>({
   kind: 'notice',
-  async write({ topic, to, title, body, path }, { store, services }) {
+  async write({ topic, to, title, body, path, essential }, { store, services }) {
     const person = 'userId' in to ? await store.get(users, to.userId) : { ...to, mutedEmail: [] };
-    if (!person?.email || person.mutedEmail.some((muted) => muted === topic)) return null;
+    if (!person?.email || (!essential && person.mutedEmail.some((muted) => muted === topic))) return null;
     const action = { label: 'Open Leasemoor', url: services.appUrl + path };
     const footnote =
-      'userId' in to ? 'You can choose which e-mails you get in Settings, under Notifications.' : undefined;
+      'userId' in to && !essential
+        ? 'You can choose which e-mails you get in Settings, under Notifications.'
+        : undefined;
     return { to: person, subject: title, heading: title, paragraphs: [body], action, footnote };
   },
 });
 
-export const noticeInApp: Delivery<Omit<Notice, 'to'> & { id: string; userId: string }> = {
+export const noticeInApp: Delivery<Omit<Notice, 'to' | 'essential'> & { id: string; userId: string }> = {
   kind: 'noticeInApp',
   async send({ pushOnly, ...notice }, { store, services, now }) {
     const { id, userId, topic, title, body, path } = notice;
@@ -56,8 +60,8 @@ export const noticeInApp: Delivery<Omit<Notice, 'to'> & { id: string; userId: st
 };
 
 /** Tells someone by mail, push and the in-app list, as far as their choices allow. It only writes. */
-export function notify(tx: Transaction, { to, ...notice }: Notice) {
-  if (!notice.pushOnly) tx.send(noticeMail, { ...notice, to });
+export function notify(tx: Transaction, { to, essential, ...notice }: Notice) {
+  if (!notice.pushOnly) tx.send(noticeMail, { ...notice, to, essential });
   if ('userId' in to) tx.send(noticeInApp, { ...notice, id: randomUUID(), userId: to.userId });
 }
 
