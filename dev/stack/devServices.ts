@@ -2,6 +2,7 @@ import { servicesFromSettings, type Services } from '@/functions/src/services/se
 import { deskReceipts } from '../standIns/appStoreClient';
 import { deskMediaStore } from '../standIns/mediaClient';
 import { deskPush } from '../standIns/pushClient';
+import { deskScreening } from '../standIns/screeningClient';
 import { selfSignedSeal } from '../standIns/seal';
 import { stripeSettings } from '../standIns/stripe/settings';
 import { movableClock } from './movableClock';
@@ -25,6 +26,7 @@ export const devServices = (stack: Stack): Services => ({
   clock: movableClock(stack),
   push: deskPush(`${stack.deskUrl}/push`),
   receipts: deskReceipts(stack.deskUrl),
+  screening: deskScreening(stack),
   seal: selfSignedSeal(),
   media: deskMediaStore(`${stack.deskUrl}/media`),
 });

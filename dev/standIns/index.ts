@@ -5,6 +5,7 @@ import { calendar } from './calendar';
 import { mailbox } from './mailbox';
 import { mediaFiles } from './media';
 import { pushRecorder } from './push';
+import { screeningAgency } from './screening';
 import { stripe } from './stripe';
 import { testLogins } from './testLogins';
 
@@ -17,4 +18,5 @@ export const STAND_INS: MakeStandIn[] = [
   pushRecorder,
   mediaFiles,
   ai,
+  screeningAgency,
 ];

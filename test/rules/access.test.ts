@@ -64,6 +64,7 @@ const ACCESS = {
   maintenanceRequests: shared,
   paymentAttempts: { get: ['tenant'] },
   autopays: { ...shared, filters: [byManager, where('payerId', '==', 'tenant')] },
+  applicationDrafts: serverOnly,
   applicationTokens: serverOnly,
   attemptCounts: serverOnly,
   autopaySetups: serverOnly,
