@@ -1,7 +1,8 @@
 export { ChoiceField, ChoiceInput, MultiChoiceField, MultiChoiceInput } from './ChoiceField';
 export { DateField, DateInput } from './DateField';
-export { FieldFrame } from './FieldFrame';
+export { FieldError, FieldFrame } from './FieldFrame';
 export { FormError } from './FormError';
+export { FormFooter } from './FormFooter';
 export { FormSheet } from './FormSheet';
 export { MoneyField, MoneyInput, NumberField, NumberInput } from './NumberField';
 export { OptionSheet } from './OptionSheet';

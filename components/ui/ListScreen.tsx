@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/tokens';
 import type { Identified } from '@/domain/data/collection';
+import { inGroupsOf } from '@/domain/values/groups';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import type { EmptyStateProps } from './EmptyState';
 import { Grid, PageColumn } from './Layout';
@@ -32,11 +33,6 @@ const NO_MATCH: EmptyStateProps = {
   hint: 'Try another search or filter.',
 };
 
-const inLinesOf = <Item,>(size: number, items: readonly Item[]) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, line) =>
-    items.slice(line * size, (line + 1) * size),
-  );
-
 export function ListScreen<Item extends Identified, Filter extends OptionValue>(props: Props<Item, Filter>) {
   const { query, renderRow, empty, search, filter, header, wideColumns = 1, onRefresh, ...screen } = props;
   const columns = useScreenSize().isWide ? wideColumns : 1;
@@ -50,7 +46,7 @@ export function ListScreen<Item extends Identified, Filter extends OptionValue>(
   return (
     <Screen {...screen} scroll={false}>
       <FlashList
-        data={inLinesOf(columns, query.data ?? [])}
+        data={inGroupsOf(columns, query.data ?? [])}
         keyExtractor={(line) => line.map(({ id }) => id).join()}
         renderItem={({ item: line }) => (
           <PageColumn width={screen.width} style={styles.line}>

@@ -11,10 +11,8 @@ import { useTabs } from './useTabs';
 enableScreens();
 
 function RoleTabBar({ state }: BottomTabBarProps) {
-  const currentHref = `/${state.routes[state.index]?.name.replace(/\/?index$/, '')}`;
-  return (
-    <TabBar tabs={[...useTabs(), MORE]} currentHref={currentHref} onOpen={(href) => router.navigate(href)} />
-  );
+  const { tabs, currentHref } = useTabs(state.routes[state.index]?.name ?? '');
+  return <TabBar tabs={[...tabs, MORE]} currentHref={currentHref} onOpen={(href) => router.navigate(href)} />;
 }
 
 export function MainTabs() {

@@ -1,16 +1,20 @@
 import { Stack as RouteStack } from 'expo-router';
 import { TabRootContext } from '@/components/navigation/TabRootContext';
 import { QueryScreen, Row, Stack } from '@/components/ui';
-import { users, type User } from '@/domain/account/records';
+import { users } from '@/domain/account/records';
 import { useRecord } from '@/hooks/useRecords';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { useSession } from '@/hooks/useSession';
-import { UserContext } from '@/hooks/useUser';
+import { UserContext, useUser } from '@/hooks/useUser';
 import { RoleSetupScreen } from '../account/RoleSetupScreen';
+import { WorkspaceSync } from '../offline/WorkspaceSync';
+import { usePurchaseRecovery } from '../plan/usePurchaseRecovery';
 import { DESTINATIONS, SUPPORT } from './destinations';
 import { WorkspaceSidebar } from './WorkspaceSidebar';
 
-function Workspace({ user }: { user: User }) {
+function Workspace() {
+  const user = useUser();
+  usePurchaseRecovery();
   const { isDesktop } = useScreenSize();
   const sidebarHrefs = isDesktop
     ? [...DESTINATIONS[user.role].tools, ...SUPPORT].map(({ href }) => href)
@@ -19,7 +23,8 @@ function Workspace({ user }: { user: User }) {
     sidebarHrefs.includes(`/${name.replace('/index', '')}`) && Object.keys(params).length === 0;
 
   return (
-    <UserContext value={user}>
+    <>
+      <WorkspaceSync />
       <Row grow gap="none" align="stretch">
         {isDesktop && <WorkspaceSidebar />}
         <Stack grow>
@@ -31,7 +36,7 @@ function Workspace({ user }: { user: User }) {
           />
         </Stack>
       </Row>
-    </UserContext>
+    </>
   );
 }
 
@@ -42,7 +47,11 @@ export function Shell() {
   return (
     <TabRootContext value>
       <QueryScreen title="Leasemoor" query={profile}>
-        {(user) => <Workspace user={user} />}
+        {(user) => (
+          <UserContext value={user}>
+            <Workspace />
+          </UserContext>
+        )}
       </QueryScreen>
     </TabRootContext>
   );

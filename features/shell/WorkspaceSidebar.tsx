@@ -11,11 +11,11 @@ const open = (href: string) => (router.canDismiss() ? router.dismissTo(href) : r
 export function WorkspaceSidebar() {
   const { colors } = useTheme();
   const { name, email, role } = useUser();
-  const [, section] = usePathname().split('/');
+  const { tabs, currentHref } = useTabs(usePathname().slice(1));
   return (
     <Sidebar
-      groups={[useTabs(), DESTINATIONS[role].tools, SUPPORT]}
-      currentHref={`/${section}`}
+      groups={[tabs, DESTINATIONS[role].tools, SUPPORT]}
+      currentHref={currentHref}
       onOpen={open}
       footer={
         <Row padding="xs">

@@ -2,6 +2,7 @@ import { leases } from '@/domain/leases/records';
 import { leasesOfTenant } from '@/domain/tenants/queries';
 import { invites, tenants, type Tenant } from '@/domain/tenants/records';
 import type { Transaction } from '../core/transaction';
+import { refreshThread } from '../messages/refreshThread';
 import { accountsOf } from './admitTenants';
 
 /** Ties a tenant to an account, or to none, and so decides who may read each of their leases. */
@@ -11,5 +12,6 @@ export async function setTenantAccount(tx: Transaction, { id, managerId }: Tenan
   for (const lease of await tx.list(leasesOfTenant({ managerId, tenantIds: id }))) {
     const memberIds = accountsOf(await tx.getMany(tenants, lease.tenantIds));
     tx.update(leases, lease.id, { memberIds });
+    await refreshThread(tx, lease.id);
   }
 }

@@ -1,0 +1,20 @@
+import type { Identified } from '@/domain/data/collection';
+import type { Query } from '@/domain/data/query';
+import { inGroupsOf } from '@/domain/values/groups';
+import { readRows } from '@/lib/records';
+import { useRead } from './useRecords';
+
+/** The most values that Firestore takes in one `in` filter. */
+const MOST_VALUES = 30;
+
+/** The row that goes with each of the ids on a page, for a query that finds at most one for each. */
+export function useRowsAmong<Row extends Identified>(
+  ids: readonly string[],
+  queryFor: (ids: readonly string[]) => Query<Row>,
+) {
+  const { collection, filters } = queryFor(ids);
+  return useRead([collection.name, 'among', filters], async () => {
+    const groups = inGroupsOf(MOST_VALUES, [...new Set(ids)]);
+    return (await Promise.all(groups.map((group) => readRows(queryFor(group), MOST_VALUES)))).flat();
+  });
+}
