@@ -33,7 +33,7 @@ const ofUnit = {
   createdAt: instantSchema,
 };
 
-const applicationLinkSchema = v.object({ ...ofUnit, open: v.boolean() });
+const applicationLinkSchema = v.object({ ...ofUnit, open: v.boolean(), received: v.number() });
 export type ApplicationLink = v.InferOutput<typeof applicationLinkSchema>;
 export const applicationLinks = defineCollection('applicationLinks', applicationLinkSchema, {
   unindexed: ['offer'],

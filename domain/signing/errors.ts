@@ -15,7 +15,6 @@ export const signingErrors = {
   version_already_out: 'This version is already out for signature.',
   replaces_request: ({ number }) =>
     `Version ${number} is out for signature. Confirm voiding it to send this one.`,
-  not_ready_to_send: ({ item }) => `Settle this before you send: ${item}`,
   unit_taken: ({ tenants, dates }) => `This overlaps the lease with ${tenants}, which runs ${dates}.`,
   unprintable: ({ characters, place }) =>
     `The signed PDF cannot print ${characters} in ${place}. Remove or respell that part.`,

@@ -1,1 +1,3 @@
-export {};
+export { ApplicantsScreen } from './links/ApplicantsScreen';
+export { ApplicationLinksScreen } from './links/ApplicationLinksScreen';
+export { ApplicationScreen } from './review/ApplicationScreen';

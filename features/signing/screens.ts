@@ -1,1 +1,2 @@
-export {};
+export { SendScreen } from './send/SendScreen';
+export { OwnSigningScreen } from './sign/OwnSigningScreen';

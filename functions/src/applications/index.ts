@@ -3,6 +3,7 @@ import { deleteMatching } from '../core/deleteMatching';
 import type { Job } from '../core/job';
 import { authorizeScreening } from './authorizeScreening';
 import { closeApplications } from './closeApplications';
+import { convertApplication } from './convertApplication';
 import { decideApplication } from './decideApplication';
 import { getScreeningAgency } from './getScreeningAgency';
 import { inviteApplicant } from './inviteApplicant';
@@ -22,6 +23,7 @@ export const applicationsJob: Job = {
   handlers: [
     authorizeScreening,
     closeApplications,
+    convertApplication,
     decideApplication,
     getScreeningAgency,
     inviteApplicant,

@@ -34,6 +34,7 @@ export const openApplications = handle(
         unitId,
         offer,
         open: true,
+        received: 0,
         createdAt: now,
       });
     });

@@ -12,7 +12,7 @@ const LINKS_PER_APPLICANT_PER_HOUR = 5;
 /** An address has one application for each link, so asking again only mails a new way into it. */
 export async function sendPrivateLink(
   context: Context,
-  { open, ...link }: ApplicationLink,
+  { open, received, ...link }: ApplicationLink,
   { name, email }: Contact,
 ) {
   const id = derivedId('application', link.id, email);

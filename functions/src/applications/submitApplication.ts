@@ -1,5 +1,5 @@
 import * as operations from '@/domain/applications/operations';
-import { applicationDrafts, applications } from '@/domain/applications/records';
+import { applicationDrafts, applicationLinks, applications } from '@/domain/applications/records';
 import { AppError } from '@/domain/errors/AppError';
 import { handle } from '../core/job';
 import { openedByApplicant } from './links';
@@ -12,6 +12,7 @@ export const submitApplication = handle(operations.submitApplication, ({ token, 
     if (!link.open) throw new AppError('applications_closed');
     const answers = { form, applicantName: form.name, income: form.income };
     tx.update(applications, application.id, { ...answers, status: 'submitted', submittedAt: now });
+    tx.update(applicationLinks, link.id, { received: link.received + 1 });
     tx.delete(applicationDrafts, application.id);
     tellManager(tx, application, `${form.name} has applied`);
   }),

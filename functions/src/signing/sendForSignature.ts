@@ -11,6 +11,7 @@ import { statusAt, type Visit } from '@/domain/signing/signing';
 import { derivedId, sha256 } from '../core/hashes';
 import { handle } from '../core/job';
 import type { Transaction } from '../core/transaction';
+import { requireReadyToSend } from '../leases/requireReadyToSend';
 import { loadSigning } from './loadSigning';
 import { requirePrintable } from './requirePrintable';
 import { requireUnitFree } from './requireUnitFree';
@@ -42,6 +43,7 @@ export const sendForSignature = handle(operations.sendForSignature, async (input
     if (await tx.get(signatureRequests, id)) return;
     if (lease.status !== 'draft' && lease.status !== 'out_for_signature') throw new AppError('not_sendable');
     if (lease.latestVersionId !== version.id) throw new AppError('newer_version');
+    await requireReadyToSend(tx, version);
     await requirePrintable('the lease', `${lease.title} ${version.body}`);
     await requirePrintable('a name', [user, ...input.signers].map(({ name }) => name).join());
 

@@ -5,6 +5,7 @@ import { DAYS_TO_SIGN } from '@/domain/signing/senderSteps';
 import { nextToSign, type Signing, type Step } from '@/domain/signing/signing';
 import type { Instant } from '@/domain/values/dates';
 import type { Transaction } from '../core/transaction';
+import { scheduleReminders } from '../leases/reminders';
 import { commenceLease } from '../rent/commenceLease';
 import { finishing } from './leasePdf';
 import { closureMail } from './mail/closureMail';
@@ -27,6 +28,7 @@ async function complete(tx: Transaction, { request, signers }: Signing, now: Ins
   const lease = await tx.require(leases, request.leaseId);
   const parties = partiesAsSigned(lease.parties, signers);
   await commenceLease(tx, { ...lease, parties, signedVersionId: request.leaseVersionId }, now);
+  await scheduleReminders(tx, lease, request.leaseVersionId, now);
   tx.send(finishing, { requestId: request.id });
 }
 
