@@ -37,7 +37,7 @@ const governingLaw: Clause = {
   id: 'governing-law',
   title: 'Governing law',
   paragraphs: ({ jurisdiction, assetType, Lessee, Lease }) => [
-    `This ${Lease} is governed by ${assetType === 'boat' ? 'maritime law where that applies, and otherwise by ' : ''}the laws of ${fullPlaceName(jurisdiction).replace(/^(?=District|United|Netherlands|Philippines|Bahamas)/, 'the ')}. Nothing in it takes away a right or remedy that the law does not allow ${Lessee} to give up. If a term conflicts with such a law, including a local ordinance, the law controls and the rest of this ${Lease} stays in force.`,
+    `This ${Lease} is governed by ${assetType === 'boat' ? 'maritime law where that applies, and otherwise by ' : ''}the laws in force in ${fullPlaceName(jurisdiction).replace(/^(?=District|United|Netherlands|Philippines|Bahamas)/, 'the ')}. Nothing in it takes away a right or remedy that the law does not allow ${Lessee} to give up. If a term conflicts with such a law, including a local ordinance, the law controls and the rest of this ${Lease} stays in force.`,
   ],
 };
 

@@ -23,7 +23,7 @@ function termInWords(draft: Draft) {
 function lateFeeSummary(draft: Draft) {
   const { lateFeeValue, graceDays } = draft.terms;
   const when = graceDays ? `more than ${plural(graceDays, 'day')} late` : 'not paid on its due date';
-  return lateFeeValue ? `If a payment is ${when}, ${lateFeeInWords(draft)}` : 'None';
+  return lateFeeValue ? `${lateFeeInWords(draft)}, if ${draft.Rent} is ${when}` : 'None';
 }
 
 /** The table that opens every lease. Its figures come from the terms that the ledger bills. */

@@ -45,12 +45,12 @@ const otherCharges: Clause = {
   id: 'other-charges',
   title: 'Other charges',
   when: ({ terms }) => terms.extras.length + terms.signingCharges.length > 0,
-  paragraphs: ({ terms, Lessee, Rent }) => [
-    `${Lessee} will also pay the charges listed below.`,
+  paragraphs: ({ terms, Lessee, Lease, Rent }) => [
+    `${Lessee} will also pay the charges listed below. One that another section also describes is the same charge, not a second one.`,
     terms.extras.length > 0 &&
       `A recurring charge is due with each payment of ${Rent} and is prorated in the same way.`,
     terms.signingCharges.length > 0 &&
-      `A one-time charge is due with the first payment of ${Rent}. It pays for what its name describes, is nonrefundable and is not a deposit.`,
+      `A one-time charge is due with the first payment of ${Rent}. It pays for what its name describes and is not a deposit. It is nonrefundable, except where this ${Lease} says that everything paid comes back.`,
   ],
   rows: (draft) => [
     ...draft.terms.extras.map(({ label, amount }) => row(label, perPeriod(draft, amount))),
@@ -65,7 +65,7 @@ const payments: Clause = {
     const { terms, Lessor, Lessee, Lease, Rent } = draft;
     return [
       `${Lessee} may pay by check delivered to ${agentAddress(draft) || lessorAddress(draft)}, online if ${Lessor} offers it, or in any other way the parties agree. ${isDwelling(draft) ? `${Lessor} will not insist on electronic payment or add a fee for it, and will give a receipt for cash and for any other payment on request.` : `Payments are due without demand or setoff, except as this ${Lease} or the law allows.`}`,
-      `A payment goes to the charge for which it is made. If none is named, it goes to the charges owed on the day it is received, in this order: ${Rent}, oldest first; ${terms.deposit ? 'the deposit; ' : ''}other charges${terms.lateFeeValue ? '; and late fees last' : ''}. Any excess is a credit toward the next charge. Accepting part of what is owed does not waive the rest.`,
+      `A payment goes to the charge for which it is made. If none is named, it goes to the charges owed on the day it is received, in this order: ${Rent}, oldest first; ${terms.deposit ? 'then the deposit; ' : ''}then other charges${terms.lateFeeValue ? '; then late fees' : ''}. Any excess is a credit toward the next charge. Accepting part of what is owed does not waive the rest.`,
     ];
   },
 };

@@ -28,7 +28,7 @@ export function whenDue({ terms, date }: Draft) {
 export function lateFeeInWords({ terms, money, count, Rent }: Draft) {
   if (terms.lateFeeType === 'flat') return money(terms.lateFeeValue);
   const cap = terms.lateFeeCap === null ? '' : ` (at most ${money(terms.lateFeeCap)})`;
-  return `${count(terms.lateFeeValue)}% of that period’s ${Rent}${cap}`;
+  return `${count(terms.lateFeeValue)}% of the period’s ${Rent}${cap}`;
 }
 
 export function firstPeriod({ terms }: Draft) {

@@ -1,22 +1,26 @@
 import { noticeDays } from '../drafting/questions/term';
+import { capitalized } from '../values/text';
 import { noticeOf, type Clause, type Draft } from './clause';
 import { periodToPeriod } from './phrases';
 
+/** An addendum has no term of its own. */
+const whatRuns = ({ rules, Lease }: Draft) => (rules?.officialForm ? 'the tenancy' : `this ${Lease}`);
+
 export function termSentence(draft: Draft) {
-  const { terms, date, Lease } = draft;
-  const begins = `This ${Lease} begins on ${date(terms.startDate)} (the “Start Date”)`;
+  const { terms, date } = draft;
+  const begins = `${capitalized(whatRuns(draft))} begins on ${date(terms.startDate)} (the “Start Date”)`;
   return terms.endDate
     ? `${begins} and runs through ${date(terms.endDate)}. That period, with any continuation of it, is the “Term.”`
     : `${begins} and renews from ${periodToPeriod(draft)}, with no fixed end date, until it is terminated. That period is the “Term.”`;
 }
 
 export function continuation(draft: Draft) {
-  const { terms, Lease, Rent } = draft;
+  const { terms, Rent } = draft;
   const keepsItsPeriods = terms.frequency === 'monthly' || terms.frequency === 'weekly';
   const rent = keepsItsPeriods
     ? ''
     : ` ${Rent} is then due at the start of each month of the continuation, at its monthly equivalent.`;
-  return `Unless it is terminated or renewed, this ${Lease} continues after its end date from ${periodToPeriod(draft)} on the same terms.${rent}`;
+  return `Unless it is terminated or renewed, ${whatRuns(draft)} continues after its end date from ${periodToPeriod(draft)} on the same terms.${rent}`;
 }
 
 /** The term of anything but a dwelling, where the parties are free to set their own notice. */
@@ -31,7 +35,7 @@ export const term: Clause = {
       termSentence(draft),
       terms.afterEnd === 'ends'
         ? `This ${Lease} terminates on its end date without further notice. It renews only if both parties agree in writing.`
-        : `${continuation(draft)} Either party may terminate it, on or after its end date, ${notice}.`,
+        : `${continuation(draft)} Either party may terminate it, with effect on or after its end date, ${notice}.`,
     ];
   },
 };

@@ -42,7 +42,8 @@ function scalar<Value>({ control, schema, empty, blank, whenMissing, problem }: 
     const result = v.safeParse(schema, raw);
     const missing = typeof raw === 'string' ? !raw.trim() || result.output === '' : (raw ?? null) === null;
     if (missing) return required ? whenMissing : null;
-    return result.success ? problem?.(result.output, entry, answers) : result.issues[0].message;
+    if (result.success) return problem?.(result.output, entry, answers);
+    return result.typed ? result.issues[0].message : whenMissing;
   };
   const input: FieldInput<Value> = {
     blank,

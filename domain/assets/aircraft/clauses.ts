@@ -59,7 +59,7 @@ const use: Clause = {
     asked.isCarrier(draft)
       ? 'Lessee may carry persons or property for compensation or hire, or give instruction, only as its own operating certificate and the insurance allow for the Aircraft.'
       : `Lessee will use the Aircraft only for its own business or personal flights${asked.isUsRegistered(draft) ? ', under 14 CFR Part 91' : ''}. It will not carry persons or property for compensation or hire, sell seats, or hold out air transportation to anyone.`,
-    `Lessee will operate the Aircraft within ${regulations(draft)}, its flight manual and the terms and territory of its insurance, and never in a war zone or in breach of sanctions, export or customs law.${asked.area(draft) && ` Without Lessor’s written consent it may fly only in this area: ${sentence(asked.area(draft))}`}`,
+    `Lessee will operate the Aircraft within ${regulations(draft)}, the flight manual and the terms and territory of the insurance, and never in a war zone or in breach of sanctions, export or customs law.${asked.area(draft) && ` Without Lessor’s written consent it may fly only in this area: ${sentence(asked.area(draft))}`}`,
     'Lessee pays all operating costs, including crew, fuel, oil, hangar, landing, handling, navigation and customs charges. Lessee will keep the Aircraft hangared or properly secured, and based at its home base.',
   ],
 };
@@ -76,8 +76,8 @@ const maintenance: Clause = {
   id: 'maintenance',
   title: 'Maintenance and records',
   paragraphs: (draft) => [
-    `As operator, Lessee will keep the Aircraft airworthy and have it maintained and inspected by certificated persons under ${regulations(draft)} and its inspection program. Lessee will not fly it with an inspection or airworthiness directive overdue, and will tell Lessor promptly of any discrepancy.`,
-    'Lessee pays for scheduled inspections, routine maintenance, and damage from misuse, foreign objects or exceeding a limit. Lessor pays for engine and propeller overhauls, life-limited parts, compliance with airworthiness directives and mandatory service bulletins, and defects that existed at delivery. Lessee will get Lessor’s approval of that work first. If it grounds the Aircraft for more than 10 days in a row, Lessor will credit the Rent, and any charge for minimum hours, for the further days.',
+    `As operator, Lessee will keep the Aircraft airworthy and have it maintained and inspected by certificated persons under ${regulations(draft)} and the Aircraft’s inspection program. Lessee will not fly it with an inspection or airworthiness directive overdue, and will tell Lessor promptly of any discrepancy.`,
+    'Lessee pays for scheduled inspections, routine maintenance, and damage from misuse, foreign objects or exceeding a limit. Lessor pays for engine and propeller overhauls, life-limited parts, compliance with airworthiness directives and mandatory service bulletins, and defects that existed at delivery. Lessee will get Lessor’s approval of that work first. If that work grounds the Aircraft for more than 10 days in a row, Lessor will credit the Rent, and any charge for minimum hours, for the further days.',
     'Lessee will keep the airframe, engine and flight logs complete and accurate. They are Lessor’s property.',
   ],
 };

@@ -41,7 +41,7 @@ const navigation: Clause = {
   id: 'navigation',
   title: 'Navigation limits',
   paragraphs: (draft) => [
-    `The Vessel must stay within these waters: ${sentence(asked.waters(draft))} It must also stay within any narrower limits in its insurance. It may leave them only with Owner’s written consent, or to save life or reach shelter.`,
+    `The permitted waters are as follows: ${sentence(asked.waters(draft))} The Vessel must stay within them and within any narrower limits in its insurance. It may leave them only with Owner’s written consent, or to save life or reach shelter.`,
   ],
 };
 

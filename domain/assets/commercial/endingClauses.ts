@@ -52,7 +52,7 @@ const surrender: Clause = {
   title: 'Surrender and holdover',
   paragraphs: (draft) => [
     `When this Lease ends, Tenant will return the Premises clean and in good condition, except for normal wear and tear and casualty. It will remove its property, and any alterations marked for removal under ${draft.section('alterations')}, and repair the damage that removal causes.`,
-    'If Tenant holds over without Landlord’s consent, it will pay 150% of the last Base Rent for each day that it stays and, after 30 days, any loss that the holdover causes Landlord. Holding over does not renew this Lease.',
+    'If Tenant holds over without Landlord’s consent, it will pay Base Rent at 150% of the last rate, prorated by the day, with all other charges and, after 30 days, any loss that the holdover causes Landlord. Holding over does not renew this Lease.',
   ],
 };
 

@@ -46,8 +46,8 @@ export const services: Clause = {
   title: 'Utilities and services',
   paragraphs: (draft) => [
     asked.isOffice(draft)
-      ? 'Landlord will provide water, electricity for ordinary office equipment, heating and cooling from 8 a.m. to 6 p.m. on business days, cleaning of the common areas, any elevator service, and access at all hours. Tenant will pay for its own telephone and data, for any utility that is separately metered to the Premises, and for after-hours heating and cooling at Landlord’s cost.'
-      : 'Tenant will arrange and pay for the utilities and trash removal that it uses at the Premises. Where a utility is not separately metered, Tenant will pay a fair share based on use, at Landlord’s cost.',
+      ? 'Landlord will provide water, electricity for ordinary office equipment, heating and cooling from 8 a.m. to 6 p.m. on business days, cleaning of the common areas, any elevator service, and access at all hours. Tenant will pay for its own telephone and data, for any utility that is separately metered to the Premises, and, with no markup, for after-hours heating and cooling.'
+      : 'Tenant will arrange and pay for the utilities and trash removal that it uses at the Premises. Where a utility is not separately metered, Tenant will pay a fair share based on use, with no markup.',
     'Landlord is not liable for an interruption that it did not cause. If one within Landlord’s control leaves the Premises unusable for more than 3 business days in a row, all rent abates from then until service is restored.',
   ],
 };

@@ -38,7 +38,7 @@ const alterations: Clause = {
   id: 'alterations',
   title: 'Alterations and liens',
   paragraphs: () => [
-    'Tenant needs Landlord’s written consent for any alteration that is more than cosmetic. Landlord will not unreasonably withhold it and will say, when giving it, whether the alteration must be removed at the end of the Term. Other alterations then become Landlord’s. Tenant’s trade fixtures and equipment remain Tenant’s. Tenant will have any lien arising from its work released or bonded within 20 days after learning of it.',
+    'Tenant needs Landlord’s written consent for any alteration that is more than cosmetic. Landlord will not unreasonably withhold it and will say, when giving it, whether the alteration must be removed at the end of the Term. Those that stay become Landlord’s when this Lease ends. Tenant’s trade fixtures and equipment remain Tenant’s. Tenant will have any lien arising from its work released or bonded within 20 days after learning of it.',
   ],
 };
 

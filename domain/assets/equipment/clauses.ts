@@ -3,7 +3,7 @@ import { AFTER_BILLING } from '../../clauses/phrases';
 import { inUnitedStates } from '../../drafting/localRules';
 import { liabilityLimit, permittedUse } from '../../drafting/questions/rules';
 import { returnClause, riskOfLoss } from '../goods/endingClauses';
-import { isPersonal } from '../goods/questions';
+import { isConsumerLease, isPersonal } from '../goods/questions';
 import * as asked from './questions';
 
 export const schedule: Clause = {
@@ -80,6 +80,7 @@ const insurance: Clause = {
 const filing: Clause = {
   id: 'filing',
   title: 'True lease and public filing',
+  when: (draft) => !isConsumerLease(draft),
   paragraphs: (draft) => [
     `The parties intend a true lease and not a sale. Lessor may ${inUnitedStates(draft) ? 'file a UCC-1 financing statement' : 'register its interest in any public register of personal property'} to give notice that it owns the Equipment, and will remove the filing when this Lease has been performed. If this Lease is nevertheless held to be a secured sale, Lessee grants Lessor a security interest in the Equipment and its proceeds, and in nothing else.`,
     asked.isAttached(draft) &&

@@ -6,7 +6,7 @@ export const riskOfLoss = (value: string, partial?: string): Clause => ({
   id: 'casualty',
   title: 'Loss and damage',
   paragraphs: ({ Lessor, Lessee, Asset, Lease, Rent }) => [
-    `${Lessee} bears the risk of loss of or damage to the ${Asset} while ${Lessee} has it, except for normal wear and tear and for harm caused by ${Lessor} or by a defect that existed at delivery. ${Lessee} will report any accident, theft or serious damage to ${Lessor} within 24 hours, and to the insurer and the authorities as they require, and will pay for repairs that insurance does not, including the deductible.`,
+    `${Lessee} bears the risk of loss of or damage to the ${Asset} while ${Lessee} has it, except for normal wear and tear and for harm caused by ${Lessor} or by a defect that existed at delivery. ${Lessee} will report any accident, theft or serious damage to ${Lessor} within 24 hours, and to the insurer and the authorities as they require. Where ${Lessee} bears the risk, ${Lessee} will pay whatever part of the repair insurance does not, including the deductible.`,
     `If the ${Asset} is destroyed, damaged beyond economic repair, or stolen and not recovered within 30 days, this ${Lease} and the ${Rent} end as of the day of the loss. If ${Lessee} bore the risk, it will within 60 days pay ${Lessor} the ${value}, less the insurance proceeds that ${Lessor} receives.`,
     partial,
   ],
@@ -25,7 +25,7 @@ export function earlyEndInWords(draft: Draft) {
 
 export const buyoutInWords = (draft: Draft) =>
   asked.buyout(draft)
-    ? `${draft.Lessee} may buy the ${draft.Asset} at the end of the Term for ${draft.money(asked.buyout(draft))}, plus taxes and official fees.`
+    ? `${draft.Lessee} may buy the ${draft.Asset} on the end date for ${draft.money(asked.buyout(draft))}, plus taxes and official fees.`
     : `${draft.Lessee} has no option to buy the ${draft.Asset}.`;
 
 const earlyTermination: Clause = {

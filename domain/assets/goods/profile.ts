@@ -47,10 +47,7 @@ export const goodsClauses = ({
 ];
 
 export const buyoutRow = (draft: Draft) =>
-  row(
-    'Purchase option',
-    asked.buyout(draft) && `${draft.money(asked.buyout(draft))}, at the end of the Term`,
-  );
+  row('Purchase option', asked.buyout(draft) && `${draft.money(asked.buyout(draft))}, on the end date`);
 
 export const saleInDisguise = (answers: Answers, reason: string) =>
   !asked.cancellable(answers) &&

@@ -52,7 +52,7 @@ export const association: Clause = {
   paragraphs: (draft) => [
     `The Premises are in a common interest community governed by ${associationName(draft) || 'its owners’ association'} (the “Association”). Landlord will give Tenant its declaration, bylaws and rules before the Start Date, and any changes as they are made. Tenant will follow them, including rules on amenities, moving in and booking elevators, and will repay any fine caused by Tenant or Tenant’s guests.`,
     needsApproval(draft) &&
-      `This ${draft.Lease} depends on the Association’s approval. Both parties will apply promptly, and Tenant may not move in before it is given. If it has not been given by ${draft.date(approvalDeadline(draft))}, either party may cancel by written notice before it arrives, and Landlord will refund everything Tenant has paid to Landlord within 5 days.`,
+      `This ${draft.Lease} depends on the Association’s approval. Both parties will apply promptly, and Tenant may not move in before it is given. If it has not been given by ${draft.date(approvalDeadline(draft))}, either party may cancel by written notice at any time until it is, and Landlord will within 5 days refund everything paid. Landlord will credit the Rent for any days that Tenant waits for approval.`,
     'Landlord pays all regular and special assessments and keeps the right to vote. Tenant may use the common areas and amenities as the rules allow residents to. If the Association lawfully requires Tenant to pay Rent to it, what Tenant pays counts as paid to Landlord.',
   ],
 };

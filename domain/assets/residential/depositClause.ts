@@ -22,7 +22,7 @@ function holding(draft: Draft) {
         ? `The deposit will be held at ${sentence(depositBank(draft))}`
         : 'On receiving the deposit, Landlord will give Tenant a receipt and the name and address of the bank that holds it.'),
     depositInterest?.required === 'yes'
-      ? `Landlord will pay Tenant interest on it as ${depositInterest.cite} requires.`
+      ? `Landlord will pay Tenant interest on it as the law requires (${depositInterest.cite}).`
       : `The deposit earns Tenant interest only where ${depositInterest?.required === 'conditional' ? `${depositInterest.cite} or a local law` : 'the law'} requires it.`,
   ]).join(' ');
 }
@@ -55,6 +55,7 @@ export const dwellingDeposit: Clause = {
       ...lettered([
         `unpaid Rent, utilities and other amounts due under this ${Lease}`,
         `repairing damage beyond normal wear and tear for which Tenant is responsible under ${draft.section('tenant-care')}`,
+        `cleaning and other work that Tenant left undone under ${draft.section('moving-out')}`,
       ]),
       refund(draft),
     ];

@@ -29,7 +29,7 @@ const casualty: Clause = {
   id: 'casualty',
   title: 'Fire and other casualty',
   paragraphs: () => [
-    'If fire, flood or another casualty that Tenant did not cause makes part of the Premises unusable, the Rent is reduced in proportion until it is repaired. If the Premises are destroyed, are taken by a public authority, or cannot be lived in, Tenant may move out and terminate the tenancy by written notice. Landlord may terminate it, as the law allows, if they cannot reasonably be repaired within 60 days. Landlord will then refund Rent paid for any time after Tenant had to leave.',
+    'If fire, flood or another casualty that Tenant did not cause makes part of the Premises unusable, the Rent is reduced in proportion until it is repaired. If the Premises are destroyed, are taken by a public authority, or cannot be lived in, Tenant may move out and terminate the tenancy by written notice. Landlord may terminate it, as the law allows, if they cannot reasonably be repaired within 60 days. Whoever terminates, Landlord will refund Rent paid for any time after Tenant had to leave.',
   ],
 };
 

@@ -64,7 +64,7 @@ const parking: Clause = {
   title: 'Parking rules',
   when: (draft) => asked.parking(draft) !== '',
   paragraphs: (draft) => [
-    `Tenant has this parking, at no charge beyond any shown in the Key terms: ${sentence(asked.parking(draft))} Vehicles must be registered and in working order, and must not block a driveway, a fire lane or another space. A vehicle that breaks these rules may be towed at its owner’s cost, after any notice that the law requires.`,
+    `Tenant has this parking, at no charge beyond any shown in the Key terms: ${sentence(asked.parking(draft))} Vehicles must be registered and in working order, and must not block a fire lane or anyone else’s way or space. A vehicle that breaks these rules may be towed at its owner’s cost, after any notice that the law requires.`,
   ],
 };
 

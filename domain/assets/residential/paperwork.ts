@@ -44,7 +44,6 @@ const FILLED_IN = [
   'foreclosure',
   'rent_concession',
   'mold',
-  'fee_summary',
   'utility_billing',
 ];
 
@@ -57,7 +56,9 @@ function itemFor(disclosure: Disclosure, answers: Answers): ChecklistItem | null
   const detail = present([description, note]).join(' ');
   if (wording === 'free') return task(itemId, title, detail, cite);
   if (wording === 'official_form') return officialForm(itemId, title, detail, cite);
-  const emphasis = /\d-point|twice the size/.test(note) ? 'large' : 'bold';
+  // Pasted wording goes near the end of the lease, which would not do for these.
+  if (/page one/.test(note)) return officialForm(itemId, title, `${detail} Give it as a cover page.`, cite);
+  const emphasis = /\d-point/.test(note) ? 'large' : 'bold';
   const isFilledIn = FILLED_IN.includes(id) || (id === 'radon' && wording === 'substantial');
   return { ...officialWording(itemId, title, detail, cite, emphasis), reusable: !isFilledIn };
 }

@@ -66,7 +66,7 @@ function endingByNotice(draft: Draft) {
     rule?.justCause === 'yes' || !inUnitedStates(draft)
       ? 'only on a ground, and with the notice, that the law allows'
       : `by giving ${noticeInWords(rule)}${rule?.calendarMonth ? ' that covers a full rental month' : ''}, with any longer notice or just cause that the law requires`;
-  return `Tenant may terminate the tenancy${draft.terms.endDate ? ', on or after the end date,' : ''} by giving ${tenant}. Landlord may do so ${landlord}.`;
+  return `Tenant may terminate the tenancy${draft.terms.endDate ? ', with effect on or after the end date,' : ''} by giving ${tenant}. Landlord may do so ${landlord}.`;
 }
 
 function rentIncreases(draft: Draft) {

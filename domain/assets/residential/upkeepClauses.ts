@@ -50,7 +50,7 @@ const tenantCare: Clause = {
       'use fixtures, systems and appliances only as they are meant to be used',
       'heat and air the Premises enough to prevent frozen pipes and damp',
       'tell Landlord promptly of leaks, mold, pests or any other hazard',
-      'pay the reasonable cost of repairing damage, beyond normal wear and tear, that Tenant, household members or guests cause deliberately or carelessly',
+      'pay the reasonable cost of repairing damage, beyond normal wear and tear, that Tenant, household members or guests cause deliberately or carelessly, or that their animals cause',
     ]),
   ],
 };

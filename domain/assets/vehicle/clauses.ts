@@ -87,7 +87,7 @@ const totalLoss: Clause = {
   id: 'casualty',
   title: 'Accidents, damage and total loss',
   paragraphs: () => [
-    'Lessee bears the risk of loss of or damage to the Vehicle from delivery until return. Lessee will report an accident or theft to Lessor and the insurer within 24 hours, and to the police as the law requires, and will have damage repaired by a qualified shop with parts of like quality.',
+    'Lessee bears the risk of loss of or damage to the Vehicle from delivery until return, except for harm that Lessor causes. Lessee will report an accident or theft to Lessor and the insurer within 24 hours, and to the police as the law requires, and will have damage repaired by a qualified shop with parts of like quality.',
     'If the Vehicle is destroyed, or is stolen and not recovered within 30 days, this Lease and the Rent end as of the day of the loss. Lessor takes the insurance proceeds, and Lessee owes only the deductible and amounts already due: Lessor waives any gap between the proceeds and what it expected to receive. If the required insurance was not in force, or does not pay because of Lessee’s breach, Lessee owes the Vehicle’s actual cash value just before the loss.',
   ],
 };

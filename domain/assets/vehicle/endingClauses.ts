@@ -19,13 +19,16 @@ const wear = returnClause('Return and excess wear', (draft) => {
   const [mark, tread] = inUnitedStates(draft) ? ['2 inches', '4/32 inch'] : ['5 cm', '3 mm'];
   return [
     'Lessee will pay the reasonable cost of repairing excess wear, which means any of these that the delivery record does not show:',
-    ...lettered([
-      `a dent, or a scratch through the paint, longer than ${mark}`,
-      'cracked glass or lights',
-      `a tire with less than ${tread} of tread, or one that does not match the others`,
-      'tears, burns, lasting stains or smoke odor inside',
-      'missing keys or equipment, poor repairs, and damage from missed servicing',
-    ]),
+    ...lettered(
+      [
+        `a dent, or a scratch through the paint, longer than ${mark}`,
+        'cracked glass or lights',
+        `a tire with less than ${tread} of tread, or one that does not match the others`,
+        'tears, burns, lasting stains or smoke odor inside',
+        'missing keys or equipment, poor repairs, or damage from missed servicing',
+      ],
+      'or',
+    ),
     returnFee(draft) &&
       `Unless Lessee buys the Vehicle, a disposition fee of ${draft.money(returnFee(draft))} is due on its return.`,
   ];
