@@ -1,6 +1,10 @@
+import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { run } from '../stack/processes';
 import { writeServiceWorker } from './serviceWorker';
+
+/** Expo refuses a public folder outside the project, and dev/ is a project of its own. */
+export const sharePublicFolder = () => cpSync('public', 'dev/public', { recursive: true });
 
 /** `project` is "." for the production entry, or "dev" for the one that hands stand-ins in. */
 export async function exportApp(

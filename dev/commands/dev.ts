@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { setInterval } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { sharePublicFolder } from '../build/exportApp';
 import { startDesk } from '../desk/startDesk';
 import { addSampleData } from '../sample/addSampleData';
 import { bundleForEmulator, warmFunctions } from '../stack/devFunctions';
@@ -22,6 +23,7 @@ async function startBackend(stack: Stack) {
 }
 
 async function startMetro({ host, ports, appUrl, dataDir }: Stack, forPhone: boolean) {
+  sharePublicFolder();
   await keep(
     startServer('expo', ['start', '--port', String(ports.app), ...(forPhone ? [] : ['--localhost'])], {
       cwd: 'dev',

@@ -1,5 +1,5 @@
 import { webApp } from '@/functions/src/web/webApp';
-import { exportApp } from '../build/exportApp';
+import { exportApp, sharePublicFolder } from '../build/exportApp';
 import { keep } from '../commands/command';
 import { startDesk } from '../desk/startDesk';
 import { bundleForEmulator, warmFunctions } from './devFunctions';
@@ -11,6 +11,7 @@ const WEB_FOLDER = 'dev/.build/web';
 
 /** The whole product for a browser to use: emulators, stand-ins, and the dev entry built as a release is. */
 export async function startProduct(stack: Stack) {
+  sharePublicFolder();
   await keep(bundleForEmulator(stack));
   await keep(startDesk(stack));
   await Promise.all([
