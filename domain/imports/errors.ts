@@ -8,4 +8,6 @@ export const importsErrors = {
   roll_empty: 'That file has no table in it. It needs a row of column headings, then a row for each unit.',
   roll_open_quote: ({ row }) =>
     `Row ${row} has a quotation mark that is never closed, so the rest cannot be read.`,
+  roll_currency: ({ currency }) =>
+    `This property is already kept in ${currency}, and the row is in another currency.`,
 } satisfies ErrorWords;

@@ -3,6 +3,7 @@ import { partySchema } from '../leases/records';
 import { termsSchema } from '../leases/terms';
 import { propertyDetailsSchema, unitDetailsSchema } from '../properties/records';
 import { minorSchema } from '../values/money';
+import { folded } from '../values/sortKey';
 
 export const MOST_TENANTS = 8;
 
@@ -34,16 +35,12 @@ export const rollEntrySchema = v.object({
 });
 export type RollEntry = v.InferOutput<typeof rollEntrySchema>;
 
-const folded = (text: string) =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s.,'’]+/g, '');
+const squeezed = (text: string) => folded(text).replace(/[\s,'’]+|\.(?!\d)/g, '');
 
 /** Two vans may share a name, so a property is known by its name and identifier together. */
 export const propertyKey = ({ name, identifier }: { name: string; identifier: string }) =>
-  `${folded(name)} ${folded(identifier)}`;
+  `${squeezed(name)} ${squeezed(identifier)}`;
 
 /** "Apt 4B", "#4b" and "4B" are one unit. */
 export const unitKey = (label: string) =>
-  folded(label.replace(/^(unit|apt|apartment|suite|flat)\b(?=.)|#/gi, ''));
+  squeezed(label.replace(/^(unit|apt|apartment|suite|flat)\b(?=.)|#/gi, ''));

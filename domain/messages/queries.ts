@@ -1,5 +1,4 @@
 import { defineQuery } from '../data/query';
-import { leases } from '../leases/records';
 import { messages, threads } from './records';
 
 export const latestMessages = defineQuery(messages, {
@@ -18,13 +17,3 @@ export const threadsOf = defineQuery(threads, {
 });
 
 export const unreadThreads = defineQuery(threads, { where: { unreadBy: 'array-contains' } });
-
-export const managedLeases = defineQuery(leases, {
-  where: { managerId: '==', status: 'in?', searchTerms: 'array-contains?' },
-  orderBy: ['updatedAt', 'desc'],
-});
-
-export const heldLeases = defineQuery(leases, {
-  where: { memberIds: 'array-contains' },
-  orderBy: ['startDate', 'desc'],
-});

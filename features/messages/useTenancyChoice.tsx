@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { LoadMore } from '@/components/ui';
-import { heldLeases, managedLeases } from '@/domain/messages/queries';
+import { leasesByActivity } from '@/domain/leases/queries';
 import { TENANCY_STATUSES, tenantNamesOf } from '@/domain/messages/thread';
+import { leasesHeldBy } from '@/domain/tenants/queries';
 import { searchTermOf } from '@/domain/values/search';
 import { usePaged, useRows } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 
-export const useHeldLeases = () => useRows(heldLeases({ memberIds: useUser().id }), { limit: 20 });
+export const useHeldLeases = () => useRows(leasesHeldBy({ memberIds: useUser().id }), { limit: 20 });
 
 /** The signed leases that the user rents or manages, as the choices of a select. */
 export function useTenancyChoice() {
@@ -15,7 +16,7 @@ export function useTenancyChoice() {
   const searchTerms = searchTermOf(search);
   const held = useHeldLeases();
   const managed = usePaged(
-    role === 'manager' ? managedLeases({ managerId: id, status: TENANCY_STATUSES, searchTerms }) : null,
+    role === 'manager' ? leasesByActivity({ managerId: id, status: TENANCY_STATUSES, searchTerms }) : null,
   );
 
   const rented = held.data?.filter(

@@ -1,3 +1,4 @@
 import type { Job } from '../core/job';
+import { importRows } from './importRows';
 
-export const importsJob: Job = {};
+export const importsJob: Job = { handlers: [importRows] };
