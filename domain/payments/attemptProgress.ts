@@ -1,3 +1,4 @@
+import { entryId } from '../rent/book';
 import { addMs, DAY_MS, HOUR_MS, type Instant } from '../values/dates';
 import type { AttemptFacts, ChargeFacts } from './facts';
 import type { Attempt } from './records';
@@ -13,7 +14,7 @@ export function nextLook(since: Instant, now: Instant): Instant | null {
   return age > WATCHED_FOR_MS ? null : addMs(now, Math.max(DAY_MS, age / 2));
 }
 
-export const wasReturned = ({ clawbacks }: ChargeFacts) => clawbacks.some(({ kind }) => kind === 'returned');
+const wasReturned = ({ clawbacks }: ChargeFacts) => clawbacks.some(({ kind }) => kind === 'returned');
 
 function statusOf({ charges, live, failure }: AttemptFacts): Attempt['status'] {
   const standing = charges.find(({ status }) => status !== 'failed');
@@ -39,7 +40,7 @@ export function advanceAttempt(attempt: Attempt, facts: AttemptFacts, now: Insta
     ...attempt,
     status,
     failure: latest ? latest.failure : facts.failure,
-    paymentId: latest?.ref ?? null,
+    paymentId: latest ? entryId({ id: attempt.leaseId }, latest.ref) : null,
     paymentRef: facts.paymentRef ?? attempt.paymentRef,
     checkAt: checkTime(attempt, status, now),
   };

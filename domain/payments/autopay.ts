@@ -1,13 +1,5 @@
-import {
-  addDays,
-  addMs,
-  DAY_MS,
-  later,
-  startOfDayIn,
-  todayIn,
-  type CalendarDate,
-  type Instant,
-} from '../values/dates';
+import { morningOf } from '../rent/reminders';
+import { addDays, addMs, DAY_MS, later, todayIn, type CalendarDate, type Instant } from '../values/dates';
 import { formatMoney, type Minor } from '../values/money';
 import { owedToward, type Owing } from './payable';
 import type { Rail } from './rails';
@@ -38,17 +30,17 @@ interface Situation {
 type Step = Schedule & { action: AutopayAction };
 
 const WAIT = { kind: 'wait' } as const;
-const nextRun = (now: Instant) => addMs(now, 30 * 60_000);
+/** Just out of this run's reach, so that a notice has gone out by the time its debit is made. */
+const nextRun = (now: Instant) => addMs(now, 1000);
 
-export function nextSchedule({ owing, timeZone, now }: Omit<Situation, 'held'>): Schedule {
-  // The last debit may yet need another try, so autopay outlasts it for a while.
-  if (!owing.next) return { next: null, attendAt: addMs(now, 7 * DAY_MS) };
-  const { dueDate } = owing.next;
-  return {
-    next: { dueDate, announced: null },
-    attendAt: startOfDayIn(timeZone, addDays(dueDate, -NOTICE_DAYS)),
-  };
-}
+export const scheduleFor = (dueDate: CalendarDate, timeZone: string): Schedule => ({
+  next: { dueDate, announced: null },
+  attendAt: morningOf(timeZone, addDays(dueDate, -NOTICE_DAYS)),
+});
+
+/** The last debit may yet need another try, so autopay outlasts the last rent day by a week. */
+export const nextSchedule = ({ owing, timeZone, now }: Omit<Situation, 'held'>): Schedule =>
+  owing.next ? scheduleFor(owing.next.dueDate, timeZone) : { next: null, attendAt: addMs(now, 7 * DAY_MS) };
 
 function announce(dueDate: CalendarDate, limit: Minor, { owing, timeZone, now }: Situation): Step {
   const owed = owedToward(owing, owing.next?.dueDate === dueDate ? 'next' : 'balance');
@@ -56,7 +48,7 @@ function announce(dueDate: CalendarDate, limit: Minor, { owing, timeZone, now }:
   const amount = barred ? 0 : Math.min(owed, limit);
   return {
     next: { dueDate, announced: amount },
-    attendAt: later(startOfDayIn(timeZone, dueDate), nextRun(now)),
+    attendAt: later(morningOf(timeZone, dueDate), nextRun(now)),
     action: owed > 0 ? { kind: 'announce', dueDate, amount, owed } : WAIT,
   };
 }

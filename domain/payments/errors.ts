@@ -10,6 +10,8 @@ export const paymentsErrors = {
   payouts_already_ready: 'Payouts are already set up.',
   payout_link_expired: 'This link has expired. Ask the person who manages your property to send a new one.',
   online_payment_off: 'Online payment is turned off for this lease. Ask your manager how to pay.',
+  no_rent_to_come: 'This lease has no more rent to come, so there is nothing for autopay to do.',
+  payment_replaced: 'You started another payment, so this one was canceled. Nothing was charged.',
   nothing_to_pay: 'There is nothing left to pay.',
   full_payment_only: 'This lease takes only the full amount online.',
   more_than_payable: ({ most }) => `The most you can pay right now is ${most}.`,

@@ -7,7 +7,6 @@ export interface Clawback {
   ref: string;
   kind: 'refund' | 'dispute' | 'returned';
   amount: Minor;
-  at: Instant;
   /** The owner has the money again: the refund failed, or the dispute was won. */
   undone: boolean;
 }

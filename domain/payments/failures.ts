@@ -6,6 +6,8 @@ export const FAILURES = [
   'card_expired',
   'account_closed',
   'not_authorized',
+  'owner_unavailable',
+  'owner_changed',
 ] as const;
 export type Failure = (typeof FAILURES)[number];
 
@@ -17,8 +19,11 @@ export const FAILURE_WORDS: Record<Failure, string> = {
   card_expired: 'The card has expired.',
   account_closed: 'The account is closed or could not be found.',
   not_authorized: 'Permission to charge the account was withdrawn.',
+  owner_unavailable: 'The owner cannot take online payments right now.',
+  owner_changed: 'Rent now goes to a new account, so autopay must be set up again.',
 };
 
+const LASTING: Failure[] = ['card_expired', 'account_closed', 'not_authorized', 'owner_changed'];
+
 /** Whether charging the same card or account again next time is pointless. */
-export const isLasting = (failure: Failure) =>
-  failure === 'card_expired' || failure === 'account_closed' || failure === 'not_authorized';
+export const isLasting = (failure: Failure) => LASTING.includes(failure);

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { defineOperation, noOutput } from '../data/operation';
-import { instantSchema } from '../values/dates';
+
 import { amountSchema } from '../values/money';
 import { idSchema, requestIdSchema, tokenSchema } from '../values/text';
 import { TOWARD } from './payable';
-import { payoutSchema, payoutStateSchema, railSchema } from './records';
+import { DEBIT_RAILS } from './rails';
+import { invitationSchema, payoutSchema, payoutStateSchema, railSchema } from './records';
 
 /** Where the service's page sends the user afterwards. */
 const returnTo = v.picklist(['web', 'phone']);
@@ -14,18 +15,18 @@ const hostedPage = v.object({ url: v.string() });
 const ofOwner = { lessorId: idSchema };
 const ofLease = { leaseId: idSchema };
 
-/** Asks the service, so the answer holds even if a webhook was lost. */
+/** Asks the service, so the answer holds even if a webhook was lost. Null without a payment service. */
 export const getPayoutStatus = defineOperation({
   name: 'getPayoutStatus',
   access: 'manager',
   input: v.object(ofOwner),
-  output: v.object({
-    offered: v.boolean(),
-    state: payoutStateSchema,
-    started: v.boolean(),
-    takesDebits: v.boolean(),
-    invited: v.nullable(v.object({ email: v.string(), sentAt: instantSchema })),
-  }),
+  output: v.nullable(
+    v.object({
+      state: payoutStateSchema,
+      debit: v.nullable(v.picklist(DEBIT_RAILS)),
+      invitation: v.nullable(invitationSchema),
+    }),
+  ),
 });
 
 /** The first owner with a property whose tenants cannot pay online yet. */
@@ -75,12 +76,12 @@ export const listPayouts = defineOperation({
   output: v.object({ payouts: v.array(payoutSchema), more: v.boolean() }),
 });
 
-/** `rails` is empty while the owner cannot be paid online. */
+/** Null while the owner cannot be paid online. */
 export const getPayOptions = defineOperation({
   name: 'getPayOptions',
   access: 'member',
   input: v.object(ofLease),
-  output: v.object({ ownerName: v.string(), rails: v.array(railSchema) }),
+  output: v.nullable(v.object({ ownerName: v.string(), rails: v.array(railSchema) })),
 });
 
 export const startPayment = defineOperation({

@@ -18,6 +18,12 @@ export const payoutStateSchema = v.picklist([
 ]);
 export type PayoutState = v.InferOutput<typeof payoutStateSchema>;
 
+export const invitationSchema = v.object({
+  email: v.string(),
+  sentAt: instantSchema,
+  delivery: v.picklist(['delivered', 'delayed', 'undeliverable']),
+});
+
 /** An owner's account with the payment service. Its id is the lessor's. */
 const payoutAccountSchema = v.object({
   id: idSchema,
@@ -28,7 +34,10 @@ const payoutAccountSchema = v.object({
   /** The bank debit that the account can take now. */
   debit: v.nullable(v.picklist(DEBIT_RAILS)),
   /** The latest setup link e-mailed to the owner. Earlier ones are dead. */
-  invitation: v.nullable(v.object({ id: idSchema, email: v.string(), sentAt: instantSchema })),
+  invitation: v.nullable(invitationSchema),
+  linkHash: v.nullable(v.string()),
+  /** Failed payouts that have been told of, so that a repeated event tells nobody twice. */
+  reportedPayoutIds: v.array(idSchema),
   changedAt: instantSchema,
   checkAt: v.nullable(instantSchema),
 });
@@ -128,5 +137,5 @@ export const autopayIdOf = (leaseId: string, payerId: string) => `${leaseId}_${p
 
 /** A saved card or account that waits to be removed from the service. Its id is the service's customer id. */
 const retiredMethodSchema = v.object({ id: idSchema, accountRef: v.string(), removeAt: instantSchema });
-export type RetiredMethod = v.InferOutput<typeof retiredMethodSchema>;
+
 export const retiredMethods = defineCollection('retiredMethods', retiredMethodSchema);

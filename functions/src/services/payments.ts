@@ -11,17 +11,13 @@ interface HostedPage {
   url: string;
 }
 
-export interface ReturnUrls {
-  done: string;
-  left: string;
-}
-
 /** What a hosted page says, and to whom. */
 export interface Visit {
   email: string;
   description: string;
   expiresAt: Instant;
-  urls: ReturnUrls;
+  /** Where it leads whether it is finished or left. Arriving there proves nothing. */
+  returnUrl: string;
 }
 
 export type StartedAttempt = Attempt & { ref: string };
@@ -41,7 +37,7 @@ export interface OwnerAccounts {
   /** The same `key` gives the same account. */
   openAccount(owner: Lessor, key: string): Promise<string>;
   /** Works once, for a few minutes. */
-  onboardingUrl(accountRef: string, urls: ReturnUrls): Promise<string>;
+  onboardingUrl(accountRef: string, returnUrl: string): Promise<string>;
   /** `not_started` once the owner has closed or disconnected the account. */
   standingOf(accountRef: string): Promise<AccountStanding>;
   payoutsOf(accountRef: string, after: string | null): Promise<{ payouts: Payout[]; more: boolean }>;

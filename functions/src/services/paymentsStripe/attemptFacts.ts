@@ -12,7 +12,6 @@ const movesMoney = ({ status }: Stripe.Dispute) => !status.startsWith('warning_'
 const takenBack = (item: Stripe.Refund | Stripe.Dispute) => ({
   ref: item.id,
   amount: fromStripeMoney(item).amount,
-  at: instantOf(item.created),
 });
 
 const fromRefund = (refund: Stripe.Refund): Clawback => ({

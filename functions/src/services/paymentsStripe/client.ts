@@ -51,6 +51,7 @@ export function stripeCaller(secretKey: string, apiUrl: string): CallStripe {
 /** For `catch`, where a refusal means that there was nothing left to do. */
 export function unlessRefused(error: unknown) {
   if (!hasCode(error, 'payments_refused', 'payouts_not_ready')) throw error;
+  return null;
 }
 
 /** The id of an object that Stripe gives either whole or as its id. */

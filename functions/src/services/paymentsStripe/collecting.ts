@@ -50,11 +50,13 @@ export const collecting = (call: CallStripe): Collecting => ({
         });
     }),
 
-  cancel: ({ kind, ref, accountRef: stripeAccount }) =>
-    call(async (stripe) => {
-      if (kind === 'checkout') await stripe.checkout.sessions.expire(ref, {}, { stripeAccount });
-      else await stripe.paymentIntents.cancel(ref, {}, { stripeAccount });
-    }).catch(unlessRefused),
+  async cancel({ kind, ref, accountRef: stripeAccount }) {
+    await call<unknown>((stripe) =>
+      kind === 'checkout'
+        ? stripe.checkout.sessions.expire(ref, {}, { stripeAccount })
+        : stripe.paymentIntents.cancel(ref, {}, { stripeAccount }),
+    ).catch(unlessRefused);
+  },
 
   factsOf: (attempt) => call((stripe) => readFacts(stripe, attempt)),
 });

@@ -1,4 +1,6 @@
 import type Stripe from 'stripe';
+import * as v from 'valibot';
+import { idSchema } from '@/domain/values/text';
 import type { EventSubject, PaymentEvent } from '../payments';
 import { refOf } from './client';
 import { payoutOf } from './ownerAccounts';
@@ -14,8 +16,8 @@ function subjectOf(event: Stripe.Event): EventSubject | null {
     case 'payment_intent.payment_failed':
     case 'payment_intent.canceled': {
       const { attemptId, autopayId } = event.data.object.metadata ?? {};
-      if (attemptId) return { about: 'attempt', attemptId };
-      return autopayId ? { about: 'setup', autopayId } : null;
+      if (v.is(idSchema, attemptId)) return { about: 'attempt', attemptId };
+      return v.is(idSchema, autopayId) ? { about: 'setup', autopayId } : null;
     }
     case 'charge.refunded':
     case 'refund.updated':

@@ -33,8 +33,8 @@ export const pageParams = (mode: Mode, rail: Rail, visit: Visit): Params => ({
   allowed_payment_method_types: [METHOD_TYPES[rail]],
   payment_method_options: methodOptions(rail, mode),
   expires_at: Math.floor(Date.parse(visit.expiresAt) / 1000),
-  success_url: visit.urls.done,
-  cancel_url: visit.urls.left,
+  success_url: visit.returnUrl,
+  cancel_url: visit.returnUrl,
 });
 
 export function pageOf({ id, url }: Stripe.Checkout.Session) {

@@ -63,13 +63,13 @@ export const ownerAccounts = (call: CallStripe): OwnerAccounts => ({
       return account.id;
     }),
 
-  onboardingUrl: (account, urls) =>
+  onboardingUrl: (account, returnUrl) =>
     call(async (stripe) => {
       const link = await stripe.v2.core.accountLinks.create({
         account,
         use_case: {
           type: 'account_onboarding',
-          account_onboarding: { return_url: urls.done, refresh_url: urls.left },
+          account_onboarding: { return_url: returnUrl, refresh_url: returnUrl },
         },
       });
       return link.url;

@@ -35,10 +35,9 @@ export const savedMethods = (call: CallStripe): SavedMethods => ({
         mandateRef: refOf(setup.mandate),
         source: sourceOf(method),
       };
-    }),
-
-  forgetCustomer: (stripeAccount, customerRef) =>
-    call(async (stripe) => {
-      await stripe.customers.del(customerRef, {}, { stripeAccount });
     }).catch(unlessRefused),
+
+  async forgetCustomer(stripeAccount, customerRef) {
+    await call((stripe) => stripe.customers.del(customerRef, {}, { stripeAccount })).catch(unlessRefused);
+  },
 });

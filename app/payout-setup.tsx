@@ -1,0 +1,1 @@
+export { PayoutLinkScreen as default } from '@/features/payments/payouts/PayoutLinkScreen';
