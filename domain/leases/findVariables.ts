@@ -1,11 +1,16 @@
 import { withValues, type Answers } from '../drafting/answers';
 import { assembleLease } from '../drafting/assembleLease';
+import { startDate } from '../drafting/questions/term';
+import { readingsOf, WRITTEN_DATE } from '../drafting/writtenDates';
 import { placeOf } from '../places/place';
+import { daysBetween, isCalendarDate } from '../values/dates';
 import { readAmount } from '../values/typedNumbers';
 import { phrasePattern } from './masking';
 import { particularsOf, privacyOf, spellingsOf, type Particular } from './particulars';
 import { variable } from './variables';
 
+/** Earlier than this before the start, a date is a fact about the past rather than a deadline. */
+const LEAD_DAYS = 120;
 const CUE_DISTANCE = 80;
 const MAIN_SUMS = ['rent amount', 'deposit'];
 
@@ -36,6 +41,19 @@ function privatePasses(particulars: Particular[], answers: Answers): Pass[] {
       .map(({ name, spelling }): Pass => [phrasePattern(spelling), () => variable(name)]),
     ...parts.map(({ name, spelling }): Pass => [phrasePattern(spelling, 'gu'), () => variable(name)]),
   ];
+}
+
+function datePass(particulars: Particular[], answers: Answers, relative: boolean): Pass {
+  const dayFirst = placeOf(answers.jurisdiction).locale !== 'en-US';
+  function replace(written: string) {
+    const days = readingsOf(written).filter(isCalendarDate);
+    const answer = particulars.find(({ value }) => days.some((day) => day === value));
+    if (answer) return variable(answer.name);
+    const day = days.at(dayFirst ? -1 : 0);
+    const offset = relative && day ? daysBetween(startDate(answers), day) : -Infinity;
+    return offset < -LEAD_DAYS ? written : variable('start date', offset);
+  }
+  return [WRITTEN_DATE, replace];
 }
 
 /** Rent and deposit are often the same sum, so the nearest word that names one of them decides. */
@@ -81,6 +99,7 @@ export function variableFinder(answers: Answers, next?: Answers) {
   const changing = new Set(particulars.map(({ name }) => variable(name)));
   const [sums, nameSum] = amountPass(particularsOf(answers), answers);
   const passes: Pass[] = [
+    datePass(particulars, answers, !next),
     [
       sums,
       (written, ...where) =>

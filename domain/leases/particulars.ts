@@ -2,6 +2,9 @@ import type { Row } from '../document/document';
 import type { Answers } from '../drafting/answers';
 import type { Question, Step } from '../drafting/question';
 import { askedNow } from '../drafting/questionsFor';
+import { placeOf } from '../places/place';
+import { formatDate } from '../values/dates';
+import { formatMoney } from '../values/money';
 import type { PrivateFacts } from './masking';
 
 /** One answer, or one cell of a list. */
@@ -53,14 +56,33 @@ export function privateFactsOf(answers: Answers): PrivateFacts {
   };
 }
 
+/** An answer as the lease would print it. */
+export function written({ question, value }: Particular, { currency, jurisdiction }: Answers) {
+  const { locale } = placeOf(jurisdiction);
+  switch (question.kind) {
+    case 'money':
+      return formatMoney(Number(value), currency, locale);
+    case 'date':
+      return formatDate(String(value), locale);
+    case 'number':
+      return `${String(value)} ${question.unit}`.replace(/ (%?)$/, '$1');
+    case 'yesNo':
+      return value ? 'Yes' : 'No';
+    case 'choice':
+    case 'choices': {
+      const picked = question.options.filter((option) => [value].flat().includes(option.value));
+      return picked.map(({ label }) => label).join(', ') || 'None';
+    }
+    default:
+      return String(value);
+  }
+}
+
 /** Answers about the asset and its rules that were picked, not typed, and so can hold nothing private. */
 export const impersonalFactsOf = (answers: Answers): Row[] =>
   particularsOf(answers)
-    .filter(({ step }) => step === 'asset' || step === 'rules')
-    .flatMap(({ question, value }) => {
-      const { label } = question;
-      if (question.kind === 'yesNo') return [{ label, value: value ? 'Yes' : 'No' }];
-      if (!('options' in question)) return [];
-      const picked = question.options.filter((option) => [value].flat().includes(option.value));
-      return [{ label, value: picked.map((option) => option.label).join('; ') || 'None' }];
-    });
+    .filter(
+      ({ step, question }) =>
+        ['asset', 'rules'].includes(step) && (question.kind === 'yesNo' || 'options' in question),
+    )
+    .map((particular) => ({ label: particular.question.label, value: written(particular, answers) }));

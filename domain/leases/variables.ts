@@ -1,20 +1,12 @@
 import type { Answers, AnswerValues } from '../drafting/answers';
-import { placeOf } from '../places/place';
-import { addDays, formatDate } from '../values/dates';
-import { formatMoney } from '../values/money';
-import { particularsOf, type Particular } from './particulars';
+import { addDays } from '../values/dates';
+import { particularsOf, written } from './particulars';
 
 const VARIABLE = /\{\{([a-z\d ]{1,60}?)(?: ([+-]\d{1,5}) days)?\}\}/g;
 
 /** `{{tenant 1 name}}`, or for a date near another, `{{start date +14 days}}`. */
 export const variable = (name: string, days = 0) =>
   days ? `{{${name} ${days > 0 ? '+' : ''}${days} days}}` : `{{${name}}}`;
-
-function shown({ question, value }: Particular, days: number, { currency, jurisdiction }: Answers) {
-  const { locale } = placeOf(jurisdiction);
-  if (question.kind === 'money') return formatMoney(Number(value), currency, locale);
-  return question.kind === 'date' ? formatDate(addDays(String(value), days), locale) : String(value);
-}
 
 /** Writes a lease's answers in place of variables. One that has no answer is named instead: "the deposit". */
 export function variableFiller(answers: Answers) {
@@ -25,7 +17,12 @@ export function variableFiller(answers: Answers) {
       text.replace(VARIABLE, (_, name: string, days: string | undefined) => {
         const particular = named(name);
         return particular
-          ? shown(particular, Number(days ?? 0), answers)
+          ? written(
+              days && particular.question.kind === 'date'
+                ? { ...particular, value: addDays(String(particular.value), Number(days)) }
+                : particular,
+              answers,
+            )
           : `the ${name.replace(/ \d+( name)?/, '')}`;
       }),
     canFill: (text: string) => [...text.matchAll(VARIABLE)].every(([, name]) => named(name)),

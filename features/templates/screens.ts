@@ -1,1 +1,1 @@
-export {};
+export { TemplatesScreen } from './TemplatesScreen';

@@ -1,8 +1,9 @@
 import type { User } from '@/domain/account/records';
 import type { AnswerValues } from '@/domain/drafting/answers';
-import { startAnswers, withDefaults } from '@/domain/drafting/startAnswers';
+import { startAnswers } from '@/domain/drafting/startAnswers';
 import { partiesOf, termsOf } from '@/domain/drafting/termsOf';
 import { compose } from '@/domain/leases/compose';
+import { finished } from '@/domain/leases/finished';
 import { knownFacts } from '@/domain/leases/knownFacts';
 import { newLease } from '@/domain/leases/newLease';
 import { leases } from '@/domain/leases/records';
@@ -28,7 +29,7 @@ export async function draftFromDefaults(
   const unit = await tx.owned(units, unitId, user.id);
   const property = await tx.require(properties, unit.propertyId);
   const lessor = await tx.require(lessors, property.lessorId);
-  const answers = withDefaults(startAnswers(knownFacts({ property, unit, lessor }, user, now), values));
+  const answers = finished(startAnswers(knownFacts({ property, unit, lessor }, user, now), values));
   const officialTexts = await keptTextsFor(tx, user.id, answers);
 
   const lease = newLease({

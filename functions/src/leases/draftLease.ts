@@ -18,7 +18,7 @@ import { handle, type CallContext } from '../core/job';
 import { withAllowance } from '../plan/gates';
 import type { AiService } from '../services/ai';
 import { keptTextsFor } from './keptTexts';
-import { addVersion, filledIn, requireComplete } from './versions';
+import { addVersion, requireComplete } from './versions';
 
 /** About as much as a slow model writes within the deadline. */
 const MAX_WORDING_TOKENS = 2000;
@@ -61,7 +61,7 @@ export const draftLeaseHandler = handle(draftLease, async (input, context) => {
   const [unit, repeated] = await Promise.all([store.owned(units, unitId, uid), store.get(leases, leaseId)]);
   if (repeated) return { leaseId };
 
-  const answers = requireComplete(filledIn(input.answers));
+  const answers = requireComplete(input.answers);
   const [property, officialTexts, wording] = await Promise.all([
     store.require(properties, unit.propertyId),
     keptTextsFor(store, uid, answers),

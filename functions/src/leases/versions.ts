@@ -3,10 +3,10 @@ import { writeDocument } from '@/domain/document/writeDocument';
 import type { Answers } from '@/domain/drafting/answers';
 import { obstaclesOf } from '@/domain/drafting/findings';
 import { STEP_TITLES } from '@/domain/drafting/question';
-import { withDefaults } from '@/domain/drafting/startAnswers';
 import { partiesOf, termsOf } from '@/domain/drafting/termsOf';
 import { AppError } from '@/domain/errors/AppError';
 import type { Composed, Drafted } from '@/domain/leases/compose';
+import { finished } from '@/domain/leases/finished';
 import { fieldsFromVersion, versionId } from '@/domain/leases/newLease';
 import {
   draftings,
@@ -17,7 +17,6 @@ import {
   type LeaseVersion,
 } from '@/domain/leases/records';
 import { isEditable } from '@/domain/leases/status';
-import { variableFiller, withTextsChanged } from '@/domain/leases/variables';
 import type { Instant } from '@/domain/values/dates';
 import { sha256 } from '../core/hashes';
 import type { CallContext } from '../core/job';
@@ -25,13 +24,8 @@ import type { Transaction } from '../core/transaction';
 
 const MOST_VERSIONS = 200;
 
-/** Answers with their defaults and a template's variables filled in. */
-export function filledIn(given: Answers) {
-  const answers = withDefaults(given);
-  return withTextsChanged(answers, variableFiller(answers).fill);
-}
-
-export function requireComplete(answers: Answers) {
+export function requireComplete(given: Answers) {
+  const answers = finished(given);
   const [obstacle] = obstaclesOf(answers);
   if (obstacle)
     throw new AppError('invalid', { problem: `${STEP_TITLES[obstacle.step]}: ${obstacle.message}` });
