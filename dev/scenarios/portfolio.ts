@@ -3,11 +3,13 @@ import type { Collection, Identified } from '@/domain/data/collection';
 import { newLease } from '@/domain/leases/newLease';
 import { leases, type Lease, type Party } from '@/domain/leases/records';
 import { properties, units, type Property } from '@/domain/properties/records';
+import { propertyFields, unitFields } from '@/domain/properties/storedFields';
 import { entryId, rearrange } from '@/domain/rent/book';
 import { closeBook } from '@/domain/rent/closing';
 import { logPayment } from '@/domain/rent/manualEntries';
 import { openExistingLedger } from '@/domain/rent/opening';
 import { adjustments, charges, incomeTotals, ledgers, payments } from '@/domain/rent/records';
+import { contactFields } from '@/domain/tenants/contactFields';
 import { tenants } from '@/domain/tenants/records';
 import {
   addDays,
@@ -18,7 +20,6 @@ import {
   todayIn,
   type Instant,
 } from '@/domain/values/dates';
-import { searchTermsFor } from '@/domain/values/search';
 import { derivedId } from '@/functions/src/core/hashes';
 import type { Actor, World } from '../world/world';
 import { rentTerms } from './rentTerms';
@@ -37,18 +38,18 @@ function building(managerId: string, number: number, unitCount: number, now: Ins
   return {
     id: derivedId('portfolio', managerId, number),
     ownerId: managerId,
-    lessorId: managerId,
-    name,
-    assetType: 'apartment',
-    address: `${number} Pecan Street, Austin, TX 78702`,
-    identifier: '',
-    jurisdiction: 'US-TX',
-    timeZone: TIME_ZONE,
-    currency: 'USD',
-    purchasePrice: null,
+    ...propertyFields({
+      lessorId: managerId,
+      name,
+      assetType: 'apartment',
+      address: `${number} Pecan Street, Austin, TX 78702`,
+      identifier: '',
+      jurisdiction: 'US-TX',
+      timeZone: TIME_ZONE,
+      currency: 'USD',
+      purchasePrice: null,
+    }),
     unitCount,
-    sortName: name.toLowerCase(),
-    searchTerms: searchTermsFor(name),
     createdAt: now,
   };
 }
@@ -82,13 +83,18 @@ function leasedUnit(property: Property, position: number, manager: Actor, now: I
     id: idFor('unit'),
     ownerId: manager.uid,
     propertyId: property.id,
-    label: `Unit ${position + 1}`,
-    marketRent: rentAmount,
+    ...unitFields({ label: `Unit ${position + 1}`, marketRent: rentAmount }),
   };
   const name = `Tenant ${property.name.slice(-4)}-${position + 1}`;
   const contact = { name, email: `${idFor('tenant')}@example.test`, phone: '' };
-  const listing = { sortName: name.toLowerCase(), searchTerms: searchTermsFor(name), createdAt: now };
-  const tenant = { id: idFor('tenant'), managerId: manager.uid, userId: null, ...contact, ...listing };
+  const tenant = {
+    id: idFor('tenant'),
+    managerId: manager.uid,
+    userId: null,
+    invitation: null,
+    ...contactFields(contact),
+    createdAt: now,
+  };
   const parties: Party[] = [
     { role: 'tenant', ...contact },
     { role: 'lessor', name: 'Morgan Hale', email: manager.email, phone: '' },

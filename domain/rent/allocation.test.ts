@@ -79,8 +79,8 @@ test('amounts past the limit and payments dated in the future are refused', () =
     dueDate: '2027-05-01',
   } as const;
   expect(() => postCharge(tenancy.book, charge)).toThrow('at most 1,000,000');
-  expect(() => tenancy.pay(1_00, { date: '2027-05-02' })).toThrow('after today');
-  expect(() => tenancy.pay(1_00, { date: '2026-05-01' })).toThrow('Check the year');
+  expect(() => tenancy.pay(1_00, { date: '2027-05-02' })).toThrow('May 1, 2027 or earlier');
+  expect(() => tenancy.pay(1_00, { date: '2026-05-01' })).toThrow('Nov 1, 2026 or later');
 });
 
 test('a lease brought in makes no back charges and earns nothing from its opening figures', () => {

@@ -9,6 +9,8 @@ import { billingOf, statusOf } from './summary';
 
 export type BilledLease = Lease & { billing: Billing };
 
+export const isBilled = (lease: Lease): lease is BilledLease => lease.billing !== null;
+
 /** Everything that saving a book writes: the lease's standing, new and changed entries, and income totals. */
 export function closeBook(changed: Book) {
   const book = catchUp(changed);

@@ -1,8 +1,8 @@
 import { AppError } from '../errors/AppError';
 import { adjustmentTo, append, findEntry, type Book } from './book';
-import { standingAmounts } from './cancellations';
+import { adjustmentsOf, standingAmounts } from './cancellations';
 import { newCharge, type Entry } from './entries';
-import { restatePayment } from './payments';
+import { findPayment, restatePayment } from './payments';
 
 export const CORRECTIONS = ['waive', 'reverse', 'bounce'] as const;
 export type Correction = (typeof CORRECTIONS)[number];
@@ -20,6 +20,24 @@ export function correctionsFor(entry: Entry, entries: readonly Entry[]): Correct
   }
   if (entry.providerRef !== null || entry.status !== 'succeeded') return [];
   return entry.method === 'cash' ? ['reverse'] : ['bounce', 'reverse'];
+}
+
+const returnFeeId = (payment: Entry) => `${payment.id}_fee`;
+
+/** The lease's returned-payment fee can be charged once on each check or debit that the bank sent back. */
+export const mayChargeReturnFee = (book: Pick<Book, 'lease' | 'entries'>, entry: Entry) =>
+  book.lease.returnedPaymentFee > 0 &&
+  entry.kind === 'payment' &&
+  entry.status === 'failed' &&
+  entry.method !== 'card' &&
+  adjustmentsOf(entry, book.entries).some(({ type }) => type === 'return') &&
+  !findEntry(book, returnFeeId(entry));
+
+export function addReturnFee(book: Book, paymentId: string): Book {
+  const payment = findPayment(book, paymentId);
+  if (!mayChargeReturnFee(book, payment)) return book;
+  const fee = { label: 'Returned payment fee', amount: book.lease.returnedPaymentFee, date: book.today };
+  return append(book, [newCharge({ id: returnFeeId(payment), type: 'other', ...fee })]);
 }
 
 interface CorrectionRequest {
@@ -42,13 +60,7 @@ export function applyCorrection(
   if (!correctionsFor(entry, book.entries).includes(correction)) throw new AppError('entry_not_correctable');
 
   const adjustment = adjustmentTo(book, entry, { type: ADJUSTMENT_TYPES[correction], amount, reason });
-  const fee = newCharge({
-    id: `${adjustment.id}_fee`,
-    type: 'other',
-    label: 'Returned payment fee',
-    amount: correction === 'bounce' && chargeFee ? book.lease.returnedPaymentFee : 0,
-    date: book.today,
-  });
-  const corrected = append(book, [adjustment, fee]);
-  return entry.kind === 'payment' ? restatePayment(corrected, entry.id) : corrected;
+  if (entry.kind !== 'payment') return append(book, [adjustment]);
+  const corrected = restatePayment(append(book, [adjustment]), entry.id);
+  return correction === 'bounce' && chargeFee ? addReturnFee(corrected, entry.id) : corrected;
 }

@@ -42,5 +42,16 @@ export function titleOf(entry: Entry, { date }: Formats): string {
 export const destinationTitle = (entry: Entry | null, formats: Formats) =>
   entry ? titleOf(entry, formats) : 'Credit toward the next charge';
 
+const RENT_PERIODS = {
+  monthly: 'a month',
+  weekly: 'a week',
+  quarterly: 'a quarter',
+  yearly: 'a year',
+  once: 'for the term',
+};
+
+export const rentWords = (amount: string, { frequency }: Pick<Lease, 'frequency'>) =>
+  `${amount} ${RENT_PERIODS[frequency]}`;
+
 export const partyNames = ({ parties }: Pick<Lease, 'parties'>, role: Party['role']) =>
   listOf(parties.filter((party) => party.role === role).map((party) => party.name));

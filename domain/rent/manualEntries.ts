@@ -1,27 +1,27 @@
 import { AppError } from '../errors/AppError';
-import { addMonths, earlier, type CalendarDate } from '../values/dates';
+import { addMonths, earlier } from '../values/dates';
 import { amountProblem, type Minor } from '../values/money';
 import { append, entryId, findEntry, type Book } from './book';
 import { newAdjustment, newCharge, type ChargeEntry } from './entries';
 import { formatsOf } from './leaseFormats';
 import { receivePayment, type NewPayment } from './payments';
+import { refuse, requireWithin, type DateRange } from './refusals';
 import { standingOf } from './standing';
 
-export function refuse(problem: string | null) {
-  if (problem) throw new AppError('invalid', { problem });
-}
-
-/** The earliest day a payment can be dated. Anything before it is a slip of the year. */
-export const earliestPaymentDate = ({ lease, arrangement }: Book): CalendarDate =>
-  addMonths(earlier(lease.startDate, arrangement.openedOn), -6);
+/** A payment dated long before its lease is a slip of the year. */
+export const paymentDates = ({
+  lease,
+  arrangement,
+  today,
+}: Pick<Book, 'lease' | 'arrangement' | 'today'>): DateRange => ({
+  min: addMonths(earlier(lease.startDate, arrangement.openedOn), -6),
+  max: today,
+});
 
 /** Records cash, a check or a transfer that the manager received. */
 export function logPayment(book: Book, payment: Omit<NewPayment, 'providerRef'>): Book {
-  const { date } = formatsOf(book.lease);
   refuse(amountProblem(payment.amount, book.lease.currency));
-  if (payment.date > book.today) refuse(`A payment cannot be dated after today, ${date(book.today)}.`);
-  if (payment.date < earliestPaymentDate(book))
-    refuse(`${date(payment.date)} is long before this lease. Check the year.`);
+  requireWithin(book, payment.date, paymentDates(book));
   if (payment.chargeId && findEntry(book, payment.chargeId)?.kind !== 'charge')
     throw new AppError('not_found');
   return receivePayment(book, { ...payment, providerRef: null });
@@ -64,3 +64,5 @@ export function postAdjustment(book: Book, { requestId, type, amount, reason }: 
   refuse(adjustmentProblem(book, type, amount));
   return append(book, [newAdjustment({ id, type, amount, reason, date: book.today })]);
 }
+
+export { refuse };

@@ -11,7 +11,7 @@ import { CORRECTIONS } from './corrections';
 import { BALANCE_ADJUSTMENTS } from './manualEntries';
 
 const newEntry = { requestId: requestIdSchema, leaseId: idSchema };
-export const reasonSchema = requiredLine(200, 'Give a reason.');
+const reasonSchema = requiredLine(200, 'Give a reason.');
 
 export const paymentFormSchema = v.object({
   amount: amountSchema,
@@ -69,6 +69,14 @@ export const correctEntry = defineOperation({
     reason: reasonSchema,
     chargeFee: v.optional(v.boolean(), false),
   }),
+  output: noOutput,
+});
+
+export const chargeReturnFee = defineOperation({
+  name: 'chargeReturnFee',
+  access: 'manager',
+  perHour: 200,
+  input: v.object({ leaseId: idSchema, paymentId: idSchema }),
   output: noOutput,
 });
 

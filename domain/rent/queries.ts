@@ -54,3 +54,13 @@ export const paymentsReceived = defineQuery(payments, {
   where: portfolio,
   orderBy: ['date', 'desc'],
 });
+
+export const billedLeasesOfProperty = defineQuery(leases, {
+  where: { managerId: '==', propertyId: '==' },
+  orderBy: ['billing.balance', 'desc'],
+});
+
+export const leasesByCurrency = defineQuery(leases, {
+  where: { managerId: '==' },
+  orderBy: ['currency', 'asc'],
+});

@@ -5,7 +5,7 @@ import { adjustmentsOf } from '../rent/cancellations';
 import { applyCorrection } from '../rent/corrections';
 import { newCharge } from '../rent/entries';
 import { formatsOf } from '../rent/leaseFormats';
-import { refuse } from '../rent/manualEntries';
+import { refuse, requireWithin, type DateRange } from '../rent/refusals';
 import { addDays } from '../values/dates';
 import { maxAmount } from '../values/money';
 import { priceReading } from './meterPrices';
@@ -15,7 +15,7 @@ export const DAYS_TO_PAY_METERED = 10;
 const MAX_READINGS = 500;
 
 export type MeterKind = MeteredCharge['kind'];
-export type NewReading = Pick<MeterReading, 'date' | 'value'> & { kind: MeterKind };
+type NewReading = Pick<MeterReading, 'date' | 'value'> & { kind: MeterKind };
 
 const meterName = (meter: MeteredCharge) =>
   meter.kind === 'hours' ? meter.label : { mileage: 'Excess mileage', sales: 'Percentage rent' }[meter.kind];
@@ -35,19 +35,16 @@ export function lastFigure(book: Book, kind: MeterKind): number | null {
   return meter.kind === 'sales' ? null : (readingsOf(book, kind).at(-1)?.value ?? meter.startReading);
 }
 
-/** Why a reading cannot follow those before it, and which field is at fault; or null. */
-export function readingProblem(book: Book, reading: NewReading) {
-  const { date, number } = formatsOf(book.lease);
-  const earliest = readingsOf(book, reading.kind).at(-1)?.date ?? book.lease.startDate;
-  if (reading.date < earliest)
-    return { field: 'date', problem: `Choose ${date(earliest)} or later.` } as const;
-  if (reading.date > book.today) return { field: 'date', problem: 'Choose today or earlier.' } as const;
-  const lowest = lastFigure(book, reading.kind) ?? 0;
-  if (reading.value >= lowest) return null;
-  return {
-    field: 'value',
-    problem: `The meter already read ${number(lowest)}. Enter that or more.`,
-  } as const;
+export const readingDates = (book: Book, kind: MeterKind): DateRange => ({
+  min: readingsOf(book, kind).at(-1)?.date ?? book.lease.startDate,
+  max: book.today,
+});
+
+export function figureProblem(book: Book, kind: MeterKind, value: number): string | null {
+  const lowest = lastFigure(book, kind) ?? 0;
+  return value < lowest
+    ? `The meter already read ${formatsOf(book.lease).number(lowest)}. Enter that or more.`
+    : null;
 }
 
 /** What a reading adds to the ledger under each signed charge that its meter drives, with the working. */
@@ -61,7 +58,8 @@ export const quoteReading = (book: Book, reading: NewReading) =>
 export function addReading(book: Book, requestId: string, reading: NewReading): Book {
   if (book.readings.some((each) => each.requestId === requestId)) return book;
   if (book.readings.length >= MAX_READINGS) refuse(`A lease holds at most ${MAX_READINGS} readings.`);
-  refuse(readingProblem(book, reading)?.problem ?? null);
+  refuse(figureProblem(book, reading.kind, reading.value));
+  requireWithin(book, reading.date, readingDates(book, reading.kind));
 
   const { kind, date, value } = reading;
   const type = kind === 'sales' ? 'rent' : 'other';

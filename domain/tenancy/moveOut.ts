@@ -1,35 +1,47 @@
 import { AppError } from '../errors/AppError';
-import { adjustmentTo, append, rearrange, type Book } from '../rent/book';
+import { adjustmentTo, append, ratesOf, rearrange, type Book } from '../rent/book';
 import { catchUp } from '../rent/catchUp';
-import { formatsOf } from '../rent/leaseFormats';
-import { refuse } from '../rent/manualEntries';
+import { periodsOf } from '../rent/periods';
+import { chargesFor, postRent } from '../rent/postRent';
+import { refuse, requireWithin, type DateRange } from '../rent/refusals';
 import { standingOf } from '../rent/standing';
-import { addDays, addMonths, type CalendarDate } from '../values/dates';
+import { addDays, addMonths, later, type CalendarDate } from '../values/dates';
 
 /** A fixed term cannot be stayed past; an open one takes notice up to two years ahead. */
-export function latestLastDay({ lease, arrangement, today }: Book): CalendarDate {
-  if (lease.endDate && !arrangement.continues) return lease.endDate;
-  return addMonths(lease.endDate && lease.endDate > today ? lease.endDate : today, 24);
+export function lastDays({ lease, arrangement, today }: Book): DateRange {
+  const fixedEnd = arrangement.continues ? null : lease.endDate;
+  return { min: lease.startDate, max: fixedEnd ?? addMonths(later(lease.endDate ?? today, today), 24) };
 }
 
-export function lastDayProblem(book: Book, lastDay: CalendarDate): string | null {
-  const { date } = formatsOf(book.lease);
-  if (lastDay < book.lease.startDate)
-    return `The lease starts on ${date(book.lease.startDate)}. Choose that day or later.`;
-  return lastDay > latestLastDay(book) ? `Choose a day no later than ${date(latestLastDay(book))}.` : null;
+/** Why the tenancy's last day can no longer change, or null. */
+export function moveOutObstacle({ lease, settlement }: Book): AppError | null {
+  if (lease.renewedByLeaseId) return new AppError('lease_renewed');
+  return settlement && new AppError('deposit_settled');
 }
 
-function requireOpenTenancy({ lease, settlement }: Book) {
-  if (lease.renewedByLeaseId) throw new AppError('lease_renewed');
-  if (settlement) throw new AppError('deposit_settled');
+function requireOpenTenancy(book: Book) {
+  const obstacle = moveOutObstacle(book);
+  if (obstacle) throw obstacle;
 }
 
 /** Sets the tenancy's last day, crediting whatever was billed past it. Null calls a move-out off. */
 export function moveOut(book: Book, lastDay: CalendarDate | null): Book {
   requireOpenTenancy(book);
-  if (lastDay) refuse(lastDayProblem(book, lastDay));
+  if (lastDay) requireWithin(book, lastDay, lastDays(book));
   const agreedEnd = book.arrangement.continues ? null : book.lease.endDate;
   return catchUp(rearrange(book, { lastDay: lastDay ?? agreedEnd, movingOut: lastDay !== null }));
+}
+
+/** Where the ledger would stand on a last day, with the rent still to come and nothing more paid. */
+export function previewMoveOut(book: Book, lastDay: CalendarDate) {
+  const leaving = moveOut(book, lastDay);
+  const { balance, depositHeld } = standingOf(
+    postRent({ ...leaving, today: later(book.today, lastDay) }).entries,
+  );
+  const lastPeriod = [...periodsOf(book.lease, lastDay)].at(-1);
+  const lastRent = lastPeriod && chargesFor(book, ratesOf(book.lease, book.arrangement), lastPeriod)[0];
+  const credited = standingOf(book.entries).balance - standingOf(leaving.entries).balance;
+  return { lastRent, credited, balance, depositHeld };
 }
 
 /** Calls off a signed lease before it begins. What was paid stays as credit or deposit, to be settled. */

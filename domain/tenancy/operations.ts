@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import { defineOperation, fileSchema, noOutput } from '../data/operation';
-import { termsSchema } from '../leases/terms';
 import { dateSchema } from '../values/dates';
 import { amountOrZeroSchema, amountSchema, minorSchema } from '../values/money';
-import { idSchema, lineUpTo, requestIdSchema } from '../values/text';
+import { idSchema, lineUpTo, requestIdSchema, requiredLine } from '../values/text';
 
 export const rentChangeFormSchema = v.object({
   from: dateSchema,
@@ -74,14 +73,20 @@ export const callOffLease = defineOperation({
   output: noOutput,
 });
 
+export const MAX_DEDUCTIONS = 40;
+
 export const settlementFormSchema = v.object({
-  deductions: termsSchema.entries.signingCharges,
+  deductions: v.pipe(
+    v.array(v.object({ label: requiredLine(200, 'Say what this is for.'), amount: amountSchema })),
+    v.maxLength(MAX_DEDUCTIONS),
+  ),
   interest: amountOrZeroSchema,
 });
 
 export const settleDeposit = defineOperation({
   name: 'settleDeposit',
   access: 'manager',
+  heavy: true,
   perHour: 200,
   input: v.object({
     leaseId: idSchema,

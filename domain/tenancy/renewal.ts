@@ -7,6 +7,7 @@ import { formatsOf } from '../rent/leaseFormats';
 import { standingOf } from '../rent/standing';
 import { addDays, earlier, later } from '../values/dates';
 import { sumOf, type Minor } from '../values/money';
+import { moveOut } from './moveOut';
 
 /** A signed renewal ends its predecessor the day before it starts, unless that has ended by then anyway. */
 export function endForRenewal(predecessor: Book, renewal: Pick<Lease, 'id' | 'startDate'>): Book {
@@ -15,6 +16,12 @@ export function endForRenewal(predecessor: Book, renewal: Pick<Lease, 'id' | 'st
   const lease = { ...predecessor.lease, renewedByLeaseId: renewal.id };
   return catchUp(rearrange({ ...predecessor, lease }, { lastDay, movingOut: false }));
 }
+
+/** When a renewal is called off, its predecessor runs to its own end again. */
+export const resumeUnrenewed = (predecessor: Book): Book => {
+  const released = { ...predecessor, lease: { ...predecessor.lease, renewedByLeaseId: null } };
+  return released.settlement ? released : moveOut(released, null);
+};
 
 /** The deposit a renewal will take over: what is held, on its way, or still owed. */
 export function depositToCarry(predecessor: Book): Minor {

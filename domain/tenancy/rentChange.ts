@@ -1,8 +1,7 @@
 import { AppError } from '../errors/AppError';
 import { ratesOf, rearrange, type Book } from '../rent/book';
 import { catchUp } from '../rent/catchUp';
-import { formatsOf } from '../rent/leaseFormats';
-import { refuse } from '../rent/manualEntries';
+import { refuse, requireWithin, type DateRange } from '../rent/refusals';
 import { periodsOf } from '../rent/periods';
 import { rentOn } from '../rent/schedule';
 import { addDays, addMonths, later, type CalendarDate } from '../values/dates';
@@ -24,26 +23,20 @@ export function periodStartFrom({ lease, arrangement }: Book, date: CalendarDate
   return date;
 }
 
-export function changeDateProblem({ lease, arrangement, today }: Book, from: CalendarDate): string | null {
-  const { date } = formatsOf(lease);
-  const earliest = later(today, addDays(lease.startDate, 1));
-  const latest = arrangement.lastDay ?? addMonths(earliest, 60);
-  if (from < earliest) return `Choose ${date(earliest)} or later. Earlier rent stays as it was agreed.`;
-  return from > latest ? `Choose a day no later than ${date(latest)}, or renew the lease.` : null;
+/** A change never reaches back: rent for days gone by stays as it was agreed. */
+export function changeDates({ lease, arrangement, today }: Book): DateRange {
+  const min = later(today, addDays(lease.startDate, 1));
+  return { min, max: arrangement.lastDay ?? addMonths(min, 60) };
 }
 
 const changesApartFrom = (book: Book, from: CalendarDate) =>
   book.arrangement.rentChanges.filter((change) => change.from !== from);
 
-function requireChangeable(book: Book, from: CalendarDate) {
-  const { lastDay } = book.arrangement;
-  if (lastDay && lastDay < book.today) throw new AppError('lease_over');
-  refuse(changeDateProblem(book, from));
-}
-
 /** Sets the rent from a date on, replacing any change already made for that date. */
 export function scheduleRentChange(book: Book, { from, amount }: RentChange, reason: string): Book {
-  requireChangeable(book, from);
+  const { lastDay } = book.arrangement;
+  if (lastDay && lastDay < book.today) throw new AppError('lease_over');
+  requireWithin(book, from, changeDates(book));
   refuse(amountProblem(amount, book.lease.currency));
   if (amount === rentBefore(book, from)) refuse('That is already the rent.');
   const rentChanges = [...changesApartFrom(book, from), { from, amount, reason, madeOn: book.today }];

@@ -3,7 +3,7 @@ import { adjustmentTo, append, entryId, rearrange, type Book } from '../rent/boo
 import { newAdjustment, newCharge } from '../rent/entries';
 import { titleOf } from '../rent/entryWords';
 import { formatsOf } from '../rent/leaseFormats';
-import { refuse } from '../rent/manualEntries';
+import { refuse } from '../rent/refusals';
 import { standingOf } from '../rent/standing';
 import { amountProblem, sumOf } from '../values/money';
 import type { Settlement } from './records';
@@ -60,6 +60,9 @@ export const settlementLines = ({ held, interest, credit, unpaid, deductions }: 
   ...unpaid.map(({ label, amount }) => ({ label: `Unpaid: ${label}`, amount: -amount })),
   ...deductions.map(({ label, amount }) => ({ label, amount: -amount })),
 ];
+
+export const outcomeOf = ({ returned, stillOwed }: Settlement) =>
+  stillOwed > 0 ? { label: 'Still owed', amount: stillOwed } : { label: 'To be returned', amount: returned };
 
 /** Charges the deductions, pays what is owed out of the deposit, and returns the rest with any credit. */
 export function settle(book: Book, given: Deductions): Book {

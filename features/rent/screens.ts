@@ -1,1 +1,3 @@
-export {};
+export { LedgerScreen } from './LedgerScreen';
+export { PaymentsScreen } from './PaymentsScreen';
+export { RecordPaymentScreen } from './RecordPaymentScreen';

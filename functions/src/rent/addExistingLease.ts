@@ -2,10 +2,9 @@ import { newLease, versionId } from '@/domain/leases/newLease';
 import { leases, leaseVersions, type Party } from '@/domain/leases/records';
 import { lessors, properties, units } from '@/domain/properties/records';
 import * as operations from '@/domain/rent/operations';
-import { requireNoOverlap } from '@/domain/signing/overlap';
-import { leasesHoldingUnit } from '@/domain/signing/queries';
 import { derivedId, sha256 } from '../core/hashes';
 import { handle } from '../core/job';
+import { requireUnitFree } from '../signing/requireUnitFree';
 import { admitTenants } from '../tenants/admitTenants';
 import { bringInLease } from './bringInLease';
 
@@ -24,8 +23,7 @@ export const addExistingLease = handle(operations.addExistingLease, (input, { st
     ];
     const record = newLease({ id: leaseId, property, unit, terms, parties, now });
     const lease = bringInLease(tx, { ...record, ...(await admitTenants(tx, record, now)) }, opening, now);
-    const status = ['out_for_signature', 'signed', 'active', 'ended'] as const;
-    requireNoOverlap(lease, await tx.list(leasesHoldingUnit({ unitId, status })));
+    await requireUnitFree(tx, lease);
 
     if (body) {
       const id = versionId(leaseId, 1);

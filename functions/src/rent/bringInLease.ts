@@ -3,7 +3,7 @@ import { rulesFor } from '@/domain/places/residentialRules';
 import { continuesByLaw } from '@/domain/places/timeLimits';
 import type { BilledLease } from '@/domain/rent/closing';
 import { existingLeaseProblem } from '@/domain/rent/existingLease';
-import { refuse } from '@/domain/rent/manualEntries';
+import { refuse } from '@/domain/rent/refusals';
 import { openExistingLedger } from '@/domain/rent/opening';
 import type { Opening } from '@/domain/rent/operations';
 import { todayIn, type Instant } from '@/domain/values/dates';

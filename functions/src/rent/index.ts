@@ -3,6 +3,7 @@ import { addCharge } from './addCharge';
 import { addExistingLease } from './addExistingLease';
 import { adjustBalance } from './adjustBalance';
 import { attendLeases } from './attendLeases';
+import { chargeReturnFee } from './chargeReturnFee';
 import { correctEntry } from './correctEntry';
 import { makeReceipt } from './makeReceipt';
 import { recordPayment } from './recordPayment';
@@ -15,6 +16,7 @@ export const rentJob: Job = {
     addCharge,
     adjustBalance,
     correctEntry,
+    chargeReturnFee,
     setOnlinePayments,
     makeReceipt,
     addExistingLease,

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { Banner, Button, ButtonRow, Screen, Section, type MenuItem } from '@/components/ui';
+import type { BilledLease } from '@/domain/rent/closing';
+import { partyNames } from '@/domain/rent/entryWords';
+import type { BalanceAdjustment } from '@/domain/rent/manualEntries';
+import { QueuedItems } from '@/features/offline/QueuedItems';
+import { AutopayNote } from '@/features/payments/AutopayNote';
+import { PayRentButton } from '@/features/payments/PayRentButton';
+import { TenancyNotices } from '@/features/tenancy/TenancyNotices';
+import { TenancyPanel } from '@/features/tenancy/TenancyPanel';
+import { queryClient } from '@/lib/queryClient';
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { ChargeSheet } from './ChargeSheet';
+import { Entries } from './Entries';
+import { LeaseGate } from './LeaseGate';
+import { LedgerFigures } from './LedgerFigures';
+import { recordPaymentOn } from './links';
+import { useLeaseView } from './useLeaseView';
+
+function Ledger({ lease }: { lease: BilledLease }) {
+  const { manages, money } = useLeaseView(lease);
+  const [sheet, setSheet] = useState<'charge' | BalanceAdjustment | null>(null);
+  const { balance, processing } = lease.billing;
+  const opens = (which: typeof sheet) => ({ needsConnection: true, onPress: () => setSheet(which) });
+  const menu: (MenuItem | false)[] = [
+    { label: 'Open the lease', icon: 'document-text-outline', href: `/leases/${lease.id}` },
+    balance > 0 && { label: 'Write off a debt', icon: 'close-circle-outline', ...opens('write_off') },
+    balance < 0 && { label: 'Pay back credit', icon: 'return-up-back-outline', ...opens('refund') },
+  ];
+  return (
+    <Screen
+      title="Ledger"
+      subtitle={`${lease.title} · ${partyNames(lease, 'tenant')}`}
+      back={manages ? '/payments' : '/'}
+      menu={manages ? menu : []}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <LedgerFigures lease={lease} />
+      {manages && (
+        <ButtonRow>
+          <Button variant="secondary" label="Add charge" {...opens('charge')} />
+          <Button variant="secondary" label="Add credit" {...opens('credit')} />
+          <Button {...recordPaymentOn(lease.id)} />
+        </ButtonRow>
+      )}
+      {manages ? <AutopayNote lease={lease} /> : <PayRentButton lease={lease} />}
+      <TenancyNotices lease={lease} />
+      {processing > 0 && (
+        <Banner
+          icon="time-outline"
+          title={`${money(processing)} is processing`}
+          message="It already counts toward the balance, and holds off any late fee, unless the bank returns it."
+        />
+      )}
+      <QueuedItems kind="payment" leaseId={lease.id} />
+      <Section title="History">
+        <Entries lease={lease} />
+      </Section>
+      <TenancyPanel lease={lease} />
+      {sheet === 'charge' && <ChargeSheet lease={lease} onClose={() => setSheet(null)} />}
+      {sheet && sheet !== 'charge' && (
+        <AdjustmentSheet lease={lease} type={sheet} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export const LedgerScreen = () => (
+  <LeaseGate title="Ledger" tenantsToo>
+    {(lease) => <Ledger lease={lease} />}
+  </LeaseGate>
+);

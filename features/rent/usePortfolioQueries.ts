@@ -1,0 +1,23 @@
+import {
+  ABOVE_ZERO,
+  incomeReceived,
+  leasesByBalance,
+  leasesByDeposit,
+  leasesByOverdue,
+} from '@/domain/rent/queries';
+import { dayIn, lastDayIn, monthOf, todayIn } from '@/domain/values/dates';
+import { useFormat } from '@/hooks/useFormat';
+import { now } from '@/lib/services';
+
+export type Scope = Parameters<typeof leasesByBalance>[0];
+
+/** A figure and the list behind it come from one query, so the list always adds up to it. */
+export function usePortfolioQueries(scope: Scope) {
+  const month = monthOf(todayIn(useFormat().timeZone, now()));
+  return {
+    due: leasesByBalance(scope, ABOVE_ZERO),
+    overdue: leasesByOverdue(scope, ABOVE_ZERO),
+    collected: incomeReceived(scope, { from: dayIn(month, 1), to: lastDayIn(month) }),
+    deposits: leasesByDeposit(scope, ABOVE_ZERO),
+  };
+}
