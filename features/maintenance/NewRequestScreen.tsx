@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import {
   ChoiceField,
-  FormError,
+  FormFooter,
   SelectField,
   submitWith,
   TextField,
   useSchemaForm,
 } from '@/components/forms';
-import { Banner, Button, EmptyState, Screen } from '@/components/ui';
+import { Banner, EmptyState, Screen } from '@/components/ui';
 import { AppError } from '@/domain/errors/AppError';
 import { leases } from '@/domain/leases/records';
 import { categoriesFor, CATEGORY_LABELS } from '@/domain/maintenance/categories';
@@ -89,12 +89,7 @@ export function NewRequestScreen() {
       {...frame}
       subtitle={only?.title}
       offlineNote="Your request will be sent when you reconnect."
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Send request" onPress={send} />
-        </>
-      }
+      footer={<FormFooter form={form} label="Send request" needsConnection={false} onPress={send} />}
     >
       {!only && (
         <SelectField

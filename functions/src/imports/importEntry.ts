@@ -8,7 +8,7 @@ import { continuesByLaw } from '@/domain/places/timeLimits';
 import { properties, units, type Lessor, type Property, type Unit } from '@/domain/properties/records';
 import { propertyFields, unitFields } from '@/domain/properties/storedFields';
 import { existingLeaseProblem } from '@/domain/rent/existingLease';
-import { refuse } from '@/domain/rent/manualEntries';
+import { refuse } from '@/domain/rent/refusals';
 import { requireNoOverlap } from '@/domain/signing/overlap';
 import { todayIn, type Instant } from '@/domain/values/dates';
 import { folded } from '@/domain/values/sortKey';
