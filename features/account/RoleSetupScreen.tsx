@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useGlobalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -11,8 +12,8 @@ import {
 } from '@/components/forms';
 import { Button, HeroPage, type Option } from '@/components/ui';
 import { setUpManager, setUpTenant } from '@/domain/account/operations';
-import { useOperation } from '@/hooks/useOperation';
 import { signOut } from '@/hooks/useSession';
+import { call } from '@/lib/call';
 import { INVITE_CODE_FIELD } from '../tenants/inviteCodeField';
 import { COUNTRY_OPTIONS, deviceCountry } from './countries';
 
@@ -31,17 +32,19 @@ const ROLES: Option[] = [
   { value: 'tenant', label: 'Tenant', hint: 'I have an invite code from my manager', icon: 'key-outline' },
 ];
 
+export const ROLE_SETUP = 'roleSetup';
+
 export function RoleSetupScreen() {
   const { '#': code = '' } = useGlobalSearchParams<{ '#'?: string }>();
-  const asManager = useOperation(setUpManager);
-  const asTenant = useOperation(setUpTenant);
+  const setUp = useMutation({
+mutationKey: [ROLE_SETUP, code],
+mutationFn: (profile: v.InferOutput<typeof schema>) => profile.role === 'tenant' ? call(setUpTenant, profile) : call(setUpManager, profile),
+});
   const defaults = { role: code ? 'tenant' : 'manager', name: '', country: deviceCountry(), code } as const;
   const form = useSchemaForm(schema, defaults);
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
-  const finish = submitWith(form, (profile) =>
-    profile.role === 'tenant' ? asTenant.mutateAsync(profile) : asManager.mutateAsync(profile),
-  );
+  const finish = submitWith(form, setUp.mutateAsync);
 
   return (
     <HeroPage

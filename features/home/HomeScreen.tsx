@@ -1,13 +1,7 @@
-import { EmptyState, Screen } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
+import { ManagerHome } from './manager/ManagerHome';
+import { TenantHome } from './tenant/TenantHome';
 
 export function HomeScreen() {
-  return (
-    <Screen title="Home">
-      <EmptyState
-        icon="business-outline"
-        title="Welcome to Leasemoor"
-        action={{ label: 'Add your first property', href: '/properties/new' }}
-      />
-    </Screen>
-  );
+  return useUser().role === 'manager' ? <ManagerHome /> : <TenantHome />;
 }

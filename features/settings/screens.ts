@@ -1,1 +1,2 @@
-export {};
+export { HelpScreen } from './HelpScreen';
+export { SettingsScreen } from './SettingsScreen';

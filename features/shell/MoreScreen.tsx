@@ -1,8 +1,8 @@
 import { iconOf } from '@/components/navigation/destination';
 import { ListCard, ListRow, Screen } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
-import { useUser } from '@/hooks/useUser';
-import { DESTINATIONS, SUPPORT, type Tool } from './destinations';
+import { SUPPORT, type Tool } from './destinations';
+import { useTools } from './useTools';
 
 function ToolList({ tools, tone }: { tools: Tool[]; tone: Tone }) {
   return (
@@ -24,7 +24,7 @@ function ToolList({ tools, tone }: { tools: Tool[]; tone: Tone }) {
 export function MoreScreen() {
   return (
     <Screen title="More" width="form">
-      <ToolList tools={DESTINATIONS[useUser().role].tools} tone="info" />
+      <ToolList tools={useTools()} tone="info" />
       <ToolList tools={SUPPORT} tone="neutral" />
     </Screen>
   );

@@ -5,19 +5,21 @@ import { users } from '@/domain/account/records';
 import { useRecord } from '@/hooks/useRecords';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { useSession } from '@/hooks/useSession';
-import { UserContext, useUser } from '@/hooks/useUser';
+import { UserContext } from '@/hooks/useUser';
 import { RoleSetupScreen } from '../account/RoleSetupScreen';
 import { WorkspaceSync } from '../offline/WorkspaceSync';
 import { usePurchaseRecovery } from '../plan/usePurchaseRecovery';
-import { DESTINATIONS, SUPPORT } from './destinations';
+import { SUPPORT } from './destinations';
+import { RoleGuard } from './RoleGuard';
+import { useTools } from './useTools';
 import { WorkspaceSidebar } from './WorkspaceSidebar';
 
 function Workspace() {
-  const user = useUser();
+  const tools = useTools();
   usePurchaseRecovery();
   const { isDesktop } = useScreenSize();
   const sidebarHrefs = isDesktop
-    ? [...DESTINATIONS[user.role].tools, ...SUPPORT].map(({ href }) => href)
+    ? [...tools, ...SUPPORT].map(({ href }) => href)
     : [];
   const isInSidebar = ({ name, params = {} }: { name: string; params?: object }) =>
     sidebarHrefs.includes(`/${name.replace('/index', '')}`) && Object.keys(params).length === 0;
@@ -25,6 +27,7 @@ function Workspace() {
   return (
     <>
       <WorkspaceSync />
+<RoleGuard />
       <Row grow gap="none" align="stretch">
         {isDesktop && <WorkspaceSidebar />}
         <Stack grow>

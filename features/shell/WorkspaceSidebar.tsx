@@ -3,18 +3,19 @@ import { Sidebar } from '@/components/navigation/Sidebar';
 import { Avatar, Row, Stack, Text } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 import { useUser } from '@/hooks/useUser';
-import { DESTINATIONS, SUPPORT } from './destinations';
+import { SUPPORT } from './destinations';
 import { useTabs } from './useTabs';
+import { useTools } from './useTools';
 
 const open = (href: string) => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));
 
 export function WorkspaceSidebar() {
   const { colors } = useTheme();
-  const { name, email, role } = useUser();
+  const { name, email } = useUser();
   const { tabs, currentHref } = useTabs(usePathname().slice(1));
   return (
     <Sidebar
-      groups={[tabs, DESTINATIONS[role].tools, SUPPORT]}
+      groups={[tabs, useTools(), SUPPORT]}
       currentHref={currentHref}
       onOpen={open}
       footer={

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { addMonths, dayIn, earlier, later, monthOf, todayIn, type CalendarDate } from '@/domain/values/dates';
+import { addMonths, dayIn, earlier, later, monthOf, type CalendarDate } from '@/domain/values/dates';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Grid, Row, Stack } from '../../ui/Layout';
@@ -22,9 +23,9 @@ const series = (first: CalendarDate, length: number, monthsApart: number) =>
 /** A calendar whose title zooms out to months, then years, so that a far date is a few taps away. */
 export default function DatePicker(choice: DayChoice) {
   const format = useFormat();
+const today = useToday();
   const [view, setView] = useState<ViewName>('days');
   const [shown, setShown] = useState(() => {
-    const today = todayIn(format.timeZone, new Date().toISOString());
     const nearestAllowed = earlier(later(today, choice.min ?? today), choice.max ?? '9999');
     return dayIn(monthOf(choice.value ?? nearestAllowed), 1);
   });

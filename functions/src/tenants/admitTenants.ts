@@ -20,7 +20,7 @@ export async function ensureTenant(
   const existing = await tx.get(tenants, id);
   if (existing) return existing;
   // A corrected record keeps its first id. Looking for one outside the transaction locks no other tenant.
-  const [corrected] = await new Reader(tx.db).list(tenantsKnownAs(contact), { limit: 1 });
+  const [corrected] = email ? await new Reader(tx.db).list(tenantsKnownAs(contact), { limit: 1 }) : [];
   if (corrected) return tx.require(tenants, corrected.id);
 
   const tenant = { ...contact, id, userId: null, invitation: null, createdAt: now };

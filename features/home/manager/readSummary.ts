@@ -1,0 +1,55 @@
+import type { User } from '@/domain/account/records';
+import { ENDING_SOON_DAYS, type HomeSummary, type RentFigures } from '@/domain/home/summary';
+import { leasesByActivity } from '@/domain/leases/queries';
+import { managedRequests } from '@/domain/maintenance/queries';
+import { leasesWith, portfolioSize } from '@/domain/properties/queries';
+import { leasesByEnd } from '@/domain/rent/queries';
+import { addDays, type CalendarDate } from '@/domain/values/dates';
+import { readRows, readTotals } from '@/lib/records';
+import { readCurrencies } from '../../rent/useCurrencies';
+import { portfolioQueries } from '../../rent/usePortfolioQueries';
+
+const ENDING_SHOWN = 3;
+
+export const leasesEndingSoon = (managerId: string, today: CalendarDate) =>
+  // It may still be yesterday at the property.
+  leasesByEnd({ managerId }, { from: addDays(today, -1), to: addDays(today, ENDING_SOON_DAYS) });
+
+async function readRent(managerId: string, currency: string, today: CalendarDate): Promise<RentFigures> {
+  const queries = portfolioQueries({ managerId, currency }, today);
+  const [due, overdue, received] = await Promise.all([readTotals(queries.due), readTotals(queries.overdue), readTotals(queries.collected)]);
+  return {
+    currency,
+    due: due['billing.balance'],
+    leasesDue: due.count,
+    overdue: overdue['billing.overdue'],
+    leasesOverdue: overdue.count,
+    collected: received.income,
+  };
+}
+
+/** Firestore adds the figures up, so a thousand leases take as many requests as ten. */
+export async function readSummary(user: User, today: CalendarDate): Promise<HomeSummary> {
+ const managerId = user.id;
+  const [portfolio, active, awaiting, rent, endingSoon, drafts, requests] = await Promise.all([
+    readTotals(portfolioSize({ ownerId: managerId })),
+    readTotals(leasesWith({ managerId, status: 'active' })),
+    readTotals(leasesWith({ managerId, status: 'out_for_signature' })),
+    readCurrencies(user).then((currencies) =>
+      Promise.all(currencies.map((currency) => readRent(managerId, currency, today))),
+    ),
+    readRows(leasesEndingSoon(managerId, today), ENDING_SHOWN),
+    readRows(leasesByActivity({ managerId, status: ['draft'] }), 1),
+    readRows(managedRequests({ managerId, status: ['open'] }), 1),
+  ]);
+  return {
+    propertyCount: portfolio.count,
+    unitCount: portfolio.unitCount,
+    leasedCount: active.count,
+    awaitingSignature: awaiting.count,
+    rent,
+    endingSoon,
+    latestDraft: drafts[0] ?? null,
+    mostUrgentRequest: requests[0] ?? null,
+  };
+}
