@@ -10,6 +10,11 @@ export const renewalsOf = defineQuery(leases, {
   where: { managerId: '==', renewsLeaseId: '==', status: 'in' },
 });
 
+export const draftedForUnit = defineQuery(leases, {
+  where: { managerId: '==', unitId: '==', lessorId: '==', signedElsewhere: '==' },
+  orderBy: ['createdAt', 'desc'],
+});
+
 export const versionsOf = defineQuery(leaseVersions, {
   where: { managerId: '==', leaseId: '==' },
   orderBy: ['number', 'desc'],

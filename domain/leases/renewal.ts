@@ -3,6 +3,7 @@ import { startDate } from '../drafting/questions/term';
 import { valuesFromTerms } from '../drafting/termsOf';
 import { termMonths } from '../places/tenancy';
 import { addDays } from '../values/dates';
+import { lastingValues } from './lastingAnswers';
 import type { Lease } from './records';
 import { lastDayAfter } from './termLength';
 
@@ -25,11 +26,10 @@ export function renewalAnswers(known: Answers, lease: Lease, signed: Answers | n
   const start = end ? addDays(end, 1) : startDate(known);
   const old =
     signed ?? withValues({ ...known, currency: lease.currency }, valuesFromTerms(lease, lease.parties));
-  return withValues(old, {
+  return withValues({ ...old, values: lastingValues(old) }, {
     startDate: start,
     endDate: lastDayAfter(start, termMonths(lease) || USUAL_TERM_MONTHS),
     rentAmount: closingRent(lease),
-    ...(old.values.increases === 'steps' && { increases: 'none', rentSteps: [{}] }),
-    signingCharges: [],
+    ...(old.values.increases === 'steps' && { increases: 'none' }),
   });
 }

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Skeleton } from '@/components/ui';
+import type { AnswerValues } from '@/domain/drafting/answers';
 import { startAnswers } from '@/domain/drafting/startAnswers';
 import { knownFacts, type LeasedUnit } from '@/domain/leases/knownFacts';
 import { unitTitle } from '@/domain/properties/records';
@@ -15,6 +17,8 @@ import { useUnitChoice } from '../useUnitChoice';
 import { CreateDraft } from './CreateDraft';
 import { RenewalScreen } from './RenewalScreen';
 import { Unfinished, unfinishedKey } from './Unfinished';
+import { useOnceFresh } from './useOnceFresh';
+import { useRememberedFacts } from './useRememberedFacts';
 import { useWizard } from './useWizard';
 import { Wizard } from './Wizard';
 import { WizardFrame } from './WizardFrame';
@@ -23,12 +27,13 @@ interface Props {
   draftKey: string;
   leased: LeasedUnit;
   template?: Template;
+  remembered?: AnswerValues;
   pickers: ReactNode;
 }
 
-function NewLease({ draftKey, leased, template, pickers }: Props) {
+function NewLease({ draftKey, leased, template, remembered, pickers }: Props) {
   const { property, unit } = leased;
-  const known = startAnswers(knownFacts(leased, useUser(), now()));
+  const known = startAnswers(knownFacts(leased, useUser(), now()), remembered);
   const origin = { unitId: unit.id, templateId: template?.id };
   const title = unitTitle(property, unit);
   const wizard = useWizard({
@@ -48,32 +53,29 @@ function NewLease({ draftKey, leased, template, pickers }: Props) {
 }
 
 function ChooseAndAnswer({ templateId }: { templateId?: string }) {
-  const { leased } = useUnitChoice();
-  const { data: wanted, isLoading } = useRecord(templates, templateId);
+  const { query: choices, leased } = useUnitChoice();
+  const wanted = useRecord(templates, templateId);
+  const remembered = useRememberedFacts(leased);
+  const { assetType, currency } = leased?.property ?? {};
+  const template = wanted.data && assetType && suits(wanted.data.assetType, assetType) ? wanted.data : undefined;
+  const draftKey = unfinishedKey(leased?.unit.id, assetType, currency, template?.id);
+  const fresh = useOnceFresh(draftKey, [choices, wanted, remembered]);
+
   const pickers = (
     <>
       <AllowanceNote meter="generations" />
       <UnitPicker addHref={{ pathname: '/properties/new', params: { then: 'lease', templateId } }} />
-      {leased && <TemplatePicker assetType={leased.property.assetType} chosen={wanted} />}
+      {assetType && <TemplatePicker assetType={assetType} chosen={wanted.data} />}
     </>
   );
-  if (!leased || isLoading) {
-    return (
-      <WizardFrame title="New lease" page="asset">
-        {pickers}
-        <Unfinished />
-      </WizardFrame>
-    );
+  if (leased && fresh) {
+    return <NewLease key={draftKey} draftKey={draftKey} leased={leased} template={template} remembered={remembered.data} pickers={pickers} />;
   }
-  const template = wanted && suits(wanted.assetType, leased.property.assetType) ? wanted : undefined;
-  const draftKey = unfinishedKey(
-    leased.unit.id,
-    leased.property.assetType,
-    leased.property.currency,
-    template?.id,
-  );
   return (
-    <NewLease key={draftKey} draftKey={draftKey} leased={leased} template={template} pickers={pickers} />
+    <WizardFrame title="New lease" page="asset">
+      {pickers}
+      {leased ? <Skeleton /> : <Unfinished />}
+    </WizardFrame>
   );
 }
 

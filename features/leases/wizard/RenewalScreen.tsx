@@ -14,6 +14,7 @@ import { AllowanceNote } from '../../plan/AllowanceNote';
 import { CreateDraft } from './CreateDraft';
 import { RenewalRent } from './RenewalRent';
 import { unfinishedKey } from './Unfinished';
+import { useOnceFresh } from './useOnceFresh';
 import { useWizard } from './useWizard';
 import { Wizard } from './Wizard';
 
@@ -66,8 +67,10 @@ function Renewal({ lease, leased, signed }: NonNullable<Awaited<ReturnType<typeo
 
 export function RenewalScreen({ leaseId }: { leaseId: string }) {
   const query = useRead(['renewal', leaseId], () => readRenewed(leaseId));
+ const { data, error, refetch } = query;
+ const fresh = useOnceFresh(leaseId, [query]);
   return (
-    <QueryScreen title="Renew lease" width="form" back={`/leases/${leaseId}`} query={query}>
+    <QueryScreen title="Renew lease" width="form" back={`/leases/${leaseId}`} query={{ data: fresh ? data : undefined, error, refetch }}>
       {(renewed) => <Renewal {...renewed} />}
     </QueryScreen>
   );

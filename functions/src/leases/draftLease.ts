@@ -17,6 +17,7 @@ import { derivedId } from '../core/hashes';
 import { handle, type CallContext } from '../core/job';
 import { withAllowance } from '../plan/gates';
 import type { AiService } from '../services/ai';
+import { completeLessor } from './completeLessor';
 import { keptTextsFor } from './keptTexts';
 import { addVersion, requireComplete } from './versions';
 
@@ -73,8 +74,8 @@ export const draftLeaseHandler = handle(draftLease, async (input, context) => {
 
   const save = (aiClauses: Drafting['aiClauses']) =>
     store.transact(async (tx) => {
-      await tx.require(units, unitId);
-      if (await tx.get(leases, leaseId)) return { leaseId };
+      const [saved] = await Promise.all([tx.get(leases, leaseId), tx.require(units, unitId), completeLessor(tx, property.lessorId, answers)]);
+ if (saved) return { leaseId };
       const lease = newLease({
         id: leaseId,
         property,

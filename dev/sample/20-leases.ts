@@ -1,0 +1,40 @@
+import { withValues } from '@/domain/drafting/answers';
+import { changeAnswers, editLease } from '@/domain/leases/operations';
+import { addMonths, dayIn, monthOf } from '@/domain/values/dates';
+import { allowAi, draftLease } from '../scenarios/leases';
+import { saveTemplate } from '../scenarios/templates';
+import type { SampleStep } from './addSampleData';
+
+const addLeases: SampleStep = async (world, manager) => {
+  await allowAi(world, manager);
+  const { lease, version, drafting } = await draftLease(world, manager, {
+    property: {
+      name: 'Dean Street Brownstone',
+      address: '212 Dean Street, Brooklyn, NY 11217',
+      jurisdiction: 'US-NY',
+      timeZone: 'America/New_York',
+      units: [{ label: 'Garden floor', marketRent: 200_000 }],
+    },
+    tenants: [
+      { name: 'Nadia Haddad', email: 'nadia@leasemoor.test' },
+      { name: 'Theo Lindqvist', email: 'theo@leasemoor.test' },
+    ],
+    values: {
+      startDate: addMonths(dayIn(monthOf(world.clock.now()), 1), 1),
+      rentAmount: 200_000,
+      yearBuilt: 1899,
+      buildingUnits: 3,
+      specialTerms: 'tenant can grow vegetables in the back garden\nlandlord has to repaint the kitchen before move-in',
+    },
+    useAi: true,
+    ready: false,
+  });
+  const { versionId } = await manager.call(editLease, {
+    versionId: version.id,
+    edit: { kind: 'add', title: 'Bicycles', text: 'Tenant may keep two bicycles under the front stoop.' },
+  });
+  await manager.call(changeAnswers, { versionId, answers: withValues(drafting.answers, { rentAmount: 205_000 }) });
+  await saveTemplate(world, lease.id, 'Brooklyn apartment');
+};
+
+export default addLeases;
