@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { leases, type Lease } from '@/domain/leases/records';
+import { editLease } from '@/domain/leases/operations';
+import { leases, MAX_BODY_CHARACTERS, type Lease } from '@/domain/leases/records';
 import { inviteesFrom } from '@/domain/signing/invitees';
 import type { Mark } from '@/domain/signing/mark';
 import { markViewed, sendForSignature, signByLink, signInApp } from '@/domain/signing/operations';
 import type { Invitee, SignatureRequest, Signer } from '@/domain/signing/records';
 import { loadSigning } from '@/functions/src/signing/loadSigning';
 import type { Actor, World } from '../world/world';
+import { draftLease, latestOf, type DraftDetails } from './leases';
 
 /** Sends a draft's latest version, to its parties unless other signers are given. */
 export async function sendLease(
@@ -52,4 +54,20 @@ export async function signedLease(world: World, manager: Actor, draft: Pick<Leas
   const { request, signers } = await sendLease(world, manager, draft);
   for (const signer of signers) await signAs(world, request, signer);
   return world.store.require(leases, draft.id);
+}
+
+const HOUSE_RULE = `${'Residents keep the shared halls, stairs and yards clear, and report any damage that they see. '.repeat(4)}\n`;
+const RULES_PER_SECTION = 30;
+
+/** A draft padded with house rules to within a paragraph of the longest that a lease may be. */
+export async function longestLease(world: World, manager: Actor, details?: DraftDetails) {
+  let draft = await draftLease(world, manager, details);
+  const room = () => Math.floor((MAX_BODY_CHARACTERS - draft.version.body.length - 60) / HOUSE_RULE.length);
+  while (room() > 0) {
+    const { id: versionId, number } = draft.version;
+    const text = HOUSE_RULE.repeat(Math.min(room(), RULES_PER_SECTION));
+    await manager.call(editLease, { versionId, edit: { kind: 'add', title: `House rules, part ${number}`, text } });
+    draft = await latestOf(world, draft.lease.id);
+  }
+  return draft;
 }

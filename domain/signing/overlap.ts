@@ -1,8 +1,8 @@
 import { AppError } from '../errors/AppError';
 import type { Lease } from '../leases/records';
+import { tenantNames } from '../leases/tenantNames';
 import { lastDayOf } from '../rent/lastDay';
 import { formatDate } from '../values/dates';
-import { listOf } from '../values/text';
 
 export type Tenure = Pick<
   Lease,
@@ -32,6 +32,5 @@ export function requireNoOverlap(lease: Tenure, others: readonly Tenure[]) {
       startsBeforeEndOf(other, lease),
   );
   if (!clash) return;
-  const tenants = listOf(clash.parties.filter(({ role }) => role === 'tenant').map(({ name }) => name));
-  throw new AppError('unit_taken', { tenants, dates: datesOf(clash) });
+  throw new AppError('unit_taken', { tenants: tenantNames(clash), dates: datesOf(clash) });
 }

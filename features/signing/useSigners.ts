@@ -4,7 +4,7 @@ import { MAX_SIGNERS, signatureRequests, type SignatureRequest } from '@/domain/
 import { signatoryOf } from '@/domain/signing/signerView';
 import { useRecord, useRows } from '@/hooks/useRecords';
 
-export const useSigners = (request: SignatureRequest | null, live = false) =>
+export const useSigners = (request: SignatureRequest | null, { live = false } = {}) =>
   useRows(request && signersOfRequest({ managerId: request.managerId, requestId: request.id }), {
     limit: MAX_SIGNERS,
     live,

@@ -20,9 +20,9 @@ function Ending({ request: { status, reason }, signers }: { request: SignatureRe
   return <Banner tone={decliner ? 'warning' : 'neutral'} title={title} message={reason && `“${reason}”`} />;
 }
 
-export function RequestProgress({ request, live }: { request: SignatureRequest; live: boolean }) {
+export function RequestProgress({ request }: { request: SignatureRequest }) {
   const format = useFormat();
-  const query = useSigners(request, live);
+  const query = useSigners(request, { live: true });
   const [sheet, setSheet] = useState<'audit' | 'void' | null>(null);
   const close = () => setSheet(null);
   const status = statusAt(request, now());

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useLeaveGuard } from '@/components/forms';
-import { Banner, Button, confirm, goBack, ListCard, ListRow, Screen } from '@/components/ui';
+import { Banner, Button, confirm, ListCard, ListRow, Screen } from '@/components/ui';
 import { parseDocument } from '@/domain/document/parseDocument';
 import { messageOf } from '@/domain/errors/AppError';
 import type { Lease, LeaseVersion } from '@/domain/leases/records';
@@ -12,6 +13,8 @@ import { useOperation } from '@/hooks/useOperation';
 import { useRequestId } from '@/hooks/useRequestId';
 import { call } from '@/lib/call';
 import { saveFile } from '@/lib/files';
+import { BeforeYouSend } from '../../leases/checklist/BeforeYouSend';
+import { useReadiness } from '../../leases/checklist/useReadiness';
 import { SignerList } from './SignerList';
 
 const confirmReplacing = ({ number }: LeaseVersion) =>
@@ -24,6 +27,7 @@ const confirmReplacing = ({ number }: LeaseVersion) =>
 
 export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersion }) {
   const { requestId } = useRequestId();
+  const { ready } = useReadiness(lease);
   const sending = useOperation(sendForSignature);
   const blocks = useMemo(() => parseDocument(version.body).signatures, [version.body]);
   const [changed, setChanged] = useState<Invitee[] | null>(null);
@@ -35,7 +39,7 @@ export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersi
     const replaces = lease.signatureRequestId;
     // A frozen version cannot replace anything, and the server says why.
     if (replaces && !version.frozen && !(await confirmReplacing(version))) return;
-    const onSuccess = () => leave(() => goBack(back));
+    const onSuccess = () => leave(() => router.dismissTo(back));
     sending.mutate({ requestId, versionId: version.id, signers, replaces }, { onSuccess });
   }
 
@@ -46,7 +50,7 @@ export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersi
         label={`Send version ${version.number}`}
         icon="paper-plane-outline"
         needsConnection
-        busy={sending.isPending}
+        disabled={!ready} busy={sending.isPending}
         onPress={send}
       />
     </>
@@ -62,6 +66,7 @@ export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersi
           href={`${back}/document`}
         />
       </ListCard>
+      <BeforeYouSend lease={lease} />
       <SignerList invitees={signers} blocks={blocks} onChange={setChanged} />
       <Button
         variant="ghost"

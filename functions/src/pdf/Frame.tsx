@@ -56,8 +56,6 @@ const styles = StyleSheet.create({
     textAlign: 'right',
     fontSize: 8.5,
     color: INK.muted,
-    maxLines: 1,
-    textOverflow: 'ellipsis',
   },
   footer: { flexDirection: 'row', gap: 16, marginTop: 18, fontSize: 7, color: INK.muted },
   footnote: { flex: 1 },

@@ -37,11 +37,7 @@ async function finishPdf({ store, services, now }: Context, requestId: string) {
     if (current.pdf) return;
     const stored = { ...writePdf(tx, requestId, pdf), sealed };
     const happening = { type: 'pdf_made', at: now, detail: stored.sha256 } as const;
-    saveStep(
-      tx,
-      { ...signing, request: { ...current, pdf: stored }, happenings: [happening] },
-      signing.signers,
-    );
+    saveStep(tx, { request: { ...current, pdf: stored }, signers: [], happenings: [happening] });
     for (const to of copyRecipients(signing, lease.parties)) tx.send(copyMail, { requestId, to });
   });
 }

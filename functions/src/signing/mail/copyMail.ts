@@ -1,10 +1,15 @@
 import type { Contact } from '@/domain/signing/consent';
+import { signatureRequests } from '@/domain/signing/records';
+import type { Store } from '../../core/store';
 import { defineMail } from '../../outgoing/defineMail';
 import { pdfName } from '../../pdf/makePdf';
 import { issueLink, LINK_DAYS } from '../links';
 import { loadSigning } from '../loadSigning';
 import { readPdf, signedTitleOf } from '../pdfChunks';
 import { saveStep } from '../saveStep';
+
+/** Copies go out together but join one chain, so a call records them in turn rather than contend for it. */
+const recordings = new WeakMap<Store, Promise<void>>();
 
 export const copyMail = defineMail<{ requestId: string; to: Contact }>({
   kind: 'signedCopy',
@@ -36,9 +41,12 @@ export const copyMail = defineMail<{ requestId: string; to: Contact }>({
   async report({ requestId, to }, outcome, { store, now }) {
     if (outcome === 'delayed') return;
     const type = outcome === 'delivered' ? 'copy_mailed' : 'not_delivered';
-    await store.transact(async (tx) => {
-      const signing = await loadSigning(tx, requestId);
-      saveStep(tx, { ...signing, happenings: [{ type, at: now, ...to }] }, signing.signers);
+    const record = () => store.transact(async (tx) => {
+      const request = await tx.require(signatureRequests, requestId);
+      saveStep(tx, { request, signers: [], happenings: [{ type, at: now, ...to }] });
     });
+    const recording = (recordings.get(store) ?? Promise.resolve()).then(record, record);
+    recordings.set(store, recording);
+    await recording;
   },
 });
