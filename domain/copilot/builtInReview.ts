@@ -34,7 +34,7 @@ export function builtInReview(text: string, known: Known = {}): Findings {
 }
 
 const LEASING_WORDS =
-  /\b(?:(?:sub)?leas(?:e[sd]?|ing)|less(?:or|ee)|landlord|tenan(?:ts?|cy)|rent(?:s|al|er|ed)?|hirer?|charter(?:er)?)\b/gi;
+  /\b(?:(?:sub)?leas(?:e[sd]?|ing)|less(?:or|ee)|landlord|tenan(?:ts?|cy)|rent(?:s|al|er|ed)?|hir(?:er?|ing)|leave and licen[cs]e|charter(?:er)?)\b/gi;
 const FEWEST_TOPICS = 3;
 
 /** Other contracts share a lease's topics but not its words; an article about renting, the reverse. */

@@ -14,6 +14,7 @@ export const expenseDetailsSchema = v.object({
   category: v.picklist(EXPENSE_CATEGORIES, 'Choose a category.'),
   amount: amountSchema,
   note: textUpTo(MAX_NOTE_CHARACTERS),
+  receiptKey: v.nullable(mediaKeySchema),
 });
 
 const expenseSchema = v.object({
@@ -23,7 +24,6 @@ const expenseSchema = v.object({
   /** The property's owner and currency when the expense was recorded. */
   lessorId: idSchema,
   currency: currencySchema,
-  receiptKey: v.nullable(mediaKeySchema),
 });
 export type Expense = v.InferOutput<typeof expenseSchema>;
 export const expenses = defineCollection('expenses', expenseSchema, { unindexed: ['note'] });

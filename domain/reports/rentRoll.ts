@@ -46,7 +46,7 @@ export function rentRollSummary({
 
 const COLUMNS = [
   column('Unit', 'text'),
-  column('Status', 'text'),
+  column('Status', 'status'),
   column('Monthly rent'),
   column('Overdue'),
   column('Deposit held'),

@@ -16,7 +16,7 @@ export type Cell = v.InferOutput<typeof cellSchema>;
 
 const columnSchema = v.object({
   title: v.string(),
-  type: v.picklist(['text', 'money', 'count', 'date', 'month']),
+  type: v.picklist(['text', 'status', 'money', 'count', 'date', 'month']),
 });
 export type Column = v.InferOutput<typeof columnSchema>;
 

@@ -1,1 +1,2 @@
-export {};
+export { CalculatorScreen } from './CalculatorScreen';
+export { CalculatorsScreen } from './CalculatorsScreen';

@@ -1,1 +1,2 @@
-export {};
+export { ReviewScreen } from './result/ReviewScreen';
+export { CopilotScreen } from './start/CopilotScreen';

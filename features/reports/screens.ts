@@ -1,1 +1,3 @@
-export {};
+export { ExpenseScreen, NewExpenseScreen } from './expenses/ExpenseScreen';
+export { ExpensesScreen } from './expenses/ExpensesScreen';
+export { ReportsScreen } from './ReportsScreen';

@@ -36,6 +36,7 @@ export const TOPIC_WORDING: Record<TopicId, TopicWording> = {
   ),
   asset_description: topic(
     `^((leased|rental|rented|demised|subleased) )?${ASSET}( (address|details|description|information))?|^description`,
+    `(identifies|describes) the ${ASSET}`,
     `${ASSET} ~ (located|situated?|known as|described (as|below|in|on)|identified (as|below|in|on)|listed (below|in|on))`,
     `${ASSET} (at|address|no\\.?|number):? ~ \\d`,
     `(leases|subleases|rents|lets|hires|charters|demises|(agrees? to|does) (lease|sublease|sublet|rent|let|hire|charter)) ~~ (${ASSET}|following|located)`,

@@ -1,22 +1,27 @@
 import type { AssetType } from '../../assets/assetType';
 import { wording } from '../text/wording';
 
-/** The title and opening lines say most about what a lease is for. */
 const OPENING_CHARACTERS = 300;
-const OPENING_WEIGHT = 8;
+const REST_OF_A_TITLE = /^ (?:unit |dry )?(?:lease|rental|hire|charter)\b/;
+
+/** A title such as "Condominium Lease" all but settles it, and the opening lines count for more than the rest. */
+function weightOf(words: string, signEnd: number) {
+  if (signEnd > OPENING_CHARACTERS) return 1;
+  return REST_OF_A_TITLE.test(words.slice(signEnd, signEnd + 20)) ? 100 : 8;
+}
 
 const signs = (phrase: string) => new RegExp(wording(phrase).source, 'g');
 
 const SUBJECTS = {
   premises: signs(
-    'premises|apartment|dwelling|tenancy|residential|flat(?! fee| rate| tire)|house|building|suite|bedrooms?|utilities|sublease|office space',
+    'premises|commercial(?= lease)|apartment|dwelling|tenancy|residential|flat(?! fee| rate| tire)|house|building|suite|bedrooms?|utilities|sublease|office space',
   ),
   vehicle: signs('vehicles?|cars?|automobile|truck|van|motorcycle|vin|odometer|mileage'),
   boat: signs('vessel|boat|yacht|bareboat|skipper|marina|moor*|seaworth*'),
   aircraft: signs('aircraft|airplane|aeroplane|helicopter|pilots?|faa|airworth*'),
   equipment: signs('equipment|machine*|goods'),
   other: signs(
-    'self storage|storage (unit|space)|parking (space|stall) (lease|rental|agreement)|farmland|pasture|grazing|horse|billboard|asset',
+    'self storage|storage (unit|space)|parking (space|stall) (lease|rental|agreement)|farmland|pasture|grazing|horse|billboard|asset|personal property(?= lease)',
   ),
 };
 const USES = {
@@ -46,8 +51,7 @@ function likeliest<Kind extends string>(
   let best = { kind: fallback, score: 0 };
   for (const kind of Object.keys(kinds) as Kind[]) {
     let score = 0;
-    for (const { index } of words.matchAll(kinds[kind]))
-      score += index < OPENING_CHARACTERS ? OPENING_WEIGHT : 1;
+    for (const sign of words.matchAll(kinds[kind])) score += weightOf(words, sign.index + sign[0].length);
     if (score > best.score) best = { kind, score };
   }
   return best.kind;

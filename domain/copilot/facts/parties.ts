@@ -17,7 +17,7 @@ function nameOf(passages: Passage[], role: string) {
     'i',
   );
   const defined = new RegExp(
-    String.raw`(?:\bbetween:?|[),] and) ${NAME}(?:,[^()]{0,160}?)? (?:\([^()]{0,45}|herein\w* (?:called|referred to as) \W?(?:the )?\W?)(?<!head |master |prime )\b(?:${role})s?\b(?!['’]s)`,
+    String.raw`(?:\bbetween:?|[),] and) ${NAME}(?:,(?:(?!herein)[^()]){0,160}?)? (?:\([^()]{0,45}|herein\w* (?:called|referred to as) \W?(?:the )?\W?)(?<!head |master |prime )\b(?:${role})s?\b(?!['’]s)`,
     'i',
   );
   return firstStated(passages, ({ text }) => nameIn(text, labelled) ?? nameIn(oneLine(text), defined));

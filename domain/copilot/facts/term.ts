@@ -30,7 +30,8 @@ const LENGTH =
   "(?<length>\\d+ (day|week|month|year))s?(?!s?'? (prior|before|after|of|from the date|written|notice))";
 const LENGTHS = [
   wording(`(term|duration|(lease|rental|hire|charter) period)(:| ~ (of|is|be|for)) ${LENGTH}`),
-  wording(`(${LEASE}|let|leased|rented) ~ for (a period of )?${LENGTH}`),
+  wording(`(${LEASE}|let|leased|rented) ~ for ${LENGTH}`),
+  wording(`for a period of ${LENGTH}(?=,? (commenc*|begin*|start*|from|with effect))`),
   wording(`${LENGTH} (fixed )?(term|${LEASE})`),
 ];
 

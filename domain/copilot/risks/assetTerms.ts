@@ -8,7 +8,7 @@ import type { RiskRule } from './riskRule';
 
 const ASSISTANCE_ANIMAL = '(service|assistance|support|guide) (animals?|dogs?)';
 const SUPPLIES =
-  'landlord (shall |will |must |agrees to )?(provides?|suppl(y|ies)|furnish*|appoints?|employs?) (a |an |the |all |its )?(\\w+ )?';
+  'landlord (shall |will |must |agrees to )?(provides?|suppl(y|ies)|furnish*|appoints?|employs?) (a |an |the |all |its )?((?!no )\\w+ )?';
 
 const TAKEOFF_WEIGHT = wording(`take ?off weight ~ (?<![\\d,])(?<figure>${FIGURE}) ?(lbs?|pounds)`);
 const LARGE_AIRCRAFT_POUNDS = 12_500;

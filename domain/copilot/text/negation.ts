@@ -3,6 +3,7 @@ import { wording } from './wording';
 const FINITE_VERB =
   /\b(?:shall|will|may|must|can|does|do|is|are|has|have|agrees?|waives|gives|forfeits|grants|authori[sz]es|reserves|renews|releases|goes|becomes|converts|continues)\b/g;
 const ASIDE = /, (?:even |whether|if|unless|except|regardless|for any|under any|at any)[^,]{0,120},/g;
+const ADDED_PROHIBITION = /\b(?:and|but) (?:landlord )?(?:(?:shall|will|may|must) (?:not|never)|never|not(?= without))\b[^;,]*/g;
 const DENIED_AFTER =
   /^\w+,? (?:\w+ly )?(?:not(?! only)|never|no|neither|in no|under no|at no|(?:be )?(?:prohibited|forbidden|illegal|unlawful|an offen[cs]e|against the law))\b/;
 const DENIED_BEFORE = wording(
@@ -20,7 +21,9 @@ function endsDenied(text: string) {
 }
 
 /** Whether a passage says this, rather than ruling it out. */
-export function affirms(words: string, statement: RegExp): boolean {
+export function affirms(passage: string, statement: RegExp): boolean {
+  if (!statement.test(passage)) return false;
+  const words = passage.replace(ADDED_PROHIBITION, '');
   const found = statement.exec(words);
   if (!found) return false;
   const end = found.index + found[0].length;

@@ -1,0 +1,49 @@
+import { Badge, Card, DetailRows, Divider, Section, Table } from '@/components/ui';
+import type { Tone } from '@/constants/colors';
+import { cellText, isNumeric, type Cell, type Column, type ReportTable } from '@/domain/reports/report';
+import { useFormat } from '@/hooks/useFormat';
+
+const STATUS_TONES: Record<string, Tone> = { Occupied: 'success', Vacant: 'warning', Upcoming: 'info' };
+const WIDTHS = { text: 140, status: 108, date: 112, month: 64, count: 72 };
+/** An amount must not wrap, so its column is as wide as the longest. */
+const widthForAmounts = (texts: string[]) => 26 + 7.4 * Math.max(8, ...texts.map((text) => text.length));
+
+export function ReportTableView({ table, currency }: { table: ReportTable; currency: string }) {
+  const { locale } = useFormat();
+  const { title, columns, rows, total } = table;
+  const textOf = (row: Cell[] | null, column: Column) => cellText(row?.[columns.indexOf(column)], column, currency, locale);
+
+  const [first, second, third] = columns;
+  if (first && second && !third) {
+    const line = (row: Cell[]) => ({ label: textOf(row, first), value: textOf(row, second) });
+    return (
+      <Section title={title}>
+        <Card label={`${title} lines`}>
+          {rows.length > 0 && <DetailRows rows={rows.map(line)} />}
+          {rows.length > 0 && <Divider />}
+          <DetailRows rows={[total && { ...line(total), strong: true }]} />
+        </Card>
+      </Section>
+    );
+  }
+
+  return (
+    <Section title={title}>
+      <Table
+        label={title}
+        rows={rows}
+        keyOf={(_, position) => String(position)}
+        columns={columns.map((column) => ({
+          title: column.title,
+          numeric: isNumeric(column),
+          total: textOf(total, column),
+          width: column.type === 'money' ? widthForAmounts([...rows, total].map((row) => textOf(row, column))) : WIDTHS[column.type],
+          cell(row: Cell[]) {
+            const text = textOf(row, column);
+            return column.type === 'status' ? <Badge label={text} tone={STATUS_TONES[text]} /> : text;
+          },
+        }))}
+      />
+    </Section>
+  );
+}

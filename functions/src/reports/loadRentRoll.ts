@@ -1,0 +1,29 @@
+import type { Property } from '@/domain/properties/records';
+import { ABOVE_ZERO } from '@/domain/rent/queries';
+import { leasesByLastDay, leasesHoldingDeposits, leasesInArrears, leasesOfProperties, unitsOfProperties } from '@/domain/reports/queries';
+import { rentRollTable } from '@/domain/reports/rentRoll';
+import type { Scope } from './scope';
+
+/** The most values that Firestore takes in an `in` filter. */
+export const MOST_NAMED_PROPERTIES = 30;
+
+export async function loadRentRoll({ store, where, range, now }: Scope, properties: Property[]) {
+  if (properties.length === 0) return rentRollTable({ properties, units: [], leases: [] }, range, now);
+
+  const propertyId = properties.length <= MOST_NAMED_PROPERTIES ? properties.map(({ id }) => id) : undefined;
+  const theirs = { ...where, propertyId };
+  const ended = { ...theirs, status: 'ended' } as const;
+  const [units, ...found] = await Promise.all([
+    store.list(unitsOfProperties(theirs)),
+    store.list(leasesOfProperties({ ...theirs, status: 'active' })),
+    store.list(leasesOfProperties({ ...theirs, status: 'signed' })),
+    store.list(leasesByLastDay(ended, { from: range.from })),
+    // Debts and deposits outlive a lease, and the rows must add up to the totals above them.
+    store.list(leasesInArrears(ended, ABOVE_ZERO)),
+    store.list(leasesHoldingDeposits(ended, ABOVE_ZERO)),
+  ]);
+  const leases = [...new Map(found.flat().map((lease) => [lease.id, lease])).values()].filter(
+    ({ currency }) => currency === where.currency,
+  );
+  return rentRollTable({ properties, units, leases }, range, now);
+}
