@@ -1,3 +1,5 @@
 import type { ErrorWords } from '../errors/words';
 
-export const privacyErrors = {} satisfies ErrorWords;
+export const privacyErrors = {
+  download_outdated: 'Your data has changed since the last part. Start the download again.',
+} satisfies ErrorWords;

@@ -1,1 +1,1 @@
-export {};
+export { MyDataScreen } from './MyDataScreen';

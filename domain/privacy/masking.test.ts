@@ -1,0 +1,19 @@
+import { expect, it } from 'vitest';
+import { mentions, withoutDetails } from './masking';
+
+const details = ['ann+1@example.com', '(512) 555-0142', '12', ''];
+
+it('takes out a person’s details and nobody else’s', () => {
+  const record = { parties: [{ email: 'Ann+1@example.com' }, { email: 'joann+1@example.com' }], body: 'Unit 12: call (512) 555-0142.', rent: 12 };
+  expect(withoutDetails(record, details)).toEqual({
+    parties: [{ email: '' }, { email: 'joann+1@example.com' }],
+    body: 'Unit 12: call ••••••••••••••.',
+    rent: 12,
+  });
+});
+
+it('finds a name or address only as a whole', () => {
+  expect(mentions({ title: 'Message from\n李明' }, ['李明'])).toBe(true);
+  expect(mentions({ to: 'ann+1@example.com.au', title: 'Annual notice' }, [...details, 'Ann'])).toBe(false);
+  expect(mentions({ title: '' }, [])).toBe(false);
+});
