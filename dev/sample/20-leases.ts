@@ -24,7 +24,8 @@ const addLeases: SampleStep = async (world, manager) => {
       rentAmount: 200_000,
       yearBuilt: 1899,
       buildingUnits: 3,
-      specialTerms: 'tenant can grow vegetables in the back garden\nlandlord has to repaint the kitchen before move-in',
+      specialTerms:
+        'tenant can grow vegetables in the back garden\nlandlord has to repaint the kitchen before move-in',
     },
     useAi: true,
     ready: false,
@@ -33,7 +34,10 @@ const addLeases: SampleStep = async (world, manager) => {
     versionId: version.id,
     edit: { kind: 'add', title: 'Bicycles', text: 'Tenant may keep two bicycles under the front stoop.' },
   });
-  await manager.call(changeAnswers, { versionId, answers: withValues(drafting.answers, { rentAmount: 205_000 }) });
+  await manager.call(changeAnswers, {
+    versionId,
+    answers: withValues(drafting.answers, { rentAmount: 205_000 }),
+  });
   await saveTemplate(world, lease.id, 'Brooklyn apartment');
 };
 

@@ -15,7 +15,12 @@ const addApplications: SampleStep = async (world, manager) => {
     const { applicationId } = await applicant(world, manager, linkId, details);
     await manager.call(orderScreening, { applicationId, certified: true });
   }
-  await applicant(world, manager, linkId, { name: 'Imani Clarke', email: 'imani@leasemoor.test', income: 510_000, incomeSource: 'Travis County Library' });
+  await applicant(world, manager, linkId, {
+    name: 'Imani Clarke',
+    email: 'imani@leasemoor.test',
+    income: 510_000,
+    incomeSource: 'Travis County Library',
+  });
   await invitedApplicant(world, manager, linkId, { name: 'Noor Haddad', email: 'noor@leasemoor.test' });
 };
 

@@ -11,11 +11,23 @@ export async function openApplications(manager: Actor, unitId: string, rent = 12
   return (await manager.call(operations.openApplications, { requestId: randomUUID(), unitId, rent })).linkId;
 }
 
-export async function invitedApplicant(world: World, manager: Actor, linkId: string, { name = 'Dana Whitlock', email = uniqueEmail('dana') } = {}) {
+export async function invitedApplicant(
+  world: World,
+  manager: Actor,
+  linkId: string,
+  { name = 'Dana Whitlock', email = uniqueEmail('dana') } = {},
+) {
   await manager.call(operations.inviteApplicant, { linkId, name, email });
   const { token, link } = await world.mailbox.latest(email, /^Your application/);
   const { id } = (await openedByApplicant(world.store, token, world.clock.now())).application;
-  return { applicationId: id, name, email, token, link, current: () => world.store.require(applications, id) };
+  return {
+    applicationId: id,
+    name,
+    email,
+    token,
+    link,
+    current: () => world.store.require(applications, id),
+  };
 }
 
 type Details = Partial<FinishedForm> & { email?: string; consent?: boolean };
@@ -32,7 +44,13 @@ export async function applicant(world: World, manager: Actor, linkId: string, de
     income: 480_000,
     incomeSource: 'Lone Star Dental',
     incomeContact: 'Rae Lindqvist, (512) 555-0119',
-    addresses: [{ address: '18 Pecan Court, Austin, TX 78745', stay: '3 to 5 years', landlord: 'Pecan Court Homes, (512) 555-0188' }],
+    addresses: [
+      {
+        address: '18 Pecan Court, Austin, TX 78745',
+        stay: '3 to 5 years',
+        landlord: 'Pecan Court Homes, (512) 555-0188',
+      },
+    ],
     references: [{ name: 'Theo Marsh', contact: 'theo@example.test' }],
     note: '',
     ...details,

@@ -66,7 +66,10 @@ export async function longestLease(world: World, manager: Actor, details?: Draft
   while (room() > 0) {
     const { id: versionId, number } = draft.version;
     const text = HOUSE_RULE.repeat(Math.min(room(), RULES_PER_SECTION));
-    await manager.call(editLease, { versionId, edit: { kind: 'add', title: `House rules, part ${number}`, text } });
+    await manager.call(editLease, {
+      versionId,
+      edit: { kind: 'add', title: `House rules, part ${number}`, text },
+    });
     draft = await latestOf(world, draft.lease.id);
   }
   return draft;

@@ -7,7 +7,13 @@ import { latestOf } from './leases';
 /** Writes the record that the owner's device would. */
 export async function saveTemplate(world: World, leaseId: string, name: string) {
   const { lease, version, drafting } = await latestOf(world, leaseId);
-  const template = { id: randomUUID(), ownerId: lease.managerId, name, createdAt: world.clock.now(), ...templateFrom({ body: version.body, drafting }) };
+  const template = {
+    id: randomUUID(),
+    ownerId: lease.managerId,
+    name,
+    createdAt: world.clock.now(),
+    ...templateFrom({ body: version.body, drafting }),
+  };
   await world.store.transact((tx) => Promise.resolve(tx.create(templates, template)));
   return template;
 }

@@ -16,7 +16,11 @@ describe('calculators', () => {
     ['proration', { rent: 100_029, from: '2027-06-16' }, { value: 50_015 }],
     ['proration', { rent: 290_000, from: '2028-02-01', to: '2028-02-10' }, { value: 100_000 }],
     ['late-fee', { rent: 100_000, lateFeeType: 'flat', flatFee: 5_000 }, { value: 5_000 }],
-    ['late-fee', { rent: 200_000, lateFeeType: 'percent', feePercent: 5, lateFeeCap: 7_500 }, { value: 7_500 }],
+    [
+      'late-fee',
+      { rent: 200_000, lateFeeType: 'percent', feePercent: 5, lateFeeCap: 7_500 },
+      { value: 7_500 },
+    ],
     ['renewal', { rent: 120_000, increasePercent: 5 }, { value: 126_000 }],
     ['renewal', { rent: 120_000, increasePercent: -2.5 }, { value: 117_000 }],
   ])('%s of %j', (kind, inputs, outcome) => {
@@ -24,7 +28,13 @@ describe('calculators', () => {
   });
 
   it('names the last day on time and the day of the fee', () => {
-    const result = run('late-fee', { rent: 100_000, lateFeeType: 'flat', flatFee: 5_000, dueDate: '2027-03-01', graceDays: 5 });
+    const result = run('late-fee', {
+      rent: 100_000,
+      lateFeeType: 'flat',
+      flatFee: 5_000,
+      dueDate: '2027-03-01',
+      graceDays: 5,
+    });
     expect(result.ok && result.value.working).toContain('Mar 6 is on time. The fee applies on Mar 7.');
   });
 
@@ -35,8 +45,13 @@ describe('calculators', () => {
   });
 
   it('never shows NaN or Infinity, whatever is typed', () => {
-    const figure = fc.oneof(fc.constantFrom(null, NaN, 0, -1, Number.MAX_SAFE_INTEGER), fc.nat(90), fc.nat(10_000_000));
-    const names = 'rent income annualRent annualExpenses purchasePrice graceDays flatFee feePercent lateFeeCap increasePercent';
+    const figure = fc.oneof(
+      fc.constantFrom(null, NaN, 0, -1, Number.MAX_SAFE_INTEGER),
+      fc.nat(90),
+      fc.nat(10_000_000),
+    );
+    const names =
+      'rent income annualRent annualExpenses purchasePrice graceDays flatFee feePercent lateFeeCap increasePercent';
     const typed = fc.record(Object.fromEntries(names.split(' ').map((name) => [name, figure])));
     const dated = { from: '2027-02-11', dueDate: '2027-02-01', lateFeeType: 'percent' } as const;
     fc.assert(
@@ -48,7 +63,9 @@ describe('calculators', () => {
   });
 
   it('saves only the inputs in view', () => {
-    expect(inputsUsed('late-fee', { rent: 1, lateFeeType: 'flat', flatFee: 2, feePercent: 5, lateFeeCap: null })).toEqual({
+    expect(
+      inputsUsed('late-fee', { rent: 1, lateFeeType: 'flat', flatFee: 2, feePercent: 5, lateFeeCap: null }),
+    ).toEqual({
       rent: 1,
       lateFeeType: 'flat',
       flatFee: 2,

@@ -17,8 +17,16 @@ export const lateFee: Calculator = {
     { name: 'dueDate', type: 'date', label: 'Due date' },
     { name: 'graceDays', type: 'days', label: 'Grace period' },
   ],
-  defaults: (today) => ({ lateFeeType: 'percent', feePercent: 5, dueDate: dayIn(monthOf(today), 1), graceDays: 5 }),
-  calculate({ rent, lateFeeType, flatFee, feePercent, lateFeeCap, dueDate, graceDays }, { money, number, date }) {
+  defaults: (today) => ({
+    lateFeeType: 'percent',
+    feePercent: 5,
+    dueDate: dayIn(monthOf(today), 1),
+    graceDays: 5,
+  }),
+  calculate(
+    { rent, lateFeeType, flatFee, feePercent, lateFeeCap, dueDate, graceDays },
+    { money, number, date },
+  ) {
     const lateFeeValue = (lateFeeType === 'flat' ? flatFee : feePercent) ?? 0;
     if (!rent || !lateFeeType || lateFeeValue <= 0) return unreadable('Enter a rent and a fee above 0.');
     const uncapped = lateFeeOn(rent, { lateFeeType, lateFeeValue, lateFeeCap: null });

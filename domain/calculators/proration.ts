@@ -11,7 +11,13 @@ export const proration: Calculator = {
   fields: () => [
     { name: 'rent', type: 'money', label: 'Monthly rent' },
     { name: 'from', type: 'date', label: 'First day' },
-    { name: 'to', type: 'date', label: 'Last day', hint: 'The end of the month, unless you choose one.', optional: true },
+    {
+      name: 'to',
+      type: 'date',
+      label: 'Last day',
+      hint: 'The end of the month, unless you choose one.',
+      optional: true,
+    },
   ],
   defaults: (today) => ({ from: today }),
   calculate({ rent, from, to }, { money, date }) {

@@ -18,7 +18,8 @@ export const renewal: Calculator = {
     { name: 'increasePercent', type: 'percent', label: 'Increase' },
   ],
   calculate({ rent, increasePercent }, { money, number }) {
-    if (!rent || typeof increasePercent !== 'number') return unreadable('Enter a rent above 0 and the increase.');
+    if (!rent || typeof increasePercent !== 'number')
+      return unreadable('Enter a rent above 0 and the increase.');
     const value = renewedRent(rent, increasePercent);
     const change = Math.abs(value - rent);
     const [sign, direction] = increasePercent < 0 ? ['−', 'less'] : ['+', 'more'];

@@ -12,7 +12,8 @@ export const roi: Calculator = {
     { name: 'purchasePrice', type: 'sum', label: 'Purchase price' },
   ],
   calculate({ annualRent, annualExpenses, purchasePrice }, { money, number }) {
-    if (!annualRent || !purchasePrice) return unreadable('Enter an annual rent and a purchase price above 0.');
+    if (!annualRent || !purchasePrice)
+      return unreadable('Enter an annual rent and a purchase price above 0.');
     const spent = annualExpenses ?? 0;
     const net = annualRent - spent;
     const value = percentage(net, purchasePrice);

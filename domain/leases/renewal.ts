@@ -26,10 +26,13 @@ export function renewalAnswers(known: Answers, lease: Lease, signed: Answers | n
   const start = end ? addDays(end, 1) : startDate(known);
   const old =
     signed ?? withValues({ ...known, currency: lease.currency }, valuesFromTerms(lease, lease.parties));
-  return withValues({ ...old, values: lastingValues(old) }, {
-    startDate: start,
-    endDate: lastDayAfter(start, termMonths(lease) || USUAL_TERM_MONTHS),
-    rentAmount: closingRent(lease),
-    ...(old.values.increases === 'steps' && { increases: 'none' }),
-  });
+  return withValues(
+    { ...old, values: lastingValues(old) },
+    {
+      startDate: start,
+      endDate: lastDayAfter(start, termMonths(lease) || USUAL_TERM_MONTHS),
+      rentAmount: closingRent(lease),
+      ...(old.values.increases === 'steps' && { increases: 'none' }),
+    },
+  );
 }

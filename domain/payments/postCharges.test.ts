@@ -4,7 +4,13 @@ import { signed } from '@/test/support/tenancy';
 import { postCharges } from './postCharges';
 
 const attempt = { kind: 'checkout', rail: 'ach', amount: 1600_00, payerName: 'Ada' };
-const charge = { ref: 'py_1', at: '2027-03-01T18:00:00.000Z', source: 'Bank account', failure: null, clawbacks: [] };
+const charge = {
+  ref: 'py_1',
+  at: '2027-03-01T18:00:00.000Z',
+  source: 'Bank account',
+  failure: null,
+  clawbacks: [],
+};
 const pending = { ...charge, status: 'pending' };
 const succeeded = (...clawbacks) => ({ ...charge, status: 'succeeded', clawbacks });
 const taken = (kind, amount, ref = kind) => ({ ref, kind, amount, undone: false });
@@ -19,21 +25,29 @@ const UNPAID = { balance: 1650_00, depositHeld: 0, income: 0 };
 const PART_REFUNDED = { balance: 300_00, depositHeld: 500_00, income: 800_00 };
 
 const newTenancy = () =>
-  signed({ startDate: '2027-03-01', rentAmount: 800_00, deposit: 800_00, lateFeeValue: 50_00 }).on('2027-03-09');
+  signed({ startDate: '2027-03-01', rentAmount: 800_00, deposit: 800_00, lateFeeValue: 50_00 }).on(
+    '2027-03-09',
+  );
 
 test.each([
   ['clears', [succeeded()], PAID],
   ['fails', [{ ...charge, status: 'failed' }], UNPAID],
   ['is returned', [succeeded(), succeeded(taken('returned', 1600_00))], UNPAID],
   ['is part refunded', [succeeded(), succeeded(part)], PART_REFUNDED],
-  ['has a second refund fail', [succeeded(), succeeded(part), succeeded(rest, part), succeeded(undone(rest), part)], PART_REFUNDED],
+  [
+    'has a second refund fail',
+    [succeeded(), succeeded(part), succeeded(rest, part), succeeded(undone(rest), part)],
+    PART_REFUNDED,
+  ],
   ['is disputed', [succeeded(), succeeded(dispute)], UNPAID],
   ['is disputed and upheld', [succeeded(), succeeded(dispute), succeeded(undone(dispute))], PAID],
 ])('a payment that %s ends the same in any order and repetition of its news', (_, later, figures) => {
   const history = [pending, ...later];
   const deliveries = fc
     .array(fc.constantFrom(...history), { maxLength: 6 })
-    .chain((repeats) => fc.shuffledSubarray([...history, ...repeats], { minLength: history.length + repeats.length }));
+    .chain((repeats) =>
+      fc.shuffledSubarray([...history, ...repeats], { minLength: history.length + repeats.length }),
+    );
   fc.assert(
     fc.property(deliveries, (news) => {
       const tenancy = newTenancy();

@@ -4,7 +4,11 @@ import { mentions, withoutDetails } from './masking';
 const details = ['ann+1@example.com', '(512) 555-0142', '12', ''];
 
 it('takes out a person’s details and nobody else’s', () => {
-  const record = { parties: [{ email: 'Ann+1@example.com' }, { email: 'joann+1@example.com' }], body: 'Unit 12: call (512) 555-0142.', rent: 12 };
+  const record = {
+    parties: [{ email: 'Ann+1@example.com' }, { email: 'joann+1@example.com' }],
+    body: 'Unit 12: call (512) 555-0142.',
+    rent: 12,
+  };
   expect(withoutDetails(record, details)).toEqual({
     parties: [{ email: '' }, { email: 'joann+1@example.com' }],
     body: 'Unit 12: call ••••••••••••••.',

@@ -3,7 +3,9 @@ const SHORTEST_DETAIL = 6;
 
 const patternOf = (details: readonly string[]) =>
   new RegExp(
-    details.map((detail) => `(?<![\\w.+-])${detail.replace(/[^\w\s]/g, '\\$&')}(?![\\w-]|\\.\\w)`).join('|') || '$^.',
+    details
+      .map((detail) => `(?<![\\w.+-])${detail.replace(/[^\w\s]/g, '\\$&')}(?![\\w+@-]|\\.\\w)`)
+      .join('|') || '$^.',
     'gi',
   );
 
@@ -15,11 +17,15 @@ function withEachString<Value>(value: Value, change: (text: string) => string): 
 /** Whether any text in a record has one of these as a whole: ann@example.com is not in joann@example.com. */
 export function mentions(record: object, details: readonly string[]) {
   const pattern = patternOf(details.filter(Boolean));
-  return JSON.stringify(withEachString(record, (text) => text.replace(pattern, ''))) !== JSON.stringify(record);
+  return (
+    JSON.stringify(withEachString(record, (text) => text.replace(pattern, ''))) !== JSON.stringify(record)
+  );
 }
 
 /** Empties a field that is one of the details. Within longer text it keeps the length, which reviews point into. */
 export function withoutDetails<Row extends object>(record: Row, details: readonly string[]): Row {
   const pattern = patternOf(details.filter(({ length }) => length >= SHORTEST_DETAIL));
-  return withEachString(record, (text) => text.replace(pattern, (found) => (found === text ? '' : '•'.repeat(found.length))));
+  return withEachString(record, (text) =>
+    text.replace(pattern, (found) => (found === text ? '' : '•'.repeat(found.length))),
+  );
 }

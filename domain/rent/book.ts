@@ -1,6 +1,6 @@
 import { AppError } from '../errors/AppError';
 import type { Lease } from '../leases/records';
-import type { CalendarDate } from '../values/dates';
+import { earlier, type CalendarDate } from '../values/dates';
 import type { Arrangement } from './billing';
 import { adjustmentsOf } from './cancellations';
 import { newAdjustment, type AdjustmentEntry, type Entry } from './entries';
@@ -39,6 +39,14 @@ export const rearrange = (book: Book, changes: Partial<Arrangement>): Book => ({
   ...book,
   arrangement: { ...book.arrangement, ...changes },
 });
+
+/** Sets `lastDay` to today at the latest, so no further rent is posted, and disables online payment. */
+export const stopBilling = (book: Book) =>
+  rearrange(book, {
+    lastDay: earlier(book.today, book.arrangement.lastDay ?? book.today),
+    continues: false,
+    onlinePayments: 'off',
+  });
 
 /** The next adjustment of `target`, dated today. */
 export const adjustmentTo = (

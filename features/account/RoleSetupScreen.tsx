@@ -37,9 +37,10 @@ export const ROLE_SETUP = 'roleSetup';
 export function RoleSetupScreen() {
   const { '#': code = '' } = useGlobalSearchParams<{ '#'?: string }>();
   const setUp = useMutation({
-mutationKey: [ROLE_SETUP, code],
-mutationFn: (profile: v.InferOutput<typeof schema>) => profile.role === 'tenant' ? call(setUpTenant, profile) : call(setUpManager, profile),
-});
+    mutationKey: [ROLE_SETUP, code],
+    mutationFn: (profile: v.InferOutput<typeof schema>) =>
+      profile.role === 'tenant' ? call(setUpTenant, profile) : call(setUpManager, profile),
+  });
   const defaults = { role: code ? 'tenant' : 'manager', name: '', country: deviceCountry(), code } as const;
   const form = useSchemaForm(schema, defaults);
   const { control } = form;

@@ -3,7 +3,12 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Button, Row, Screen, Stack, toast } from '@/components/ui';
 import { calculate, CALCULATORS, inputsUsed } from '@/domain/calculators/calculators';
-import { calcResults, CALCULATOR_KINDS, type CalculatorInputs, type CalculatorKind } from '@/domain/calculators/records';
+import {
+  calcResults,
+  CALCULATOR_KINDS,
+  type CalculatorInputs,
+  type CalculatorKind,
+} from '@/domain/calculators/records';
 import { placeOf } from '@/domain/places/place';
 import { properties } from '@/domain/properties/records';
 import { todayIn } from '@/domain/values/dates';
@@ -28,13 +33,24 @@ function Calculator({ kind, startPropertyId }: { kind: CalculatorKind; startProp
 
   const calculator = CALCULATORS[kind];
   const { currency } = property ?? placeOf(user.country);
-  const inputs = { ...calculator.defaults?.(todayIn(timeZone, now())), purchasePrice: property?.purchasePrice, ...typed };
+  const inputs = {
+    ...calculator.defaults?.(todayIn(timeZone, now())),
+    purchasePrice: property?.purchasePrice,
+    ...typed,
+  };
   const calculation = { kind, currency, inputs: inputsUsed(kind, inputs) };
   const result = calculate(kind, inputs, currency, locale);
 
   const saving = useMutation({
     mutationFn: (value: number) =>
-      createOwn(calcResults, { ...calculation, id: requestId, ownerId: user.id, propertyId, output: { value }, createdAt: now() }),
+      createOwn(calcResults, {
+        ...calculation,
+        id: requestId,
+        ownerId: user.id,
+        propertyId,
+        output: { value },
+        createdAt: now(),
+      }),
     onSuccess() {
       renewRequestId();
       toast.success(property ? `Saved to ${property.name}` : 'Saved');
@@ -92,5 +108,9 @@ function Calculator({ kind, startPropertyId }: { kind: CalculatorKind; startProp
 export function CalculatorScreen() {
   const params = useLocalSearchParams<{ kind: string; propertyId?: string }>();
   const kind = CALCULATOR_KINDS.find((known) => known === params.kind);
-  return kind ? <Calculator key={kind} kind={kind} startPropertyId={params.propertyId ?? null} /> : <Redirect href="/calculators" />;
+  return kind ? (
+    <Calculator key={kind} kind={kind} startPropertyId={params.propertyId ?? null} />
+  ) : (
+    <Redirect href="/calculators" />
+  );
 }

@@ -1,6 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Button, confirm, ListCard, ListRow, LoadMore, QueryBoundary, Section, Sheet, Skeleton } from '@/components/ui';
+import {
+  Button,
+  confirm,
+  ListCard,
+  ListRow,
+  LoadMore,
+  QueryBoundary,
+  Section,
+  Sheet,
+  Skeleton,
+} from '@/components/ui';
 import { CALCULATORS, notationFor } from '@/domain/calculators/calculators';
 import { calcResultsByDate } from '@/domain/calculators/queries';
 import { calcResults, type CalcResult } from '@/domain/calculators/records';
@@ -37,7 +47,13 @@ function SavedRow({ saved, namesProperty }: { saved: CalcResult; namesProperty: 
       <Sheet visible={open} title={calculator.title} onClose={() => setOpen(false)}>
         <Result {...saved} />
         <Working {...saved} />
-        <Button variant="secondary" icon="trash-outline" label="Delete calculation" needsConnection onPress={remove} />
+        <Button
+          variant="secondary"
+          icon="trash-outline"
+          label="Delete calculation"
+          needsConnection
+          onPress={remove}
+        />
       </Sheet>
     </>
   );
@@ -47,11 +63,19 @@ function SavedRow({ saved, namesProperty }: { saved: CalcResult; namesProperty: 
 export function SavedCalculations({ propertyId }: { propertyId?: string }) {
   const query = usePaged(calcResultsByDate({ ownerId: useUser().id, propertyId }), { pageSize: 10 });
   return (
-    <Section title="Saved calculations" action={propertyId ? { label: 'Calculate', href: `/calculators?propertyId=${propertyId}` } : null}>
+    <Section
+      title="Saved calculations"
+      action={propertyId ? { label: 'Calculate', href: `/calculators?propertyId=${propertyId}` } : null}
+    >
       <QueryBoundary
         query={query}
         skeleton={<Skeleton rows={1} />}
-        empty={{ compact: true, icon: 'calculator-outline', title: 'Nothing saved yet', hint: 'Save a calculator’s result to keep it with a property.' }}
+        empty={{
+          compact: true,
+          icon: 'calculator-outline',
+          title: 'Nothing saved yet',
+          hint: 'Save a calculator’s result to keep it with a property.',
+        }}
       >
         {(rows) => (
           <ListCard>

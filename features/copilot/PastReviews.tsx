@@ -22,7 +22,15 @@ export function PastReviews({ leaseId }: { leaseId?: string }) {
           <ListCard>
             {rows.map((review) => {
               const { label, ...look } = verdictOf(review);
-              return <ListRow key={review.id} {...look} title={review.title} subtitle={`${label} · ${format.day(review.createdAt)}`} href={`/copilot/${review.id}`} />;
+              return (
+                <ListRow
+                  key={review.id}
+                  {...look}
+                  title={review.title}
+                  subtitle={`${label} · ${format.day(review.createdAt)}`}
+                  href={`/copilot/${review.id}`}
+                />
+              );
             })}
           </ListCard>
         )}

@@ -11,7 +11,9 @@ import { useUser } from '@/hooks/useUser';
 export function useLeaseOptions(status?: LeaseStatus[]) {
   const format = useFormat();
   const [search, onSearch] = useState('');
-  const query = usePaged(leasesByActivity({ managerId: useUser().id, status, searchTerms: searchTermOf(search) }));
+  const query = usePaged(
+    leasesByActivity({ managerId: useUser().id, status, searchTerms: searchTermOf(search) }),
+  );
   const options = (query.data ?? []).map(({ id, title, parties, startDate }) => ({
     value: id,
     label: title,

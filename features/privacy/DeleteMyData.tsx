@@ -50,9 +50,16 @@ function ConfirmDeletion({ onClose }: { onClose: () => void }) {
       onSubmit={closeAccount}
       onClose={onClose}
     >
-      <Text>The account for {email} closes now, and its data is deleted within 30 days. Download a copy first if you want one.</Text>
+      <Text>
+        The account for {email} closes now, and its data is deleted within 30 days. Download a copy first if
+        you want one.
+      </Text>
       <Consequences kind="follows" />
-      <CheckboxField control={form.control} name="confirmed" label="I understand that this cannot be undone" />
+      <CheckboxField
+        control={form.control}
+        name="confirmed"
+        label="I understand that this cannot be undone"
+      />
     </FormSheet>
   );
 }

@@ -7,8 +7,10 @@ import { call } from '@/lib/call';
 import { saveFile } from '@/lib/files';
 
 const CONTENTS = {
-  manager: 'your profile, properties, tenants, leases, signed PDFs, ledgers, expenses, applications, messages and photos',
-  tenant: 'your profile, signed leases, payment history, applications, maintenance requests, messages and photos',
+  manager:
+    'your profile, properties, tenants, leases, signed PDFs, ledgers, expenses, applications, messages and photos',
+  tenant:
+    'your profile, signed leases, payment history, applications, maintenance requests, messages and photos',
 };
 
 export function DownloadMyData() {
@@ -32,8 +34,17 @@ export function DownloadMyData() {
         <Heading variant="subheading">Take a copy</Heading>
       </Row>
       <Text tone="secondary">A ZIP file of {CONTENTS[role]}. It is always free.</Text>
-      {part && <Banner tone="info" message={`Your data is too large for one file. You have part ${part.number - 1}, and there is more.`} />}
-      <Button label={part ? `Download part ${part.number}` : 'Download my data'} needsConnection onPress={download} />
+      {part && (
+        <Banner
+          tone="info"
+          message={`Your data is too large for one file. You have part ${part.number - 1}, and there is more.`}
+        />
+      )}
+      <Button
+        label={part ? `Download part ${part.number}` : 'Download my data'}
+        needsConnection
+        onPress={download}
+      />
     </Card>
   );
 }

@@ -4,7 +4,12 @@ import { DownloadMyData } from './DownloadMyData';
 
 export function MyDataScreen() {
   return (
-    <Screen title="Your data" back="/settings" width="form" offlineNote="Connect to download or delete your data.">
+    <Screen
+      title="Your data"
+      back="/settings"
+      width="form"
+      offlineNote="Connect to download or delete your data."
+    >
       <DownloadMyData />
       <DeleteMyData />
     </Screen>

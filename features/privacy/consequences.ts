@@ -1,4 +1,5 @@
-const SIGNED_LEASES = 'Signed leases and their audit trails, exactly as signed, with the details written in them';
+const SIGNED_LEASES =
+  'Signed leases and their audit trails, exactly as signed, with the details written in them';
 const SCREENING_RECORDS = 'Screening consents and notices, which the law requires';
 
 /** What a deletion does, in the words that people see before they ask for one. */
@@ -25,7 +26,11 @@ export const CONSEQUENCES = {
       'Your messages, maintenance requests and photos',
       'Your applications and screening results',
     ],
-    stays: [SIGNED_LEASES, 'Your manager’s ledger and records, with your name as it is on the lease', SCREENING_RECORDS],
+    stays: [
+      SIGNED_LEASES,
+      'Your manager’s ledger and records, with your name as it is on the lease',
+      SCREENING_RECORDS,
+    ],
     follows: [
       'Autopay stops. Your lease doesn’t end, so arrange another way to pay any rent.',
       'A lease that is still waiting for signatures is withdrawn.',

@@ -24,14 +24,24 @@ export function AssetBanner({ assetType, title, subtitle }: Props) {
         <Icon name={ASSET_ICONS[assetType]} size={24} color={colors.onNavy} />
       </Stack>
       <Stack gap="none" grow>
-        <Text variant="subheading" weight="bold" color={colors.onNavy} numberOfLines={2}>{title}</Text>
-        <Text variant="small" color={colors.onNavy} numberOfLines={1}>{subtitle}</Text>
+        <Text variant="subheading" weight="bold" color={colors.onNavy} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" color={colors.onNavy} numberOfLines={1}>
+          {subtitle}
+        </Text>
       </Stack>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexGrow: 1, margin: -1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg, overflow: 'hidden' },
+  banner: {
+    flexGrow: 1,
+    margin: -1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    overflow: 'hidden',
+  },
   watermark: { position: 'absolute', right: 8, bottom: -20 },
 });

@@ -23,7 +23,9 @@ const KIND_OPTIONS = Object.keys(KINDS).map((label) => ({ value: label, label })
 export function PropertiesScreen() {
   const [search, setSearch] = useState('');
   const [kind, setKind] = useState('All');
-  const query = usePaged(propertiesByName({ ownerId: useUser().id, assetType: KINDS[kind], searchTerms: searchTermOf(search) }));
+  const query = usePaged(
+    propertiesByName({ ownerId: useUser().id, assetType: KINDS[kind], searchTerms: searchTermOf(search) }),
+  );
   return (
     <ListScreen
       title="Properties"

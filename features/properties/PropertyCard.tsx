@@ -24,7 +24,10 @@ export function PropertyCard({ property }: { property: Property }) {
           {occupancy?.monthlyRent ? (
             <Text weight="semibold" numeric>
               {format.money(occupancy.monthlyRent, currency)}
-              <Text variant="small" tone="secondary"> a month</Text>
+              <Text variant="small" tone="secondary">
+                {' '}
+                a month
+              </Text>
             </Text>
           ) : null}
         </Row>

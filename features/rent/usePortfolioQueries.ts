@@ -5,15 +5,15 @@ import {
   leasesByDeposit,
   leasesByOverdue,
 } from '@/domain/rent/queries';
-import { dayIn, lastDayIn, monthOf, todayIn } from '@/domain/values/dates';
+import { dayIn, lastDayIn, monthOf, todayIn, type CalendarDate } from '@/domain/values/dates';
 import { useFormat } from '@/hooks/useFormat';
 import { now } from '@/lib/services';
 
 export type Scope = Parameters<typeof leasesByBalance>[0];
 
 /** A figure and the list behind it come from one query, so the list always adds up to it. */
-export function usePortfolioQueries(scope: Scope) {
-  const month = monthOf(todayIn(useFormat().timeZone, now()));
+export function buildPortfolioQueries(scope: Scope, today: CalendarDate) {
+  const month = monthOf(today);
   return {
     due: leasesByBalance(scope, ABOVE_ZERO),
     overdue: leasesByOverdue(scope, ABOVE_ZERO),
@@ -21,3 +21,6 @@ export function usePortfolioQueries(scope: Scope) {
     deposits: leasesByDeposit(scope, ABOVE_ZERO),
   };
 }
+
+export const usePortfolioQueries = (scope: Scope) =>
+  buildPortfolioQueries(scope, todayIn(useFormat().timeZone, now()));

@@ -24,7 +24,8 @@ function stepFor(size: number) {
 
 // Hermes has no compact number notation.
 function compact(value: number) {
-  const [divisor, suffix] = Math.abs(value) >= 1e6 ? [1e6, 'M'] : Math.abs(value) >= 1e3 ? [1e3, 'k'] : [1, ''];
+  const [divisor, suffix] =
+    Math.abs(value) >= 1e6 ? [1e6, 'M'] : Math.abs(value) >= 1e3 ? [1e3, 'k'] : [1, ''];
   return `${Number((value / divisor).toFixed(2))}${suffix}`;
 }
 
@@ -45,7 +46,11 @@ export default function Bars({ width, height, groups }: Props) {
     <View>
       <BarChart
         data={groups.flatMap(({ bars }) =>
-          bars.map(({ value, color }, at) => ({ value, frontColor: color, spacing: at === bars.length - 1 ? gap : 0 })),
+          bars.map(({ value, color }, at) => ({
+            value,
+            frontColor: color,
+            spacing: at === bars.length - 1 ? gap : 0,
+          })),
         )}
         width={width - AXIS_WIDTH}
         stepHeight={height / (stepsAbove + stepsBelow)}
@@ -73,7 +78,13 @@ export default function Bars({ width, height, groups }: Props) {
         {groups
           .filter((_, at) => at % labelEvery === 0)
           .map(({ label }, at) => (
-            <Text key={at} variant="caption" tone="secondary" align="center" style={{ width: slot * labelEvery, flexShrink: 0 }}>
+            <Text
+              key={at}
+              variant="caption"
+              tone="secondary"
+              align="center"
+              style={{ width: slot * labelEvery, flexShrink: 0 }}
+            >
               {label}
             </Text>
           ))}

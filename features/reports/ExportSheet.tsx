@@ -14,22 +14,47 @@ interface Props {
 
 export function ExportSheet({ kind, filter, onClose }: Props) {
   const { withUpgrade, upgradeSheet } = useUpgrade();
-  const exporting = (format: InputOf<typeof exportReport>['format'], deliver: (file: MadeFile) => Promise<unknown>) => async () => {
-    await deliver(await withUpgrade(() => call(exportReport, { ...filter, kind, format })));
-    onClose();
-  };
+  const exporting =
+    (format: InputOf<typeof exportReport>['format'], deliver: (file: MadeFile) => Promise<unknown>) =>
+    async () => {
+      await deliver(await withUpgrade(() => call(exportReport, { ...filter, kind, format })));
+      onClose();
+    };
 
   return (
     <Sheet title={`Export ${REPORT_TITLES[kind].toLowerCase()}`} onClose={onClose}>
-      <Button needsConnection icon="document-text-outline" label="Export PDF" onPress={exporting('pdf', saveFile)} />
-      <Button needsConnection variant="secondary" icon="grid-outline" label="Export CSV" onPress={exporting('csv', saveFile)} />
-      <Button needsConnection variant="secondary" icon="print-outline" label="Print" onPress={exporting('pdf', printFile)} />
+      <Button
+        needsConnection
+        icon="document-text-outline"
+        label="Export PDF"
+        onPress={exporting('pdf', saveFile)}
+      />
+      <Button
+        needsConnection
+        variant="secondary"
+        icon="grid-outline"
+        label="Export CSV"
+        onPress={exporting('csv', saveFile)}
+      />
+      <Button
+        needsConnection
+        variant="secondary"
+        icon="print-outline"
+        label="Print"
+        onPress={exporting('pdf', printFile)}
+      />
       {kind !== 'rentRoll' && (
         <>
           <Text variant="small" tone="secondary">
             For your accountant: a spreadsheet of all the income and expenses behind this report, with memos.
           </Text>
-          <Button needsConnection variant="secondary" icon="list-outline" label="Export transactions" onPress={exporting('transactions', saveFile)} />
+          <Button
+            needsConnection
+            variant="secondary"
+            icon="list-outline"
+            label="Export transactions"
+            onPress={exporting('transactions', saveFile)}
+          />
         </>
       )}
       {upgradeSheet}

@@ -15,9 +15,13 @@ type Preset = keyof typeof PRESETS;
 
 export type Period = Preset | DateRange;
 
-export const rangeOf = (period: Period, today: CalendarDate) => (typeof period === 'string' ? PRESETS[period](today) : period);
+export const rangeOf = (period: Period, today: CalendarDate) =>
+  typeof period === 'string' ? PRESETS[period](today) : period;
 
-const OPTIONS = [...(Object.keys(PRESETS) as Preset[]), 'Custom' as const].map((value) => ({ value, label: value }));
+const OPTIONS = [...(Object.keys(PRESETS) as Preset[]), 'Custom' as const].map((value) => ({
+  value,
+  label: value,
+}));
 
 interface Props {
   period: Period;
@@ -37,7 +41,11 @@ export function PeriodPicker({ period, range, onChange }: Props) {
       />
       {typeof period !== 'string' && (
         <Grid columns={isNarrow ? 1 : 2}>
-          <DateInput label="From" value={range.from} onChange={(from) => from && onChange({ ...range, from })} />
+          <DateInput
+            label="From"
+            value={range.from}
+            onChange={(from) => from && onChange({ ...range, from })}
+          />
           <DateInput label="To" value={range.to} onChange={(to) => to && onChange({ ...range, to })} />
         </Grid>
       )}

@@ -16,7 +16,9 @@ export function RentRollUnits({ filter }: { filter: ReportFilter }) {
   });
   return (
     <>
-      <QueryBoundary query={units}>{(table) => <ReportTableView table={table} currency={filter.currency} />}</QueryBoundary>
+      <QueryBoundary query={units}>
+        {(table) => <ReportTableView table={table} currency={filter.currency} />}
+      </QueryBoundary>
       <LoadMore query={units} />
     </>
   );

@@ -14,7 +14,15 @@ const LABELS_HEIGHT = 44;
 const TITLES = { income: 'Each month', operating: 'From income to cash flow', rentRoll: 'Overdue, by age' };
 const STATEMENT_LABELS = ['Income', 'Expenses', 'NOI', 'Cash flow'];
 
-export function ReportChart({ kind, report, currency }: { kind: ReportKind; report: Report; currency: string }) {
+export function ReportChart({
+  kind,
+  report,
+  currency,
+}: {
+  kind: ReportKind;
+  report: Report;
+  currency: string;
+}) {
   const { colors, tones } = useTheme();
   const format = useFormat();
   const [width, setWidth] = useState(0);
@@ -27,9 +35,18 @@ export function ReportChart({ kind, report, currency }: { kind: ReportKind; repo
   });
   const rows = report.tables[0]?.rows ?? [];
   const groups = {
-    income: () => rows.map(([month, income, spent]) => ({ label: format.date(String(month), 'month'), bars: [bar(income), bar(spent, series.Expenses)] })),
-    operating: () => STATEMENT_LABELS.map((label, at) => ({ label, bars: [bar(report.figures[at]?.value, statementColors[at])] })),
-    rentRoll: () => rows.map(([age, amount]) => ({ label: String(age), bars: [bar(amount, tones.danger.color)] })),
+    income: () =>
+      rows.map(([month, income, spent]) => ({
+        label: format.date(String(month), 'month'),
+        bars: [bar(income), bar(spent, series.Expenses)],
+      })),
+    operating: () =>
+      STATEMENT_LABELS.map((label, at) => ({
+        label,
+        bars: [bar(report.figures[at]?.value, statementColors[at])],
+      })),
+    rentRoll: () =>
+      rows.map(([age, amount]) => ({ label: String(age), bars: [bar(amount, tones.danger.color)] })),
   }[kind]();
   if (groups.every(({ bars }) => bars.every(({ value }) => value === 0))) return null;
 

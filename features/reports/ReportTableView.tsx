@@ -11,7 +11,8 @@ const widthForAmounts = (texts: string[]) => 26 + 7.4 * Math.max(8, ...texts.map
 export function ReportTableView({ table, currency }: { table: ReportTable; currency: string }) {
   const { locale } = useFormat();
   const { title, columns, rows, total } = table;
-  const textOf = (row: Cell[] | null, column: Column) => cellText(row?.[columns.indexOf(column)], column, currency, locale);
+  const textOf = (row: Cell[] | null, column: Column) =>
+    cellText(row?.[columns.indexOf(column)], column, currency, locale);
 
   const [first, second, third] = columns;
   if (first && second && !third) {
@@ -37,7 +38,10 @@ export function ReportTableView({ table, currency }: { table: ReportTable; curre
           title: column.title,
           numeric: isNumeric(column),
           total: textOf(total, column),
-          width: column.type === 'money' ? widthForAmounts([...rows, total].map((row) => textOf(row, column))) : WIDTHS[column.type],
+          width:
+            column.type === 'money'
+              ? widthForAmounts([...rows, total].map((row) => textOf(row, column)))
+              : WIDTHS[column.type],
           cell(row: Cell[]) {
             const text = textOf(row, column);
             return column.type === 'status' ? <Badge label={text} tone={STATUS_TONES[text]} /> : text;

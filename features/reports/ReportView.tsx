@@ -10,8 +10,18 @@ import { ReportChart } from './ReportChart';
 import { ReportTableView } from './ReportTableView';
 
 type Look = [IconName, Tone];
-const CASH_TILES: Look[] = [['trending-up-outline', 'info'], ['receipt-outline', 'gold'], ['wallet-outline', 'success'], ['cash-outline', 'success']];
-const RENT_ROLL_TILES: Look[] = [['calendar-outline', 'info'], ['key-outline', 'gold'], ['lock-closed-outline', 'success'], ['alert-circle-outline', 'danger']];
+const CASH_TILES: Look[] = [
+  ['trending-up-outline', 'info'],
+  ['receipt-outline', 'gold'],
+  ['wallet-outline', 'success'],
+  ['cash-outline', 'success'],
+];
+const RENT_ROLL_TILES: Look[] = [
+  ['calendar-outline', 'info'],
+  ['key-outline', 'gold'],
+  ['lock-closed-outline', 'success'],
+  ['alert-circle-outline', 'danger'],
+];
 
 export function ReportView({ kind, filter }: { kind: ReportKind; filter: ReportFilter }) {
   const { locale } = useFormat();
@@ -26,7 +36,17 @@ export function ReportView({ kind, filter }: { kind: ReportKind; filter: ReportF
           <Grid columns={2} wideColumns={4}>
             {looks.map(([icon, tone], at) => {
               const figure = report.figures[at];
-              return figure && <FigureTile key={figure.title} icon={icon} tone={Number(figure.value) < 0 ? 'danger' : tone} label={figure.title} value={cellText(figure.value, figure, currency, locale)} />;
+              return (
+                figure && (
+                  <FigureTile
+                    key={figure.title}
+                    icon={icon}
+                    tone={Number(figure.value) < 0 ? 'danger' : tone}
+                    label={figure.title}
+                    value={cellText(figure.value, figure, currency, locale)}
+                  />
+                )
+              );
             })}
           </Grid>
           {report.figures.every(({ value }) => value === 0) && (

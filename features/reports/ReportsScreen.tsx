@@ -1,6 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Banner, FilterPills, Heading, QueryBoundary, Row, Screen, SegmentedControl, Stack, Text } from '@/components/ui';
+import {
+  Banner,
+  FilterPills,
+  Heading,
+  QueryBoundary,
+  Row,
+  Screen,
+  SegmentedControl,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { lessors, properties } from '@/domain/properties/records';
 import { rangeProblem } from '@/domain/reports/range';
 import { REPORT_TITLES, type ReportKind } from '@/domain/reports/report';
@@ -8,7 +18,7 @@ import { todayIn } from '@/domain/values/dates';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 import { now } from '@/lib/services';
-import { useCurrencies } from '../properties/useCurrencies';
+import { useCurrencies } from '../rent/useCurrencies';
 import { ExportSheet } from './ExportSheet';
 import { PeriodPicker, rangeOf, type Period } from './PeriodPicker';
 import { ReportView } from './ReportView';
@@ -70,10 +80,19 @@ export function ReportsScreen() {
                   {format.date(range.from)} – {format.date(range.to)}
                 </Text>
               </Stack>
-              <ScopePicker scope={scope} name={(property ?? lessor)?.name ?? 'All properties'} onChange={changeScope} />
+              <ScopePicker
+                scope={scope}
+                name={(property ?? lessor)?.name ?? 'All properties'}
+                onChange={changeScope}
+              />
             </Row>
             {all.length > 1 && currency && (
-              <FilterPills label="Currency" options={all.map((value) => ({ value, label: value }))} value={currency} onChange={setCurrency} />
+              <FilterPills
+                label="Currency"
+                options={all.map((value) => ({ value, label: value }))}
+                value={currency}
+                onChange={setCurrency}
+              />
             )}
             {problem && <Banner tone="warning" message={problem} />}
             {filter && <ReportView kind={kind} filter={filter} />}

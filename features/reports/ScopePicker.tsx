@@ -27,11 +27,18 @@ function ScopeSheet({ scope, onChange, onClose }: Props & { onClose: () => void 
   const owners = lessors.data && lessors.data.length > 1 ? lessors.data : [];
 
   const choices = [
-    ...(search ? [] : [{ label: 'All properties', icon: 'albums-outline', propertyId: null, lessorId: null } as const]),
+    ...(search
+      ? []
+      : [{ label: 'All properties', icon: 'albums-outline', propertyId: null, lessorId: null } as const]),
     ...owners
       .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
-      .map(({ id, name }) => ({ label: name, hint: 'Owner', icon: 'person-outline', propertyId: null, lessorId: id }) as const),
-    ...(properties.data ?? []).map(({ id, name }) => ({ label: name, icon: 'business-outline', propertyId: id, lessorId: null }) as const),
+      .map(
+        ({ id, name }) =>
+          ({ label: name, hint: 'Owner', icon: 'person-outline', propertyId: null, lessorId: id }) as const,
+      ),
+    ...(properties.data ?? []).map(
+      ({ id, name }) => ({ label: name, icon: 'business-outline', propertyId: id, lessorId: null }) as const,
+    ),
   ];
 
   function choose(key: string) {
@@ -56,7 +63,14 @@ export function ScopePicker(props: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button compact variant="secondary" icon="funnel-outline" label={props.name} aria-label={`Property or owner: ${props.name}`} onPress={() => setOpen(true)} />
+      <Button
+        compact
+        variant="secondary"
+        icon="funnel-outline"
+        label={props.name}
+        aria-label={`Property or owner: ${props.name}`}
+        onPress={() => setOpen(true)}
+      />
       {open && <ScopeSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );

@@ -14,7 +14,9 @@ export function HelpScreen() {
               <Fragment key={question}>
                 {position > 0 && <Divider />}
                 <Disclosure title={question}>
-                  <Text tone="secondary" style={{ marginBottom: space.sm }}>{answer}</Text>
+                  <Text tone="secondary" style={{ marginBottom: space.sm }}>
+                    {answer}
+                  </Text>
                 </Disclosure>
               </Fragment>
             ))}

@@ -1,6 +1,17 @@
 import Constants from 'expo-constants';
 import { useState } from 'react';
-import { Avatar, Badge, Button, ListCard, ListRow, Screen, Section, SegmentedControl, Text, type Option } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  Button,
+  ListCard,
+  ListRow,
+  Screen,
+  Section,
+  SegmentedControl,
+  Text,
+  type Option,
+} from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import type { ThemePreference } from '@/state/device';
 import { setThemePreference, useThemePreference } from '@/state/preferences';
@@ -24,7 +35,12 @@ function BusinessSettings() {
         <ListRow icon="ribbon-outline" title="Plan" trailing={planBadge} href="/plan" />
         <ListRow icon="card-outline" title="Payout accounts" href="/payouts" />
         <ListRow icon="person-outline" title="Owners" href="/owners" />
-        <ListRow icon="key-outline" title="Enter an invite code" subtitle="If you also rent from someone else" href="/welcome" />
+        <ListRow
+          icon="key-outline"
+          title="Enter an invite code"
+          subtitle="If you also rent from someone else"
+          href="/welcome"
+        />
       </ListCard>
     </Section>
   );
@@ -37,15 +53,30 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings" width="form" back="/more">
       <ListCard>
-        <ListRow leading={<Avatar name={name} size={56} />} title={name} subtitle={email} onPress={() => setEditing(true)} />
+        <ListRow
+          leading={<Avatar name={name} size={56} />}
+          title={name}
+          subtitle={email}
+          onPress={() => setEditing(true)}
+        />
       </ListCard>
       {role === 'manager' && <BusinessSettings />}
       <Section title="Theme">
-        <SegmentedControl label="Theme" options={THEMES} value={useThemePreference()} onChange={setThemePreference} />
+        <SegmentedControl
+          label="Theme"
+          options={THEMES}
+          value={useThemePreference()}
+          onChange={setThemePreference}
+        />
       </Section>
       <Section title="Account">
         <ListCard>
-          <ListRow icon="notifications-outline" title="Notifications" subtitle={pushDenied ? 'Turned off on this device' : null} href="/settings/notifications" />
+          <ListRow
+            icon="notifications-outline"
+            title="Notifications"
+            subtitle={pushDenied ? 'Turned off on this device' : null}
+            href="/settings/notifications"
+          />
           <ListRow icon="download-outline" title="Download my data" href="/settings/data" />
           <ListRow icon="trash-outline" tone="danger" title="Delete my data" href="/settings/data" />
         </ListCard>
@@ -58,7 +89,9 @@ export function SettingsScreen() {
         </ListCard>
       </Section>
       <Button variant="secondary" icon="log-out-outline" label="Sign out" onPress={confirmSignOut} />
-      <Text variant="small" tone="muted" align="center">Leasemoor {Constants.expoConfig?.version}</Text>
+      <Text variant="small" tone="muted" align="center">
+        Leasemoor {Constants.expoConfig?.version}
+      </Text>
       {editing && <ProfileSheet onClose={() => setEditing(false)} />}
     </Screen>
   );

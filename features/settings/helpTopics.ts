@@ -47,10 +47,12 @@ export const HELP: Record<User['role'], Record<string, Record<string, string>>> 
         'A bank transfer takes a few business days. Your balance goes down at once, and no late fee is added while it is on its way. If it fails, the amount is owed again from its original due date.',
       'Can roommates each pay a part?':
         'Everyone on a lease shares one balance, and each payment shows who made it. Your manager decides whether part payments are taken online.',
-      'My balance looks wrong': 'Message your manager. Only they can correct the ledger, and you see every correction.',
+      'My balance looks wrong':
+        'Message your manager. Only they can correct the ledger, and you see every correction.',
     },
     'Your lease': {
-      'Where is my signed lease?': 'Under Lease. You can read it there and download the signed PDF at any time.',
+      'Where is my signed lease?':
+        'Under Lease. You can read it there and download the signed PDF at any time.',
       'Something needs urgent repair':
         'If anyone is in danger, or you smell gas, call the emergency services first. Then send a maintenance request marked Emergency, and phone your manager.',
     },

@@ -18,16 +18,14 @@ function Workspace() {
   const tools = useTools();
   usePurchaseRecovery();
   const { isDesktop } = useScreenSize();
-  const sidebarHrefs = isDesktop
-    ? [...tools, ...SUPPORT].map(({ href }) => href)
-    : [];
+  const sidebarHrefs = isDesktop ? [...tools, ...SUPPORT].map(({ href }) => href) : [];
   const isInSidebar = ({ name, params = {} }: { name: string; params?: object }) =>
     sidebarHrefs.includes(`/${name.replace('/index', '')}`) && Object.keys(params).length === 0;
 
   return (
     <>
       <WorkspaceSync />
-<RoleGuard />
+      <RoleGuard />
       <Row grow gap="none" align="stretch">
         {isDesktop && <WorkspaceSidebar />}
         <Stack grow>

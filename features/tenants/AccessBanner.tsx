@@ -29,9 +29,24 @@ export function AccessBanner({ tenant }: { tenant: Tenant }) {
         tone={tone}
         icon={access === 'none' ? 'person-add-outline' : undefined}
         title={label}
-        message={isOpen ? `${explanation} It works until ${format.day(inviteExpiry(invitation.at))}.` : explanation}
-        action={invitable && tenant.email !== '' && { label: access === 'delivered' ? 'Send again' : 'Invite by e-mail', needsConnection: true, onPress: sendMail }}
-        secondaryAction={invitable && { label: 'Get a code', needsConnection: true, onPress: () => byHand.mutateAsync({ tenantId }) }}
+        message={
+          isOpen ? `${explanation} It works until ${format.day(inviteExpiry(invitation.at))}.` : explanation
+        }
+        action={
+          invitable &&
+          tenant.email !== '' && {
+            label: access === 'delivered' ? 'Send again' : 'Invite by e-mail',
+            needsConnection: true,
+            onPress: sendMail,
+          }
+        }
+        secondaryAction={
+          invitable && {
+            label: 'Get a code',
+            needsConnection: true,
+            onPress: () => byHand.mutateAsync({ tenantId }),
+          }
+        }
       />
       {byHand.data && <InviteCodeSheet name={tenant.name} code={byHand.data.code} onClose={byHand.reset} />}
     </>

@@ -15,12 +15,19 @@ export function InviteCodeSheet({ name, code, onClose }: Props) {
     if ((await shareText(invitation)) === 'copied') toast.success('Invitation copied');
   }
   return (
-    <Sheet title="Invite code" onClose={onClose} footer={<Button icon="share-outline" label="Share invitation" onPress={share} />}>
+    <Sheet
+      title="Invite code"
+      onClose={onClose}
+      footer={<Button icon="share-outline" label="Share invitation" onPress={share} />}
+    >
       <Card tone="gold">
-        <Text variant="headline" align="center" numeric selectable>{code}</Text>
+        <Text variant="headline" align="center" numeric selectable>
+          {code}
+        </Text>
       </Card>
       <Text tone="secondary">
-        Give this only to {name}: whoever enters it sees the lease. It works once, for {INVITE_DAYS_VALID} days, replaces any earlier code, and is not shown again.
+        Give this only to {name}: whoever enters it sees the lease. It works once, for {INVITE_DAYS_VALID}{' '}
+        days, replaces any earlier code, and is not shown again.
       </Text>
     </Sheet>
   );

@@ -20,7 +20,11 @@ export function JoinScreen() {
   if (code && justSetUp) return <Redirect href="/" />;
   if (accept.isSuccess) return <Redirect href={role === 'tenant' ? '/' : '/renting'} />;
   return (
-    <Screen title="Accept an invitation" width="form" footer={<FormFooter form={form} label="Add the lease" onPress={join} />}>
+    <Screen
+      title="Accept an invitation"
+      width="form"
+      footer={<FormFooter form={form} label="Add the lease" onPress={join} />}
+    >
       <Text tone="secondary">The lease is added to this account, {email}.</Text>
       <TextField control={form.control} name="code" {...INVITE_CODE_FIELD} onSubmit={join} />
     </Screen>

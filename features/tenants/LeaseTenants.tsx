@@ -12,7 +12,11 @@ export function TenantList({ tenantIds }: { tenantIds: string[] }) {
     <QueryBoundary query={query} skeleton={<Skeleton rows={1} />}>
       {(tenants) => (
         <ListCard>
-          {[...tenants].sort((a, b) => a.sortName.localeCompare(b.sortName)).map((tenant) => <TenantRow key={tenant.id} tenant={tenant} />)}
+          {[...tenants]
+            .sort((a, b) => a.sortName.localeCompare(b.sortName))
+            .map((tenant) => (
+              <TenantRow key={tenant.id} tenant={tenant} />
+            ))}
         </ListCard>
       )}
     </QueryBoundary>
@@ -22,7 +26,10 @@ export function TenantList({ tenantIds }: { tenantIds: string[] }) {
 /** A signed lease's tenants, each leading to their invitation. */
 export function LeaseTenants({ lease: { tenantIds, memberIds } }: { lease: Lease }) {
   if (tenantIds.length === 0) return null;
-  const hint = memberIds.length < tenantIds.length ? 'Open a name to invite them to pay and message you here.' : undefined;
+  const hint =
+    memberIds.length < tenantIds.length
+      ? 'Open a name to invite them to pay and message you here.'
+      : undefined;
   return (
     <Section title="In the app" hint={hint}>
       <TenantList tenantIds={tenantIds} />

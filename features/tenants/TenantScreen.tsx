@@ -30,10 +30,19 @@ function TenantDetail({ tenant }: { tenant: Tenant }) {
   return (
     <Screen
       {...PAGE}
-      actions={[userId !== null && latest && { label: 'Message', icon: 'chatbubble-outline', href: `/leases/${latest.id}/messages` }]}
+      actions={[
+        userId !== null &&
+          latest && { label: 'Message', icon: 'chatbubble-outline', href: `/leases/${latest.id}/messages` },
+      ]}
       menu={[
         { label: 'Edit contact details', icon: 'create-outline', onPress: () => setEditing(true) },
-        Boolean(userId ?? invitation) && { label: revokeLabel, icon: 'person-remove-outline', destructive: true, needsConnection: true, onPress: revoke },
+        Boolean(userId ?? invitation) && {
+          label: revokeLabel,
+          icon: 'person-remove-outline',
+          destructive: true,
+          needsConnection: true,
+          onPress: revoke,
+        },
       ]}
     >
       <ContactCard person={tenant} />

@@ -15,7 +15,13 @@ const FILTERS = [
 export function TenantsScreen() {
   const [search, setSearch] = useState('');
   const [notJoined, setNotJoined] = useState(false);
-  const query = usePaged(tenantsByName({ managerId: useUser().id, userId: notJoined ? null : undefined, searchTerms: searchTermOf(search) }));
+  const query = usePaged(
+    tenantsByName({
+      managerId: useUser().id,
+      userId: notJoined ? null : undefined,
+      searchTerms: searchTermOf(search),
+    }),
+  );
   return (
     <ListScreen
       title="Tenants"
@@ -24,7 +30,11 @@ export function TenantsScreen() {
       filter={{ label: 'Show', options: FILTERS, value: notJoined, onChange: setNotJoined }}
       query={query}
       wideColumns={2}
-      renderRow={(tenant) => <ListCard><TenantRow tenant={tenant} /></ListCard>}
+      renderRow={(tenant) => (
+        <ListCard>
+          <TenantRow tenant={tenant} />
+        </ListCard>
+      )}
       empty={{
         icon: 'people-outline',
         title: 'No tenants yet',

@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import { defineJsonSecret } from 'firebase-functions/params';
 import { onRequest } from 'firebase-functions/v2/https';
 import { createFunctions } from './core/createFunctions';
@@ -16,5 +16,5 @@ export const { account, link, documents, hooks, hourly, redeliver, after } = cre
 
 export const web = onRequest(
   { memory: '512MiB', timeoutSeconds: 30 },
-  webApp(fileURLToPath(new URL('../web', import.meta.url)), process.env),
+  webApp(path.join(import.meta.dirname, '../web'), process.env),
 );

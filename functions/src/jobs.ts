@@ -23,8 +23,9 @@ const housekeepingJob: Job = {
   tasks: [({ store, now }) => deleteMatching(store, attemptCountsByExpiry({}, { below: now }))],
 };
 
-/** Tasks run in this order: rent is posted before autopay collects it. */
+/** Tasks run in this order: deletions stop billing first, and rent is posted before autopay collects it. */
 const JOBS = [
+  privacyJob,
   accountJob,
   propertiesJob,
   tenantsJob,
@@ -41,7 +42,6 @@ const JOBS = [
   applicationsJob,
   reportsJob,
   importsJob,
-  privacyJob,
   housekeepingJob,
 ];
 

@@ -14,7 +14,12 @@ async function orderScreening(page) {
   await confirmSheet(page, 'Place order');
 }
 
-test('from a shared link to a tenant and a draft lease @applications', async ({ page, world, signIn, newDevice }) => {
+test('from a shared link to a tenant and a draft lease @applications', async ({
+  page,
+  world,
+  signIn,
+  newDevice,
+}) => {
   world.clock.set('2027-04-10T18:00:00.000Z');
   const manager = await newManager(world);
   await makePro(world, manager);
@@ -65,15 +70,23 @@ test('from a shared link to a tenant and a draft lease @applications', async ({ 
   await tap(page, 'Convert to tenant and lease');
   await expect(shown(page, 'Draft v1')).toBeVisible();
   await page.goto(`${page.url()}/document`);
-  await expect(page.getByRole('article')).toContainText(/Dana Whitlock.*June 1, 2027 through May 31, 2028.*\$1,200\.00/);
+  await expect(page.getByRole('article')).toContainText(
+    /Dana Whitlock.*June 1, 2027 through May 31, 2028.*\$1,200\.00/,
+  );
   await page.goto('/tenants');
   await expect(shown(page, 'Dana Whitlock')).toBeVisible();
 });
 
-test('a failed check is retried, and a decline sends its notice @applications', async ({ page, world, signIn }) => {
+test('a failed check is retried, and a decline sends its notice @applications', async ({
+  page,
+  world,
+  signIn,
+}) => {
   const manager = await newManager(world);
   const linkId = await openApplications(manager, (await addProperty(world, manager)).unit.id);
-  const { applicationId, email } = await applicant(world, manager, linkId, { email: uniqueEmail('weak.fail') });
+  const { applicationId, email } = await applicant(world, manager, linkId, {
+    email: uniqueEmail('weak.fail'),
+  });
   await signIn(page, manager.email, `/applications/${applicationId}`);
   await orderScreening(page);
   await page.getByRole('button', { name: /^Get Pro/ }).click();

@@ -5,7 +5,11 @@ import { chooseFromMenu, confirmSheet, pickOption, shown } from '../support/fiel
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-test('a new account is asked for its first property, which then appears in the list @check-01', async ({ page, world, signIn }) => {
+test('a new account is asked for its first property, which then appears in the list @check-01', async ({
+  page,
+  world,
+  signIn,
+}) => {
   await signIn(page, (await newManager(world)).email);
   await press(page, 'Add your first property');
   await press(page, 'Save property');
@@ -33,7 +37,11 @@ test('a new account is asked for its first property, which then appears in the l
   await expect(page.getByRole('link', { name: /Maple Duplex/ })).toBeVisible();
 });
 
-test('on a German phone, a van is added for a new owner, corrected and deleted @properties', async ({ world, signIn, newDevice }) => {
+test('on a German phone, a van is added for a new owner, corrected and deleted @properties', async ({
+  world,
+  signIn,
+  newDevice,
+}) => {
   const page = await newDevice({ locale: 'de-DE' });
   await signIn(page, (await newManager(world, { country: 'DE' })).email, '/properties/new');
   await press(page, 'Add another unit');

@@ -1,7 +1,11 @@
 import { newManager } from '@/dev/scenarios/account';
 import { expect, test } from '../support/browser';
 
-test('on a desktop the sidebar stays, a profile and theme outlast a restart, and sign-out ends the session @settings', async ({ world, signIn, newDevice }) => {
+test('on a desktop the sidebar stays, a profile and theme outlast a restart, and sign-out ends the session @settings', async ({
+  world,
+  signIn,
+  newDevice,
+}) => {
   const page = await newDevice({ viewport: { width: 1280, height: 800 } });
   await signIn(page, (await newManager(world)).email);
   const sidebar = page.getByRole('navigation');

@@ -22,7 +22,12 @@ async function review(page, { link }) {
 
 test.beforeEach(({ world }) => world.clock.set('2027-04-10T18:00:00.000Z'));
 
-test('sending to two signers freezes v1, which stays the one being signed after an edit @check-05', async ({ page, world, signIn, newDevice }) => {
+test('sending to two signers freezes v1, which stays the one being signed after an edit @check-05', async ({
+  page,
+  world,
+  signIn,
+  newDevice,
+}) => {
   const manager = await newManager(world);
   const ana = person('Ana Ruiz');
   const { lease, version } = await draftLease(world, manager, { tenants: [ana], terms });
@@ -53,8 +58,16 @@ test('sending to two signers freezes v1, which stays the one being signed after 
   await expect(shown(phone, 'This request was canceled')).toBeVisible();
 });
 
-test('the second signature makes the lease signed, under one hash, with a PDF that verifies @check-06', async ({ page, world, signIn, newDevice }) => {
-  const { manager, lease, version, link, current } = await outForSignature(world, { tenants: [person('Zoë Łęcka')], terms });
+test('the second signature makes the lease signed, under one hash, with a PDF that verifies @check-06', async ({
+  page,
+  world,
+  signIn,
+  newDevice,
+}) => {
+  const { manager, lease, version, link, current } = await outForSignature(world, {
+    tenants: [person('Zoë Łęcka')],
+    terms,
+  });
   await signIn(page, manager.email, `/leases/${lease.id}`);
 
   const phone = await newDevice();
@@ -78,11 +91,15 @@ test('the second signature makes the lease signed, under one hash, with a PDF th
   await button(page, 'Sign now').click();
   await signTyped(page);
   await expect(shown(page, 'Starts on May 1, 2027.')).toBeVisible({ timeout: 30_000 });
-  for (const name of ['Zoë Łęcka', 'Morgan Hale']) await expect(rowOf(page, name)).toContainText(version.sha256);
+  for (const name of ['Zoë Łęcka', 'Morgan Hale'])
+    await expect(rowOf(page, name)).toContainText(version.sha256);
   expect((await current()).lease.status).toBe('signed');
 
   await phone.reload();
-  const [download] = await Promise.all([phone.waitForEvent('download'), button(phone, 'Download signed PDF').click()]);
+  const [download] = await Promise.all([
+    phone.waitForEvent('download'),
+    button(phone, 'Download signed PDF').click(),
+  ]);
   const buffer = readFileSync(await download.path());
   const { text } = await readPdf({ base64: buffer.toString('base64') });
   await phone.goto('/verify');
@@ -90,14 +107,23 @@ test('the second signature makes the lease signed, under one hash, with a PDF th
   await button(phone, 'Verify').click();
   await expect(shown(phone, 'Signed and unchanged')).toBeVisible();
   await expect(shown(phone, version.sha256)).toBeVisible();
-  for (const [bytes, verdict] of [[buffer, 'This is the original PDF'], [buffer.subarray(1), 'This is not the original PDF']]) {
-    const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), button(phone, 'Choose a PDF').click()]);
+  for (const [bytes, verdict] of [
+    [buffer, 'This is the original PDF'],
+    [buffer.subarray(1), 'This is not the original PDF'],
+  ]) {
+    const [chooser] = await Promise.all([
+      phone.waitForEvent('filechooser'),
+      button(phone, 'Choose a PDF').click(),
+    ]);
     await chooser.setFiles({ name: 'lease.pdf', mimeType: 'application/pdf', buffer: bytes });
     await expect(shown(phone, verdict)).toBeVisible();
   }
 });
 
-test('the longest lease keeps its signature in reach at 320 px, and its dates in any time zone @faults', async ({ world, newDevice }) => {
+test('the longest lease keeps its signature in reach at 320 px, and its dates in any time zone @faults', async ({
+  world,
+  newDevice,
+}) => {
   const manager = await newManager(world);
   const { lease, version } = await longestLease(world, manager, { terms });
   expect(version.body.length).toBeGreaterThan(59_500);
@@ -115,7 +141,10 @@ test('the longest lease keeps its signature in reach at 320 px, and its dates in
   }
 });
 
-test('a changed text blocks signing on the signer’s device, and they can decline', async ({ page, world }) => {
+test('a changed text blocks signing on the signer’s device, and they can decline', async ({
+  page,
+  world,
+}) => {
   const sent = await outForSignature(world, { terms });
   const body = sent.version.body.replace('$1,200.00', '$2,200.00');
   await world.store.transact((tx) => tx.update(leaseVersions, sent.version.id, { body }));
@@ -129,7 +158,11 @@ test('a changed text blocks signing on the signer’s device, and they can decli
   await expect(shown(page, 'You declined to sign')).toBeVisible();
 });
 
-test('a refused address shows as not delivered until it is corrected, and the request can be voided @faults', async ({ page, world, signIn }) => {
+test('a refused address shows as not delivered until it is corrected, and the request can be voided @faults', async ({
+  page,
+  world,
+  signIn,
+}) => {
   const manager = await newManager(world);
   const tenants = [{ name: 'Ana Ruiz', email: uniqueEmail('refused') }];
   const { lease } = await draftLease(world, manager, { tenants, terms });

@@ -22,7 +22,12 @@ async function twoTenancies(world, adasAddress = uniqueEmail('ada')) {
   return { manager, bens };
 }
 
-test('an invited tenant sees the manager’s balance and nothing of another lease @tenant', async ({ page, world, signIn, newDevice }) => {
+test('an invited tenant sees the manager’s balance and nothing of another lease @tenant', async ({
+  page,
+  world,
+  signIn,
+  newDevice,
+}) => {
   const email = uniqueEmail('renter');
   const { manager, bens } = await twoTenancies(world, `${email.toUpperCase()} `);
   await signIn(page, manager.email, '/tenants');

@@ -21,16 +21,23 @@ const report = {
 };
 let manager, linkId;
 
-const linkFor = async (owner, property = {}) => openApplications(owner, (await addProperty(world, owner, property)).unit.id);
+const linkFor = async (owner, property = {}) =>
+  openApplications(owner, (await addProperty(world, owner, property)).unit.id);
 const open = (token) => world.visitor.call(operations.openApplicationLink, { token });
-const order = (applicationId, by = manager) => by.call(operations.orderScreening, { applicationId, certified: true });
-const record = (applicationId, by = manager) => by.call(operations.recordReport, { applicationId, certified: true, report });
+const order = (applicationId, by = manager) =>
+  by.call(operations.orderScreening, { applicationId, certified: true });
+const record = (applicationId, by = manager) =>
+  by.call(operations.recordReport, { applicationId, certified: true, report });
 const decide = (applicationId, decision, by = manager) =>
   by.call(operations.decideApplication, { applicationId, message: '', reportPlayedPart: false, ...decision });
-const reaches = (current, state) => expect.poll(async () => (await current()).screening.state, { timeout: 30_000 }).toBe(state);
-const recordsOf = (applicationId) => world.store.list(recordsOfApplication({ managerId: manager.uid, applicationId }));
+const reaches = (current, state) =>
+  expect.poll(async () => (await current()).screening.state, { timeout: 30_000 }).toBe(state);
+const recordsOf = (applicationId) =>
+  world.store.list(recordsOfApplication({ managerId: manager.uid, applicationId }));
 const contentsOf = (...names) =>
-  Promise.all(names.map(async (name) => (await world.store.db.collection(name).get()).docs.map((doc) => doc.data())));
+  Promise.all(
+    names.map(async (name) => (await world.store.db.collection(name).get()).docs.map((doc) => doc.data())),
+  );
 
 beforeAll(async () => {
   manager = await newManager(world);
@@ -42,14 +49,25 @@ describe('application links', () => {
   it('give each applicant their own, which resumes, and stop once closed', async () => {
     const linkId = await linkFor(manager);
     const shared = (await manager.call(operations.shareApplicationLink, { linkId })).url.split('#')[1];
-    const [ana, ben] = [await invitedApplicant(world, manager, linkId), await applicant(world, manager, linkId)];
+    const [ana, ben] = [
+      await invitedApplicant(world, manager, linkId),
+      await applicant(world, manager, linkId),
+    ];
     const form = { ...blankForm('Ana'), income: 333_300 };
-    await world.visitor.call(operations.saveApplication, { token: ana.token, form, applicationId: ben.applicationId });
-    const start = () => world.visitor.call(operations.startApplication, { token: shared, name: 'Eve', email: ana.email });
+    await world.visitor.call(operations.saveApplication, {
+      token: ana.token,
+      form,
+      applicationId: ben.applicationId,
+    });
+    const start = () =>
+      world.visitor.call(operations.startApplication, { token: shared, name: 'Eve', email: ana.email });
     await start();
 
     expect((await open((await world.mailbox.latest(ana.email)).token)).application.form).toEqual(form);
-    expect((await open(ben.token)).application).toMatchObject({ email: ben.email, form: { income: 480_000 } });
+    expect((await open(ben.token)).application).toMatchObject({
+      email: ben.email,
+      form: { income: 480_000 },
+    });
     expect((await open(shared)).application).toBeNull();
     expect((await ana.current()).form).toBeNull();
     await expectRefusal(world.visitor.call(operations.saveApplication, { token: shared, form }), 'forbidden');
@@ -57,12 +75,19 @@ describe('application links', () => {
     await manager.call(operations.closeApplications, { linkId });
     await expectRefusal(start(), 'applications_closed');
     const finished = (await ben.current()).form;
-    await expectRefusal(world.visitor.call(operations.submitApplication, { token: ana.token, form: finished }), 'applications_closed');
+    await expectRefusal(
+      world.visitor.call(operations.submitApplication, { token: ana.token, form: finished }),
+      'applications_closed',
+    );
   });
 
   it('follow local law on forms and criminal history', async () => {
     await expectRefusal(linkFor(manager, { jurisdiction: 'AU-VIC' }), 'prescribed_form');
-    const { current } = await invitedApplicant(world, manager, await linkFor(manager, { jurisdiction: 'US-NJ' }));
+    const { current } = await invitedApplicant(
+      world,
+      manager,
+      await linkFor(manager, { jurisdiction: 'US-NJ' }),
+    );
     expect((await current()).authorization.statement).toContain('my credit and eviction history');
   });
 });
@@ -73,11 +98,22 @@ describe('screening', () => {
     await expectRefusal(order(applicationId), 'no_consent');
     await expectRefusal(record(applicationId), 'no_consent');
 
-    await world.visitor.call(operations.authorizeScreening, { token, agreed: true, signedName: 'D. Whitlock' });
+    await world.visitor.call(operations.authorizeScreening, {
+      token,
+      agreed: true,
+      signedName: 'D. Whitlock',
+    });
     expect(await recordsOf(applicationId)).toMatchObject([
-      { kind: 'consent', name: 'D. Whitlock', wording: expect.stringContaining((await open(token)).application.authorization.statement) },
+      {
+        kind: 'consent',
+        name: 'D. Whitlock',
+        wording: expect.stringContaining((await open(token)).application.authorization.statement),
+      },
     ]);
-    await expectRefusal(manager.call(operations.orderScreening, { applicationId, certified: false }), 'invalid');
+    await expectRefusal(
+      manager.call(operations.orderScreening, { applicationId, certified: false }),
+      'invalid',
+    );
     await world.visitor.call(operations.withdrawAuthorization, { token });
     await expectRefusal(order(applicationId), 'no_consent');
     expect(await world.desk('/screening/orders')).not.toHaveProperty(applicationId);
@@ -93,13 +129,21 @@ describe('screening', () => {
   });
 
   it('keeps one order through a delay and a retry, ignores repeated and unsigned callbacks, and tells the applicant nothing', async () => {
-    const { applicationId, token, current } = await applicant(world, manager, linkId, { email: uniqueEmail('slow') });
+    const { applicationId, token, current } = await applicant(world, manager, linkId, {
+      email: uniqueEmail('slow'),
+    });
     const seenByApplicant = await open(token);
     await order(applicationId);
     await reaches(current, 'delayed');
     const { screeningRef } = await current();
 
-    const forged = { eventId: 'x', orderId: applicationId, reference: screeningRef, state: 'complete', report };
+    const forged = {
+      eventId: 'x',
+      orderId: applicationId,
+      reference: screeningRef,
+      state: 'complete',
+      report,
+    };
     const rawBody = Buffer.from(JSON.stringify(forged));
     await expectRefusal(world.backend.receiveWebhook('screening', { rawBody, headers: {} }), 'forbidden');
 
@@ -136,12 +180,27 @@ describe('a decision', () => {
     const notices = await world.mailbox.all(email, /^Notice of adverse action/);
     expect(notices).toHaveLength(1);
     const kept = (await recordsOf(applicationId)).find(({ kind }) => kind === 'notice');
-    const required = ['A guarantor signs.', ...Object.values(report.agency), 'did not make the decision', 'free copy', '60 days', 'dispute', '590', '300 to 850', 'January 4, 2027', 'Late payments; High balances'];
-    for (const words of required) for (const text of [notices[0].text, kept.wording]) expect(text).toContain(words);
+    const required = [
+      'A guarantor signs.',
+      ...Object.values(report.agency),
+      'did not make the decision',
+      'free copy',
+      '60 days',
+      'dispute',
+      '590',
+      '300 to 850',
+      'January 4, 2027',
+      'Late payments; High balances',
+    ];
+    for (const words of required)
+      for (const text of [notices[0].text, kept.wording]) expect(text).toContain(words);
   });
 
   it('to approve converts once, however often it is asked', async () => {
-    const { applicationId, email } = await applicant(world, manager, linkId, { startDate: '2027-06-01', termMonths: 18 });
+    const { applicationId, email } = await applicant(world, manager, linkId, {
+      startDate: '2027-06-01',
+      termMonths: 18,
+    });
     const convert = () => manager.call(operations.convertApplication, { applicationId });
     await expectRefusal(convert(), 'application_not_approved');
     await decide(applicationId, { outcome: 'approved' });
@@ -149,7 +208,9 @@ describe('a decision', () => {
     const { leaseId } = await convert();
     const stored = () => contentsOf('leases', 'tenants', 'leaseVersions', 'applications');
     const once = await stored();
-    expect(once[0]).toMatchObject([{ id: leaseId, status: 'draft', startDate: '2027-06-01', endDate: '2028-11-30', rentAmount: 120_000 }]);
+    expect(once[0]).toMatchObject([
+      { id: leaseId, status: 'draft', startDate: '2027-06-01', endDate: '2028-11-30', rentAmount: 120_000 },
+    ]);
     expect(once[1]).toMatchObject([{ name: 'Dana Whitlock', email }]);
     expect(await convert()).toEqual({ leaseId });
     expect(await stored()).toEqual(once);

@@ -18,7 +18,8 @@ async function withAutopay(limit = 1500_00, number = CARDS.good, details = {}) {
   const scene = await payableLease(world, { billFrom: '2027-03-11', ...details });
   await turnOnAutopay(scene.tenant, scene.lease.id, limit, number);
   const charged = async () => (await scene.service.control('charges')).map(({ amount }) => amount);
-  const told = async (subject) => (await world.mailbox.all(scene.tenant.email, subject)).map((mail) => mail.subject);
+  const told = async (subject) =>
+    (await world.mailbox.all(scene.tenant.email, subject)).map((mail) => mail.subject);
   return { ...scene, charged, told };
 }
 
@@ -62,22 +63,34 @@ test('a decline is told of and not retried, and autopay stays on', async () => {
   await runJobs('2027-03-29', '2027-04-01', '2027-04-28');
   expect(await charged()).toEqual([1000_00]);
   expect(await figuresOf(world, lease)).toMatchObject({ balance: 1000_00, payments: ['failed'] });
-  expect(await told(/failed|will take .* May/)).toEqual(['Your autopay of $1,000.00 failed', 'Autopay will take $1,500.00 on May 1, 2027']);
+  expect(await told(/failed|will take .* May/)).toEqual([
+    'Your autopay of $1,000.00 failed',
+    'Autopay will take $1,500.00 on May 1, 2027',
+  ]);
 });
 
 test('a closed account stops autopay', async () => {
   const { service, charged, told } = await withAutopay(1500_00, BANK_ACCOUNTS.closed);
   await runJobs('2027-03-29', '2027-04-01');
   await service.onLastCharge('settle');
-  expect((await told(/failed|is off/)).sort()).toEqual(['Autopay is off', 'Your autopay of $1,000.00 failed']);
+  expect((await told(/failed|is off/)).sort()).toEqual([
+    'Autopay is off',
+    'Your autopay of $1,000.00 failed',
+  ]);
   await runJobs('2027-04-28', '2027-05-01');
   expect(await charged()).toEqual([1000_00]);
 });
 
 test.each([
   ['the tenant stops it', ({ tenant, lease }) => tenant.call(stopAutopay, { leaseId: lease.id })],
-  ['the manager leaves', ({ manager }) => world.backend.delivering((context) => forgetPayments(context, manager.uid))],
-  ['the mandate ends', async ({ service }) => service.control('endMandate', (await service.control('methods'))[0].id)],
+  [
+    'the manager leaves',
+    ({ manager }) => world.backend.delivering((context) => forgetPayments(context, manager.uid)),
+  ],
+  [
+    'the mandate ends',
+    async ({ service }) => service.control('endMandate', (await service.control('methods'))[0].id),
+  ],
 ])('nothing is taken, and the saved method is removed, once %s', async (_, stop) => {
   const scene = await withAutopay(1500_00, BANK_ACCOUNTS.good);
   await runJobs('2027-03-29');
@@ -88,14 +101,17 @@ test.each([
   expect(await scene.told(/is off/)).toHaveLength(1);
 });
 
-test.each(['down', 'lose_replies'])('the rent is taken once though the service is %s on the day', async (mode) => {
-  const { lease, service, charged } = await withAutopay();
-  await runJobs('2027-03-29');
-  await service.control('webhooks', 'drop');
-  await service.control('api', mode);
-  await expect(runJobs('2027-04-01')).rejects.toThrow('not answering');
-  await service.control('api', 'up');
-  await runJobs('2027-04-02', '2027-04-03');
-  expect(await charged()).toEqual([1000_00]);
-  expect(await figuresOf(world, lease)).toMatchObject({ balance: 0, payments: ['succeeded'] });
-});
+test.each(['down', 'lose_replies'])(
+  'the rent is taken once though the service is %s on the day',
+  async (mode) => {
+    const { lease, service, charged } = await withAutopay();
+    await runJobs('2027-03-29');
+    await service.control('webhooks', 'drop');
+    await service.control('api', mode);
+    await expect(runJobs('2027-04-01')).rejects.toThrow('not answering');
+    await service.control('api', 'up');
+    await runJobs('2027-04-02', '2027-04-03');
+    expect(await charged()).toEqual([1000_00]);
+    expect(await figuresOf(world, lease)).toMatchObject({ balance: 0, payments: ['succeeded'] });
+  },
+);

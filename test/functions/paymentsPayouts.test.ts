@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { newManager, uniqueEmail } from '@/dev/scenarios/account';
-import { openCheckout, payableLease, payOnline, serviceFor, setUpPayouts, submitHostedPage } from '@/dev/scenarios/payments';
+import {
+  openCheckout,
+  payableLease,
+  payOnline,
+  serviceFor,
+  setUpPayouts,
+  submitHostedPage,
+} from '@/dev/scenarios/payments';
 import { addProperty } from '@/dev/scenarios/properties';
 import { activeLease } from '@/dev/scenarios/rent';
 import { joinedTenant } from '@/dev/scenarios/tenants';
@@ -15,7 +22,8 @@ const world = useWorld();
 const statusOf = (manager, lessorId = manager.uid) => manager.call(operations.getPayoutStatus, { lessorId });
 const promptOf = (manager) => manager.call(operations.getPayoutPrompt, { lessorId: null });
 const optionsOf = (tenant, { id }) => tenant.call(operations.getPayOptions, { leaseId: id });
-const startSetup = (manager) => manager.call(operations.startPayoutSetup, { lessorId: manager.uid, returnTo: 'web' });
+const startSetup = (manager) =>
+  manager.call(operations.startPayoutSetup, { lessorId: manager.uid, returnTo: 'web' });
 
 async function addOwner(manager, email) {
   const details = { name: 'Bea Holdings', email, phone: '', noticeAddress: '', country: 'US' };
@@ -33,8 +41,16 @@ test('an account goes from not started to ready, and may be restricted', async (
   await note();
   await submitHostedPage(url, { stage: 'in_review' });
   await note();
-  for (const stage of ['active', 'restricted', 'disconnected']) await service.control('stage', stage).then(note);
-  expect(states).toEqual(['not_started', 'needs_information', 'in_review', 'ready', 'restricted', 'not_started']);
+  for (const stage of ['active', 'restricted', 'disconnected'])
+    await service.control('stage', stage).then(note);
+  expect(states).toEqual([
+    'not_started',
+    'needs_information',
+    'in_review',
+    'ready',
+    'restricted',
+    'not_started',
+  ]);
 
   expect((await setUpPayouts(world, manager)).accountRef).not.toBe(service.accountRef);
   expect(await statusOf(manager)).toMatchObject({ state: 'ready', debit: 'ach' });
@@ -57,9 +73,14 @@ test('only the tenant of the owner with payouts can pay, until the other owner f
   await manager.call(operations.emailPayoutLink, { lessorId });
   await manager.call(operations.emailPayoutLink, { lessorId });
   const [old, { token }] = await world.mailbox.all(email);
-  await expectRefusal(world.visitor.call(operations.followPayoutLink, { token: old.token }), 'payout_link_expired');
+  await expectRefusal(
+    world.visitor.call(operations.followPayoutLink, { token: old.token }),
+    'payout_link_expired',
+  );
   world.clock.advanceDays(13);
-  await submitHostedPage((await world.visitor.call(operations.followPayoutLink, { token })).url, { stage: 'active' });
+  await submitHostedPage((await world.visitor.call(operations.followPayoutLink, { token })).url, {
+    stage: 'active',
+  });
   await expectRefusal(world.visitor.call(operations.followPayoutLink, { token }), 'payouts_already_ready');
   world.clock.advanceDays(2);
   await expectRefusal(world.visitor.call(operations.readPayoutLink, { token }), 'payout_link_expired');
@@ -100,11 +121,15 @@ test('a payout that fails is listed and told of once, and the rent stays paid', 
   const history = () => manager.call(operations.listPayouts, { lessorId: manager.uid, after: null });
   await payOnline(world, tenant, lease.id);
   const [{ id }] = await service.control('payOut');
-  expect((await history()).payouts).toMatchObject([{ amount: 1000_00, status: 'on_its_way', arrivalDate: '2027-03-03' }]);
+  expect((await history()).payouts).toMatchObject([
+    { amount: 1000_00, status: 'on_its_way', arrivalDate: '2027-03-03' },
+  ]);
 
   await service.control('webhooks', 'repeat');
   await service.control('failPayout', id);
-  expect((await history()).payouts).toMatchObject([{ status: 'failed', failure: 'The bank account has been closed.' }]);
+  expect((await history()).payouts).toMatchObject([
+    { status: 'failed', failure: 'The bank account has been closed.' },
+  ]);
   expect(await world.mailbox.all(manager.email, /payout of \$1,000.00 .* failed/)).toHaveLength(1);
   expect((await figuresOf(world, lease)).balance).toBe(0);
 });

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { newManager } from '@/dev/scenarios/account';
-import { BANK_ACCOUNTS, CARDS, openCheckout, payableLease, payOnline, setUpPayouts, submitHostedPage } from '@/dev/scenarios/payments';
+import {
+  BANK_ACCOUNTS,
+  CARDS,
+  openCheckout,
+  payableLease,
+  payOnline,
+  setUpPayouts,
+  submitHostedPage,
+} from '@/dev/scenarios/payments';
 import { webhookUrlOf } from '@/dev/standIns/stripe/settings';
 import { postWebhook } from '@/dev/standIns/stripe/webhooks';
 import { paymentAttempts } from '@/domain/payments/records';
@@ -17,17 +25,25 @@ const send = async (event, secret) => (await postWebhook(webhookUrlOf(world.stac
 async function unheardPayment(number) {
   const scene = await payableLease(world);
   await scene.service.control('webhooks', 'drop');
-  const { url, attemptId } = await openCheckout(scene.tenant, scene.lease.id, { rail: number === CARDS.good ? 'card' : 'ach' });
+  const { url, attemptId } = await openCheckout(scene.tenant, scene.lease.id, {
+    rail: number === CARDS.good ? 'card' : 'ach',
+  });
   await submitHostedPage(url, { number });
-  const eventOf = async (type) => (await scene.service.control('events')).find((event) => event.type === type);
+  const eventOf = async (type) =>
+    (await scene.service.control('events')).find((event) => event.type === type);
   return { ...scene, attemptId, eventOf };
 }
 
 test('succeeded twice and then processing is one succeeded payment', async () => {
   const { lease, tenant, service, eventOf } = await unheardPayment(BANK_ACCOUNTS.good);
   await service.onLastCharge('settle');
-  for (const type of ['succeeded', 'succeeded', 'processing']) expect(await send(await eventOf(`payment_intent.${type}`))).toBe(200);
-  expect(await figuresOf(world, lease)).toMatchObject({ balance: 0, income: 1000_00, payments: ['succeeded'] });
+  for (const type of ['succeeded', 'succeeded', 'processing'])
+    expect(await send(await eventOf(`payment_intent.${type}`))).toBe(200);
+  expect(await figuresOf(world, lease)).toMatchObject({
+    balance: 0,
+    income: 1000_00,
+    payments: ['succeeded'],
+  });
   expect(await world.mailbox.all(tenant.email, /^Receipt/)).toHaveLength(1);
 });
 
@@ -70,11 +86,23 @@ test('refunds in part and whole, and one that fails, each move the balance once'
   await payOnline(world, tenant, lease.id);
   await service.control('webhooks', 'repeat');
   await service.onLastCharge('refund', 300_00);
-  expect(await figuresOf(world, lease)).toMatchObject({ balance: 300_00, income: 700_00, payments: ['succeeded'] });
+  expect(await figuresOf(world, lease)).toMatchObject({
+    balance: 300_00,
+    income: 700_00,
+    payments: ['succeeded'],
+  });
   const rest = await service.onLastCharge('refund');
-  expect(await figuresOf(world, lease)).toMatchObject({ balance: 1000_00, income: 0, payments: ['refunded'] });
+  expect(await figuresOf(world, lease)).toMatchObject({
+    balance: 1000_00,
+    income: 0,
+    payments: ['refunded'],
+  });
   await service.control('failRefund', rest.id);
-  expect(await figuresOf(world, lease)).toMatchObject({ balance: 300_00, income: 700_00, payments: ['succeeded'] });
+  expect(await figuresOf(world, lease)).toMatchObject({
+    balance: 300_00,
+    income: 700_00,
+    payments: ['succeeded'],
+  });
   expect(await world.mailbox.all(tenant.email, /refund/)).toHaveLength(3);
 });
 
@@ -105,7 +133,11 @@ test('signed events, delivered in any order and any number of times, end in the 
       await deliver(onceSettled);
       await service.onLastCharge('refund', 250_00);
       await deliver([-1, ...onceRefunded]);
-      expect(await figuresOf(world, lease)).toMatchObject({ balance: 250_00, income: 750_00, payments: ['succeeded'] });
+      expect(await figuresOf(world, lease)).toMatchObject({
+        balance: 250_00,
+        income: 750_00,
+        payments: ['succeeded'],
+      });
     }),
     { numRuns: 4 },
   );

@@ -27,7 +27,11 @@ async function tenAtOnce(request) {
 async function drafter() {
   const manager = await newManager(world);
   const [{ unit }] = await Promise.all([addProperty(world, manager), allowAi(world, manager)]);
-  return { manager, draft: (details) => draftLease(world, manager, { unitId: unit.id, useAi: true, ready: false, ...details }) };
+  return {
+    manager,
+    draft: (details) =>
+      draftLease(world, manager, { unitId: unit.id, useAi: true, ready: false, ...details }),
+  };
 }
 
 async function daysLater(days) {
@@ -38,13 +42,20 @@ async function daysLater(days) {
 describe('the free plan', () => {
   test('ten requests at once make exactly 2 properties', async () => {
     const manager = await newManager(world);
-    expect(await tenAtOnce(() => addProperty(world, manager))).toEqual(['done', 'done', ...Array(8).fill('properties')]);
+    expect(await tenAtOnce(() => addProperty(world, manager))).toEqual([
+      'done',
+      'done',
+      ...Array(8).fill('properties'),
+    ]);
     expect(await world.store.totals(propertiesHeld({ ownerId: manager.uid }))).toEqual({ count: 2 });
   });
 
   test('ten requests at once make exactly 3 generations, and a pack lets the next through', async () => {
     const { manager, draft } = await drafter();
-    expect(await tenAtOnce(() => draft())).toEqual([...Array(3).fill('done'), ...Array(7).fill('generations')]);
+    expect(await tenAtOnce(() => draft())).toEqual([
+      ...Array(3).fill('done'),
+      ...Array(7).fill('generations'),
+    ]);
     await buy(world, manager, 'generations_pack');
     await draft();
     expect((await entitlement(manager)).generations).toEqual({ used: 3, monthLeft: 0, packLeft: 9, left: 9 });
@@ -74,9 +85,15 @@ describe('a receipt', () => {
   test('from the local store is refused by the production services', async () => {
     const manager = await newManager(world);
     const receipt = await receiptFor(world, manager, 'pro_yearly');
-    const production = { ...world.backend.newContext(), services: servicesFromSettings(mailSettings(world.stack)) };
+    const production = {
+      ...world.backend.newContext(),
+      services: servicesFromSettings(mailSettings(world.stack)),
+    };
     const caller = { uid: manager.uid, ip: null, device: '' };
-    await expectRefusal(runOperation(handlers.get(redeemReceipt.name), { receipt }, caller, production), 'receipt_refused');
+    await expectRefusal(
+      runOperation(handlers.get(redeemReceipt.name), { receipt }, caller, production),
+      'receipt_refused',
+    );
     expect((await entitlement(manager)).plan).toBe('free');
   });
 

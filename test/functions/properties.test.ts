@@ -19,7 +19,8 @@ beforeAll(async () => {
 
 const named = (...labels) => labels.map((label) => ({ label, marketRent: 90_000 }));
 const unitsOf = ({ id }) => world.store.list(unitsOfProperty({ ownerId: manager.uid, propertyId: id }));
-const update = (property, changes) => manager.call(operations.updateProperty, { ...property, propertyId: property.id, ...changes });
+const update = (property, changes) =>
+  manager.call(operations.updateProperty, { ...property, propertyId: property.id, ...changes });
 
 test('a vehicle keeps a tidied VIN, no address and a single unit', async () => {
   const van = { assetType: 'vehicle', identifier: ' 1m8gdm9a-xkp 042788' } as const;

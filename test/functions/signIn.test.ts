@@ -6,7 +6,8 @@ import { expectRefusal, useWorld } from '../support/world';
 
 const world = useWorld();
 const ask = (email, requestId = randomUUID()) => world.visitor.call(requestSignInLink, { email, requestId });
-const open = (token, requestId = null) => world.visitor.call(redeemSignInLink, { token, tapped: false, requestId });
+const open = (token, requestId = null) =>
+  world.visitor.call(redeemSignInLink, { token, tapped: false, requestId });
 const tap = (token) => world.visitor.call(redeemSignInLink, { token, tapped: true, requestId: null });
 
 test('opening a link spends it only on the device that asked for it', async () => {

@@ -27,7 +27,10 @@ describe('signing', () => {
 
   it('refuses a signature that is out of turn, blank, unprintable or without consent', async () => {
     const { manager, lease, signature, sign, current } = await outForSignature(world);
-    await expectRefusal(manager.call(operations.signInApp, { leaseId: lease.id, ...signature }), 'not_your_turn');
+    await expectRefusal(
+      manager.call(operations.signInApp, { leaseId: lease.id, ...signature }),
+      'not_your_turn',
+    );
     await expectRefusal(sign({ mark: { kind: 'typed', name: '   ' } }), 'invalid');
     await expectRefusal(sign({ mark: { kind: 'drawn', path: '' } }), 'invalid');
     await expectRefusal(sign({ mark: { kind: 'typed', name: 'አበበ' } }), 'unprintable');
@@ -66,8 +69,17 @@ describe('signing', () => {
     expect(signed.lease).toMatchObject({ status: 'signed', signedVersionId: version.id });
     expect(signed.signers.map(({ signature }) => signature.sha256)).toEqual([version.sha256, version.sha256]);
     expect(signed.signers[0].signature.consent).toContain('You may use paper');
-    expect(Buffer.from(await world.services.media.get(signed.signers[0].signatureImageKey)).toString()).toContain('M10 10');
-    expect(typesOf(signed.events).slice(2)).toEqual(['consented', 'signed', 'consented', 'signed', 'completed', 'pdf_made']);
+    expect(
+      Buffer.from(await world.services.media.get(signed.signers[0].signatureImageKey)).toString(),
+    ).toContain('M10 10');
+    expect(typesOf(signed.events).slice(2)).toEqual([
+      'consented',
+      'signed',
+      'consented',
+      'signed',
+      'completed',
+      'pdf_made',
+    ]);
     expect(await world.mailbox.all(manager.email, /signed lease/)).toEqual([]);
 
     await world.mailbox.setServer('up');
@@ -78,7 +90,10 @@ describe('signing', () => {
 
   it('gives two signers who share a mailbox a link each, in turn', async () => {
     const email = uniqueEmail('home');
-    const tenants = [{ name: 'Ana Ruiz', email }, { name: 'Ben Ruiz', email: ` ${email.toUpperCase()}` }];
+    const tenants = [
+      { name: 'Ana Ruiz', email },
+      { name: 'Ben Ruiz', email: ` ${email.toUpperCase()}` },
+    ];
     const { signers, sign, current } = await outForSignature(world, { tenants });
     await sign();
     await sign();
@@ -98,15 +113,24 @@ describe('a request that ends early', () => {
     },
   };
 
-  it.each(Object.keys(endings))('cannot be signed or read once %s, and its lease is a draft again', async (status) => {
-    const sent = await outForSignature(world);
-    await endings[status](sent);
-    await expectRefusal(sent.sign(), `request_${status}`);
-    await expectRefusal(world.visitor.call(operations.getPdfByLink, { token: sent.token }), `request_${status}`);
-    expect(await open(sent.token)).toMatchObject({ body: null, progress: { status } });
-    expect(await sent.current()).toMatchObject({ request: { status }, lease: { status: 'draft', signatureRequestId: null } });
-    expect(await world.mailbox.all(sent.signers[0].email, /Signing has stopped/)).toHaveLength(1);
-  });
+  it.each(Object.keys(endings))(
+    'cannot be signed or read once %s, and its lease is a draft again',
+    async (status) => {
+      const sent = await outForSignature(world);
+      await endings[status](sent);
+      await expectRefusal(sent.sign(), `request_${status}`);
+      await expectRefusal(
+        world.visitor.call(operations.getPdfByLink, { token: sent.token }),
+        `request_${status}`,
+      );
+      expect(await open(sent.token)).toMatchObject({ body: null, progress: { status } });
+      expect(await sent.current()).toMatchObject({
+        request: { status },
+        lease: { status: 'draft', signatureRequestId: null },
+      });
+      expect(await world.mailbox.all(sent.signers[0].email, /Signing has stopped/)).toHaveLength(1);
+    },
+  );
 
   it('is voided by a decline, whose reason reaches the manager', async () => {
     const { manager, token, sign, current } = await outForSignature(world);
@@ -121,7 +145,11 @@ describe('a signing link', () => {
   it('dies when the address is corrected, and a refused address shows as not delivered', async () => {
     const { manager, request, signers, token, sign, signature, current } = await outForSignature(world);
     const correct = (email) =>
-      manager.call(operations.correctSignerAddress, { signatureRequestId: request.id, signerId: signers[0].id, email });
+      manager.call(operations.correctSignerAddress, {
+        signatureRequestId: request.id,
+        signerId: signers[0].id,
+        email,
+      });
 
     await correct('refused@example.test');
     expect((await current()).signers[0].delivery).toBe('refused');
@@ -133,7 +161,9 @@ describe('a signing link', () => {
     await correct(email);
     await sign({ token: (await world.mailbox.latest(email)).token });
     await manager.call(operations.signInApp, { leaseId: request.leaseId, ...signature });
-    expect((await current()).lease.parties).toContainEqual(expect.objectContaining({ role: 'tenant', email }));
+    expect((await current()).lease.parties).toContainEqual(
+      expect.objectContaining({ role: 'tenant', email }),
+    );
     expect(await world.mailbox.all(signers[0].email)).toHaveLength(1);
   });
 

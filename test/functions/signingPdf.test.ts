@@ -32,7 +32,9 @@ describe('the finished PDF', () => {
 
   it('is the same file in every party’s mail, from a link, and in a tenant’s account', async () => {
     for (const { email } of sent.signers) {
-      expect((await world.mailbox.latest(email, /signed lease/)).attachments).toMatchObject([{ base64: file.base64 }]);
+      expect((await world.mailbox.latest(email, /signed lease/)).attachments).toMatchObject([
+        { base64: file.base64 },
+      ]);
     }
     expect(await world.visitor.call(operations.getPdfByLink, { token: sent.token })).toEqual(file);
     const tenant = await joinedTenant(world, sent.manager, sent.lease.id);
@@ -42,7 +44,8 @@ describe('the finished PDF', () => {
   it('prints each name in the body, on its line and in the certificate', () => {
     const [lease, certificate] = pdf.text.split('Certificate of completion');
     const lines = lease.slice(lease.lastIndexOf('Signatures'));
-    for (const name of NAMES) for (const part of [pdf.pages[0], lines, certificate]) expect(part).toContain(name);
+    for (const name of NAMES)
+      for (const part of [pdf.pages[0], lines, certificate]) expect(part).toContain(name);
     expect(certificate).toContain(sent.request.code);
     expect(certificate).toContain('Zoë Łęcka agreed to electronic records');
   });
@@ -55,8 +58,14 @@ describe('the finished PDF', () => {
 
   it('is sealed over every one of its bytes', () => {
     const bytes = Buffer.from(file.base64, 'base64');
-    const [start, end, rest] = /ByteRange \[0 (\d+) (\d+) (\d+)/.exec(bytes.toString('latin1')).slice(1).map(Number);
-    const digest = createHash('sha256').update(bytes.subarray(0, start)).update(bytes.subarray(end)).digest('hex');
+    const [start, end, rest] = /ByteRange \[0 (\d+) (\d+) (\d+)/
+      .exec(bytes.toString('latin1'))
+      .slice(1)
+      .map(Number);
+    const digest = createHash('sha256')
+      .update(bytes.subarray(0, start))
+      .update(bytes.subarray(end))
+      .digest('hex');
     expect(end + rest).toBe(bytes.length);
     expect(bytes.toString('latin1', start, end)).toContain(digest);
   });
@@ -64,7 +73,10 @@ describe('the finished PDF', () => {
   it('can be asked for again after its link has expired, and a stranger hears the same answer', async () => {
     const { email } = sent.signers[0];
     world.clock.set('2028-04-10T18:00:00.000Z');
-    await expectRefusal(world.visitor.call(operations.getPdfByLink, { token: sent.token }), 'signing_link_dead');
+    await expectRefusal(
+      world.visitor.call(operations.getPdfByLink, { token: sent.token }),
+      'signing_link_dead',
+    );
     const ask = (email) => world.visitor.call(operations.requestSignedCopies, { email });
     expect(await ask(email.toUpperCase())).toEqual(await ask('stranger@example.test'));
 
@@ -76,11 +88,16 @@ describe('the finished PDF', () => {
   it('verifies by its code without giving the lease away, until its text or trail is touched', async () => {
     const { code } = sent.request;
     const record = await verify(code.toLowerCase());
-    expect(record).toMatchObject({ intact: true, sha256: sent.version.sha256, pdfSha256: sha256(Buffer.from(file.base64, 'base64')) });
+    expect(record).toMatchObject({
+      intact: true,
+      sha256: sent.version.sha256,
+      pdfSha256: sha256(Buffer.from(file.base64, 'base64')),
+    });
     expect(record.signatures.map(({ role }) => role)).toEqual(['Tenant', 'Tenant', 'Tenant', 'Landlord']);
     expect(JSON.stringify(record)).not.toMatch(/Zoë|Maple|@/);
 
-    const setBody = (body) => world.store.transact((tx) => tx.update(leaseVersions, sent.version.id, { body }));
+    const setBody = (body) =>
+      world.store.transact((tx) => tx.update(leaseVersions, sent.version.id, { body }));
     await setBody(`${sent.version.body} `);
     expect((await verify(code)).intact).toBe(false);
     await setBody(sent.version.body);
@@ -103,12 +120,17 @@ describe('a lease as a PDF', () => {
   it('loses no word, and has an aircraft’s truth-in-leasing clause directly above the signatures', async () => {
     const { version, pages } = await unsigned({ property: { assetType: 'aircraft', identifier: 'N512LM' } });
     const bare = (text) => text.normalize('NFKC').replace(/\s/g, '');
-    const printed = bare(pages.map((page) => page.replace(/^Leasemoor .*? Unit A|Version 1 · SHA.*$/g, '')).join(''));
+    const printed = bare(
+      pages.map((page) => page.replace(/^Leasemoor .*? Unit A|Version 1 · SHA.*$/g, '')).join(''),
+    );
     const document = parseDocument(version.body);
     const paragraphs = blocksOf(document).filter(({ kind }) => kind === 'paragraph');
     for (const { text } of paragraphs) expect(printed).toContain(bare(text));
 
-    expect(document.sections.at(-1)).toMatchObject({ title: expect.stringMatching(/truth.in.leasing/i), emphasis: 'large' });
+    expect(document.sections.at(-1)).toMatchObject({
+      title: expect.stringMatching(/truth.in.leasing/i),
+      emphasis: 'large',
+    });
     expect(bare(pages.at(-1))).toContain(bare(paragraphs.at(-1).text + document.signatures[0].label));
   });
 });

@@ -11,7 +11,12 @@ import { outForSignature } from '../support/signing';
 import { expectRefusal, useWorld } from '../support/world';
 
 const world = useWorld();
-const inputFor = (versionId, { parties }) => ({ requestId: randomUUID(), versionId, signers: inviteesFrom(parties), replaces: null });
+const inputFor = (versionId, { parties }) => ({
+  requestId: randomUUID(),
+  versionId,
+  signers: inviteesFrom(parties),
+  replaces: null,
+});
 const addSection = (manager, version, text) =>
   manager.call(editLease, { versionId: version.id, edit: { kind: 'add', title: 'Bicycles', text } });
 
@@ -48,7 +53,9 @@ describe('sending a lease', () => {
     const manager = await newManager(world);
     const first = await draftLease(world, manager);
     const second = await draftLease(world, manager, { unitId: first.lease.unitId });
-    const results = await Promise.allSettled([first, second].map(({ lease }) => sendLease(world, manager, lease)));
+    const results = await Promise.allSettled(
+      [first, second].map(({ lease }) => sendLease(world, manager, lease)),
+    );
     expect(results.map((result) => result.reason?.code ?? 'sent').sort()).toEqual(['sent', 'unit_taken']);
   });
 
@@ -59,7 +66,8 @@ describe('sending a lease', () => {
     await expectRefusal(sendLease(world, manager, lease), 'not_sendable');
 
     const terms = { startDate: '2028-01-01', endDate: '2028-12-31' };
-    const renewal = () => draftLease(world, manager, { unitId: lease.unitId, renewsLeaseId: lease.id, terms });
+    const renewal = () =>
+      draftLease(world, manager, { unitId: lease.unitId, renewsLeaseId: lease.id, terms });
     const [first, second] = [await renewal(), await renewal()];
     expect((await sendLease(world, manager, first.lease)).request.status).toBe('pending');
     await expectRefusal(sendLease(world, manager, second.lease), 'unit_taken');
@@ -70,7 +78,9 @@ describe('sending a lease', () => {
     const unready = await draftLease(world, manager, { property: { assetType: 'home' }, ready: false });
     await expectRefusal(sendLease(world, manager, unready.lease), 'checklist_open');
 
-    const { lease } = await draftLease(world, manager, { tenants: [{ name: 'አበበ', email: uniqueEmail('abebe') }] });
+    const { lease } = await draftLease(world, manager, {
+      tenants: [{ name: 'አበበ', email: uniqueEmail('abebe') }],
+    });
     await expect(sendLease(world, manager, lease)).rejects.toThrow('cannot print አ በ in the lease');
   });
 });

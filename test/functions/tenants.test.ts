@@ -26,7 +26,8 @@ async function leaseTo(...people) {
 const membersOf = async ({ id }) => (await world.store.require(leases, id)).memberIds;
 const access = async (tenantId) => accessOf(await world.store.require(tenants, tenantId), world.clock.now());
 const setUp = (actor, code) => actor.call(setUpTenant, { name: 'Ada', country: 'US', code });
-const correctEmail = (tenantId, email) => world.store.transact((tx) => tx.update(tenants, tenantId, { email }));
+const correctEmail = (tenantId, email) =>
+  world.store.transact((tx) => tx.update(tenants, tenantId, { email }));
 
 test('an address invited in capitals signs in lower-case to one account, which sees the lease', async () => {
   const { lease, tenantId } = await leaseTo(person('Renter@Example.TEST '));

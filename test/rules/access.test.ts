@@ -71,7 +71,7 @@ const ACCESS = {
   invites: serverOnly,
   officialTexts: serverOnly,
   outgoing: serverOnly,
-  payoutLinks: serverOnly,
+  deletions: serverOnly,
   pdfChunks: serverOnly,
   purchases: serverOnly,
   pushTickets: serverOnly,

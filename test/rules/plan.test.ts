@@ -31,6 +31,8 @@ test('no client writes usage, credits or purchases, or creates a property', asyn
   await assertFails(updateDoc(own('plans/ada'), { 'credits.reviews': 99 }));
   await assertFails(deleteDoc(own('plans/ada')));
   await assertFails(setDoc(doc(rules.as('bo'), 'plans/bo'), planAt(null, 'bo', '2027-03-01T00:00:00.000Z')));
-  await assertFails(setDoc(own('purchases/p'), { id: 'p', ownerId: 'ada', productId: 'pro_yearly', state: 'paid' }));
+  await assertFails(
+    setDoc(own('purchases/p'), { id: 'p', ownerId: 'ada', productId: 'pro_yearly', state: 'paid' }),
+  );
   await assertFails(setDoc(own('properties/third'), { id: 'third', ownerId: 'ada', name: 'Third' }));
 });

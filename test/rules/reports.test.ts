@@ -10,8 +10,22 @@ import { useRules } from '../support/rules';
 const rules = useRules();
 const OWNED = { ownerId: 'ann', propertyId: 'maple', currency: 'USD' };
 const RECORDS = {
-  expenses: { ...OWNED, lessorId: 'ann', date: '2027-03-02', category: 'repairs', amount: 100_000_000, note: '', receiptKey: 'ann/receipt.jpg' },
-  calcResults: { ...OWNED, kind: 'renewal', inputs: { rent: 100, increasePercent: 2.5 }, output: { value: 103 }, createdAt: serverTimestamp() },
+  expenses: {
+    ...OWNED,
+    lessorId: 'ann',
+    date: '2027-03-02',
+    category: 'repairs',
+    amount: 100_000_000,
+    note: '',
+    receiptKey: 'ann/receipt.jpg',
+  },
+  calcResults: {
+    ...OWNED,
+    kind: 'renewal',
+    inputs: { rent: 100, increasePercent: 2.5 },
+    output: { value: 103 },
+    createdAt: serverTimestamp(),
+  },
 };
 
 const write = (collection, changes = {}, uid = 'ann', id = randomUUID()) =>
@@ -30,7 +44,18 @@ describe.each(Object.keys(RECORDS))('%s', (collection) => {
     await assertSucceeds(write(collection, {}, 'ann', id));
     await assertSucceeds(write(collection, {}, 'ann', id));
     await assertFails(write(collection, {}, 'bob'));
-    await assertFails(write(collection, { ownerId: 'bob', propertyId: 'birch', ...(collection === 'expenses' && { lessorId: 'bob', receiptKey: null }) }, 'bob', id));
+    await assertFails(
+      write(
+        collection,
+        {
+          ownerId: 'bob',
+          propertyId: 'birch',
+          ...(collection === 'expenses' && { lessorId: 'bob', receiptKey: null }),
+        },
+        'bob',
+        id,
+      ),
+    );
     await assertFails(getDoc(doc(rules.as('bob'), collection, id)));
     await assertFails(deleteDoc(doc(rules.as('bob'), collection, id)));
     await assertSucceeds(deleteDoc(doc(rules.as('ann'), collection, id)));

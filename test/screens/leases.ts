@@ -4,7 +4,9 @@ import type { ScreenCase } from '../support/screens';
 import { fill, press } from '../support/wizard';
 
 const at = (filters, path) => async (world, manager) => {
-  const [lease] = await world.store.list(leasesByActivity({ managerId: manager.uid, ...filters }), { limit: 1 });
+  const [lease] = await world.store.list(leasesByActivity({ managerId: manager.uid, ...filters }), {
+    limit: 1,
+  });
   return path(lease);
 };
 const DRAFT = { searchTerms: 'dean street' };
@@ -14,7 +16,11 @@ const step = (name, shows) => ({ name: `wizard-${name}`, path: draft(`/answers?s
 const cases: Omit<ScreenCase, 'as'>[] = [
   { name: 'list', path: '/leases?status=draft', shows: 'Nadia Haddad' },
   { name: 'wizard-start', path: '/leases/new', shows: 'Add a property' },
-  { name: 'wizard-asset', path: at(DRAFT, ({ propertyId }) => `/leases/new?propertyId=${propertyId}`), shows: 'Year built' },
+  {
+    name: 'wizard-asset',
+    path: at(DRAFT, ({ propertyId }) => `/leases/new?propertyId=${propertyId}`),
+    shows: 'Year built',
+  },
   step('jurisdiction', 'New York rules'),
   step('parties', 'Tenant 2'),
   step('term', '2 years'),
@@ -24,18 +30,46 @@ const cases: Omit<ScreenCase, 'as'>[] = [
   step('rules', 'Pets allowed'),
   step('special', 'Special terms'),
   { name: 'wizard-summary', path: draft('/answers'), shows: 'Your answers' },
-  { name: 'renewal', path: at({ status: ['active'] }, ({ id }) => `/leases/new?renews=${id}`), shows: 'Filled in from the current lease' },
+  {
+    name: 'renewal',
+    path: at({ status: ['active'] }, ({ id }) => `/leases/new?renews=${id}`),
+    shows: 'Filled in from the current lease',
+  },
   { name: 'draft', path: draft(), shows: 'Before you send' },
   { name: 'active', path: at({ status: ['active'] }, ({ id }) => `/leases/${id}`), shows: 'Messages' },
-  { name: 'official-text', path: draft(), open: (page) => page.getByRole('button', { name: 'Paste text' }).first().click(), shows: 'The law prescribes these words' },
+  {
+    name: 'official-text',
+    path: draft(),
+    open: (page) => page.getByRole('button', { name: 'Paste text' }).first().click(),
+    shows: 'The law prescribes these words',
+  },
   { name: 'document', path: draft('/document'), shows: 'Key terms' },
   { name: 'editor', path: draft('/edit'), shows: 'Key terms' },
   { name: 'edit-section', path: draft('/edit?section=sprinklers'), shows: 'The law requires this section' },
-  { name: 'add-section', path: draft('/edit'), open: (page) => press(page, 'Add section'), shows: 'Place after' },
+  {
+    name: 'add-section',
+    path: draft('/edit'),
+    open: (page) => press(page, 'Add section'),
+    shows: 'Place after',
+  },
   { name: 'redline', path: draft('/compare?from=1'), shows: 'Bicycles' },
-  { name: 'save-template', path: draft('/document'), open: (page) => chooseFromMenu(page, 'Save as template'), shows: 'Template name' },
+  {
+    name: 'save-template',
+    path: draft('/document'),
+    open: (page) => chooseFromMenu(page, 'Save as template'),
+    shows: 'Template name',
+  },
   { name: 'templates', path: '/templates', shows: 'Brooklyn apartment' },
-  { name: 'existing', path: '/leases/existing', open: (page) => pickOption(page, 'Property', 'Juniper House'), shows: 'Opening balance' },
+  {
+    name: 'existing',
+    path: '/leases/existing',
+    open: (page) => pickOption(page, 'Property', 'Juniper House'),
+    shows: 'Opening balance',
+  },
 ];
 
-export default cases.map((screen): ScreenCase => ({ ...screen, name: `leases-${screen.name}`, as: 'manager' }));
+export default cases.map((screen): ScreenCase => ({
+  ...screen,
+  name: `leases-${screen.name}`,
+  as: 'manager',
+}));

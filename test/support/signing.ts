@@ -13,7 +13,11 @@ export async function outForSignature(world: World, details: DraftDetails = {}) 
   const { lease, version } = await draftLease(world, manager, details);
   const { request, signers } = await sendLease(world, manager, lease);
   const { token, link } = await invitationTo(world, signers[0]);
-  const signature = { mark: { kind: 'typed', name: 'Jordan' }, consented: true, shownHash: request.sha256 } as const;
+  const signature = {
+    mark: { kind: 'typed', name: 'Jordan' },
+    consented: true,
+    shownHash: request.sha256,
+  } as const;
   return {
     manager,
     lease,

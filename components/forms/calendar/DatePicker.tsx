@@ -23,7 +23,7 @@ const series = (first: CalendarDate, length: number, monthsApart: number) =>
 /** A calendar whose title zooms out to months, then years, so that a far date is a few taps away. */
 export default function DatePicker(choice: DayChoice) {
   const format = useFormat();
-const today = useToday();
+  const today = useToday();
   const [view, setView] = useState<ViewName>('days');
   const [shown, setShown] = useState(() => {
     const nearestAllowed = earlier(later(today, choice.min ?? today), choice.max ?? '9999');

@@ -3,7 +3,8 @@ import { wording } from './wording';
 const FINITE_VERB =
   /\b(?:shall|will|may|must|can|does|do|is|are|has|have|agrees?|waives|gives|forfeits|grants|authori[sz]es|reserves|renews|releases|goes|becomes|converts|continues)\b/g;
 const ASIDE = /, (?:even |whether|if|unless|except|regardless|for any|under any|at any)[^,]{0,120},/g;
-const ADDED_PROHIBITION = /\b(?:and|but) (?:landlord )?(?:(?:shall|will|may|must) (?:not|never)|never|not(?= without))\b[^;,]*/g;
+const ADDED_PROHIBITION =
+  /\b(?:and|but) (?:landlord )?(?:(?:shall|will|may|must) (?:not|never)|never|not(?= without))\b[^;,]*/g;
 const DENIED_AFTER =
   /^\w+,? (?:\w+ly )?(?:not(?! only)|never|no|neither|in no|under no|at no|(?:be )?(?:prohibited|forbidden|illegal|unlawful|an offen[cs]e|against the law))\b/;
 const DENIED_BEFORE = wording(

@@ -11,16 +11,31 @@ import { useUser } from '@/hooks/useUser';
 const TYPE_OPTIONS = ASSET_TYPES.map((value) => ({ value, label: ASSET_WORDS[value].name }));
 
 function placeOptions(homeCountry: string) {
-  const places = [...regionsOf(homeCountry), ...COUNTRIES.flatMap((country) => [country, ...regionsOf(country.code)])];
+  const places = [
+    ...regionsOf(homeCountry),
+    ...COUNTRIES.flatMap((country) => [country, ...regionsOf(country.code)]),
+  ];
   return [...new Set(places)].map(({ code }) => ({ value: code, label: fullPlaceName(code) }));
 }
 
-export function CorrectionSheet({ review: { id, assetType, place }, onClose }: { review: Review; onClose: () => void }) {
+export function CorrectionSheet({
+  review: { id, assetType, place },
+  onClose,
+}: {
+  review: Review;
+  onClose: () => void;
+}) {
   const { country } = useUser();
   const form = useSchemaForm(correctReview.input, { reviewId: id, assetType, place });
   const correcting = useOperation(correctReview);
   return (
-    <FormSheet title="Review it as" form={form} submit={{ label: 'Check again' }} onSubmit={correcting.mutateAsync} onClose={onClose}>
+    <FormSheet
+      title="Review it as"
+      form={form}
+      submit={{ label: 'Check again' }}
+      onSubmit={correcting.mutateAsync}
+      onClose={onClose}
+    >
       <SelectField control={form.control} name="assetType" label="Kind of asset" options={TYPE_OPTIONS} />
       <SelectField control={form.control} name="place" label="Place" options={placeOptions(country)} />
       <Text variant="small" tone="secondary">

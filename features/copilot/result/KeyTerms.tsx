@@ -16,7 +16,15 @@ export function KeyTerms({ review: { id, keyTerms } }: { review: Review }) {
           ))}
         </ListCard>
       )}
-      {open && <PassageSheet reviewId={id} title={open.label} span={open.span} tone="gold" onClose={() => setOpen(null)} />}
+      {open && (
+        <PassageSheet
+          reviewId={id}
+          title={open.label}
+          span={open.span}
+          tone="gold"
+          onClose={() => setOpen(null)}
+        />
+      )}
     </Section>
   );
 }

@@ -11,5 +11,11 @@ interface Props {
 }
 
 export function LeaseSheet({ status, onChoose, ...sheet }: Props) {
-  return <OptionSheet {...sheet} {...useLeaseOptions(status)} onChange={(leaseId) => void onChoose(leaseId).catch(toast.error)} />;
+  return (
+    <OptionSheet
+      {...sheet}
+      {...useLeaseOptions(status)}
+      onChange={(leaseId) => void onChoose(leaseId).catch(toast.error)}
+    />
+  );
 }

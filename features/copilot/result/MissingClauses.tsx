@@ -11,7 +11,18 @@ export function MissingClauses({ review: { missing, present, assetType } }: { re
       ) : (
         <ListCard label="Missing clauses">
           {missing.map((id) => (
-            <ListRow key={id} title={topicOf(id).label} subtitle={topicOf(id).why} trailing={isEssential(id, assetType) ? <Badge label="Essential" tone="warning" /> : <Badge label="Usual" />} />
+            <ListRow
+              key={id}
+              title={topicOf(id).label}
+              subtitle={topicOf(id).why}
+              trailing={
+                isEssential(id, assetType) ? (
+                  <Badge label="Essential" tone="warning" />
+                ) : (
+                  <Badge label="Usual" />
+                )
+              }
+            />
           ))}
         </ListCard>
       )}

@@ -29,13 +29,20 @@ function Result({ review }: { review: Review }) {
   }
 
   async function remove() {
-    const question = { title: 'Delete this review?', message: 'The copy of the text that it was made from goes too.' };
+    const question = {
+      title: 'Delete this review?',
+      message: 'The copy of the text that it was made from goes too.',
+    };
     if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
     await deleting.mutateAsync({ reviewId: review.id });
     goBack('/copilot');
   }
 
-  const save = { icon: 'bookmark-outline', needsConnection: true, onPress: () => setChoosingLease(true) } as const;
+  const save = {
+    icon: 'bookmark-outline',
+    needsConnection: true,
+    onPress: () => setChoosingLease(true),
+  } as const;
   return (
     <Screen
       title="Lease review"
@@ -50,10 +57,15 @@ function Result({ review }: { review: Review }) {
         {...look}
         title={verdict}
         message={`${plural(review.risks.length, 'risk')} and ${plural(review.missing.length, 'missing clause')} in all.`}
-        secondaryAction={lease ? { label: 'Open the lease', icon: 'document-text-outline', href: `/leases/${lease.id}` } : { ...save, label: 'Save to a lease' }}
+        secondaryAction={
+          lease
+            ? { label: 'Open the lease', icon: 'document-text-outline', href: `/leases/${lease.id}` }
+            : { ...save, label: 'Save to a lease' }
+        }
       >
         <Text variant="small">
-          This review is a starting point, not legal advice. Check local rules or consult an attorney before signing.
+          This review is a starting point, not legal advice. Check local rules or consult an attorney before
+          signing.
         </Text>
       </Banner>
       <UnreadPages pages={review.pagesWithoutText} />
@@ -64,7 +76,9 @@ function Result({ review }: { review: Review }) {
       <Risks review={review} />
       <MissingClauses review={review} />
       <Suggestions review={review} lease={lease} />
-      {choosingLease && <LeaseSheet title="Save to a lease" onChoose={saveTo} onClose={() => setChoosingLease(false)} />}
+      {choosingLease && (
+        <LeaseSheet title="Save to a lease" onChoose={saveTo} onClose={() => setChoosingLease(false)} />
+      )}
     </Screen>
   );
 }

@@ -33,7 +33,10 @@ function RiskCard({ risk, onOpen }: { risk: Risk; onOpen: () => void }) {
 export function Risks({ review: { id, risks } }: { review: Review }) {
   const [open, setOpen] = useState<Risk | null>(null);
   return (
-    <Section title="Risks" hint={risks.length > 0 ? 'Most serious first. Open one to see it in the lease.' : undefined}>
+    <Section
+      title="Risks"
+      hint={risks.length > 0 ? 'Most serious first. Open one to see it in the lease.' : undefined}
+    >
       {risks.length === 0 ? (
         <Banner tone="success" message="No one-sided terms were found." />
       ) : (
@@ -44,8 +47,18 @@ export function Risks({ review: { id, risks } }: { review: Review }) {
         </Grid>
       )}
       {open && (
-        <PassageSheet reviewId={id} title={open.title} span={open.span} tone={SEVERITY_LOOKS[open.severity].tone} onClose={() => setOpen(null)}>
-          <Banner icon="bulb-outline" title={open.byAi ? 'What the AI suggests' : 'What to do'} message={open.advice} />
+        <PassageSheet
+          reviewId={id}
+          title={open.title}
+          span={open.span}
+          tone={SEVERITY_LOOKS[open.severity].tone}
+          onClose={() => setOpen(null)}
+        >
+          <Banner
+            icon="bulb-outline"
+            title={open.byAi ? 'What the AI suggests' : 'What to do'}
+            message={open.advice}
+          />
         </PassageSheet>
       )}
     </Section>

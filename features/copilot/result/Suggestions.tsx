@@ -1,6 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Button, ButtonRow, Card, Grid, Heading, Icon, Row, Section, Stack, Text, toast } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Grid,
+  Heading,
+  Icon,
+  Row,
+  Section,
+  Stack,
+  Text,
+  toast,
+} from '@/components/ui';
 import { saveReviewToLease } from '@/domain/copilot/operations';
 import type { Review } from '@/domain/copilot/records';
 import { parseDocument } from '@/domain/document/parseDocument';
@@ -38,7 +50,8 @@ export function Suggestions({ review, lease }: { review: Review; lease: Lease | 
   const latest = useRecord(leaseVersions, review.clauses.length > 0 ? draft?.latestVersionId : null);
   const sections = latest.data ? parseDocument(latest.data.body).sections : [];
   const adding = useMutation({
-    mutationFn: ({ leaseId, clause }: { leaseId: string; clause: Clause }) => addToDraft(review, leaseId, clause),
+    mutationFn: ({ leaseId, clause }: { leaseId: string; clause: Clause }) =>
+      addToDraft(review, leaseId, clause),
     onSuccess: (_, { leaseId }) => setChosenId(leaseId),
   });
   if (review.suggestions.length === 0) return null;
@@ -74,7 +87,9 @@ export function Suggestions({ review, lease }: { review: Review; lease: Lease | 
                   icon={added ? 'checkmark' : 'add'}
                   label={added ? 'Added' : 'Add to draft'}
                   disabled={added || adding.isPending || latest.isLoading}
-                  onPress={() => (draft ? adding.mutateAsync({ leaseId: draft.id, clause }) : setUnplaced(clause))}
+                  onPress={() =>
+                    draft ? adding.mutateAsync({ leaseId: draft.id, clause }) : setUnplaced(clause)
+                  }
                 />
               </ButtonRow>
             </Card>

@@ -16,13 +16,28 @@ export function Summary({ review }: { review: Review }) {
   return (
     <Section title="Summary">
       <Card>
-        <Row>{aiSummary ? <Badge label="Summary by AI" tone="gold" icon="sparkles-outline" /> : <Badge label="Built-in review, no AI" />}</Row>
+        <Row>
+          {aiSummary ? (
+            <Badge label="Summary by AI" tone="gold" icon="sparkles-outline" />
+          ) : (
+            <Badge label="Built-in review, no AI" />
+          )}
+        </Row>
         <Text selectable>{aiSummary || summary}</Text>
         <Divider />
         <ListRow
           title={`${ASSET_WORDS[assetType].name} · ${place ? placeOf(place).name : 'Place not found'}`}
           subtitle={limitsNote(review)}
-          action={<Button compact needsConnection variant="secondary" label="Change" aria-label="Change the kind of asset or the place" onPress={() => setCorrecting(true)} />}
+          action={
+            <Button
+              compact
+              needsConnection
+              variant="secondary"
+              label="Change"
+              aria-label="Change the kind of asset or the place"
+              onPress={() => setCorrecting(true)}
+            />
+          }
         />
       </Card>
       {correcting && <CorrectionSheet review={review} onClose={() => setCorrecting(false)} />}

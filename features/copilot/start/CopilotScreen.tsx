@@ -21,7 +21,11 @@ const WAYS = [
   { value: 'version', label: 'My leases' },
 ] as const;
 
-const WHEN_EMPTY = { paste: 'Paste a lease first.', file: 'Choose a file first.', version: 'Choose a lease first.' };
+const WHEN_EMPTY = {
+  paste: 'Paste a lease first.',
+  file: 'Choose a file first.',
+  version: 'Choose a lease first.',
+};
 
 export function CopilotScreen() {
   const { leaseId } = useLocalSearchParams<{ leaseId?: string }>();
@@ -34,7 +38,8 @@ export function CopilotScreen() {
   const leaseVersionId = choice.leaseVersionId ?? lease?.latestVersionId;
 
   function readSource(): Source {
-    if (way === 'paste' && pasted) return { text: reviewableText(pasted), fileName: '', pagesWithoutText: [] };
+    if (way === 'paste' && pasted)
+      return { text: reviewableText(pasted), fileName: '', pagesWithoutText: [] };
     if (way === 'file' && file) return file;
     if (way === 'version' && leaseVersionId) return { leaseVersionId };
     throw new AppError('invalid', { problem: WHEN_EMPTY[way] });
@@ -56,8 +61,16 @@ export function CopilotScreen() {
     };
 
   return (
-    <Screen title="Lease Copilot" back="/more" width="form" offlineNote="Reviews need a connection." footer={<ReviewActions {...request} />}>
-      <Text tone="secondary">A second read of any lease: what it says, what is risky and what is missing.</Text>
+    <Screen
+      title="Lease Copilot"
+      back="/more"
+      width="form"
+      offlineNote="Reviews need a connection."
+      footer={<ReviewActions {...request} />}
+    >
+      <Text tone="secondary">
+        A second read of any lease: what it says, what is risky and what is missing.
+      </Text>
       <SegmentedControl label="Where the lease is" options={WAYS} value={way} onChange={afresh(setWay)} />
       {way === 'paste' && (
         <TextInput
@@ -72,7 +85,9 @@ export function CopilotScreen() {
         />
       )}
       {way === 'file' && <FileSource file={file} onChange={afresh(setFile)} />}
-      {way === 'version' && <VersionSource lease={lease} leaseVersionId={leaseVersionId} onChange={afresh(setChoice)} />}
+      {way === 'version' && (
+        <VersionSource lease={lease} leaseVersionId={leaseVersionId} onChange={afresh(setChoice)} />
+      )}
       <AllowanceNote meter="reviews" />
       <Section title="Past reviews">
         <PastReviews />

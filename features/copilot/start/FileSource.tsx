@@ -8,9 +8,19 @@ import { call } from '@/lib/call';
 import { pickFile } from '@/lib/files';
 import { UnreadPages } from '../UnreadPages';
 
-const FILE_TYPES = ['application/pdf', 'application/vnd.openxmlformats-officedocument.wordprocessingml.document', 'text/plain'];
+const FILE_TYPES = [
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'text/plain',
+];
 
-export function FileSource({ file, onChange }: { file: LeaseText | null; onChange: (file: LeaseText | null) => void }) {
+export function FileSource({
+  file,
+  onChange,
+}: {
+  file: LeaseText | null;
+  onChange: (file: LeaseText | null) => void;
+}) {
   const [refusal, setRefusal] = useState<{ title: string; message: string } | null>(null);
 
   async function choose() {
@@ -30,15 +40,26 @@ export function FileSource({ file, onChange }: { file: LeaseText | null; onChang
     <>
       <Card padding="xl">
         <Stack align="center">
-          <IconBadge size={56} icon={file ? 'document-text-outline' : 'cloud-upload-outline'} tone={file ? 'success' : 'gold'} />
+          <IconBadge
+            size={56}
+            icon={file ? 'document-text-outline' : 'cloud-upload-outline'}
+            tone={file ? 'success' : 'gold'}
+          />
           <Text weight="semibold" align="center">
             {file?.fileName ?? 'PDF, DOCX or TXT'}
           </Text>
           <Text variant="small" tone="secondary" align="center">
-            {file ? `${plural(file.text.length, 'character')}, ready to review` : 'Up to 10 MB and 60,000 characters'}
+            {file
+              ? `${plural(file.text.length, 'character')}, ready to review`
+              : 'Up to 10 MB and 60,000 characters'}
           </Text>
         </Stack>
-        <Button needsConnection variant="secondary" label={file ? 'Choose another file' : 'Choose a file'} onPress={choose} />
+        <Button
+          needsConnection
+          variant="secondary"
+          label={file ? 'Choose another file' : 'Choose a file'}
+          onPress={choose}
+        />
       </Card>
       {refusal && <Banner tone="danger" {...refusal} />}
       {file && <UnreadPages pages={file.pagesWithoutText} />}

@@ -14,7 +14,9 @@ export function ReviewProgress() {
   return (
     <Stack gap="sm">
       <Text variant="small" tone="secondary" aria-live="polite">
-        {elapsed < USUAL_MS ? 'Reading the clauses and checking the figures…' : 'Still reading. A long lease can take up to 45 seconds.'}
+        {elapsed < USUAL_MS
+          ? 'Reading the clauses and checking the figures…'
+          : 'Still reading. A long lease can take up to 45 seconds.'}
       </Text>
       <ProgressBar label="Reviewing" value={elapsed / (elapsed + USUAL_MS)} />
     </Stack>

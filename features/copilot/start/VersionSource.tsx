@@ -16,16 +16,27 @@ export function VersionSource({ lease, leaseVersionId, onChange }: Props) {
   const numbers = Array.from({ length: latest }, (_, back) => latest - back);
   return (
     <>
-      <SelectInput label="Lease" {...leaseOptions} value={lease?.id} selectedLabel={lease?.title} onChange={(leaseId) => onChange({ leaseId })} />
+      <SelectInput
+        label="Lease"
+        {...leaseOptions}
+        value={lease?.id}
+        selectedLabel={lease?.title}
+        onChange={(leaseId) => onChange({ leaseId })}
+      />
       {lease && latest > 0 && (
         <SelectInput
           label="Version"
-          options={numbers.map((number) => ({ value: versionId(lease.id, number), label: `v${number}${number === latest ? ' (latest)' : ''}` }))}
+          options={numbers.map((number) => ({
+            value: versionId(lease.id, number),
+            label: `v${number}${number === latest ? ' (latest)' : ''}`,
+          }))}
           value={leaseVersionId}
           onChange={(chosen) => onChange({ leaseId: lease.id, leaseVersionId: chosen })}
         />
       )}
-      {lease && latest === 0 && <Banner message="This lease was signed elsewhere, so its text is not here. Paste or upload it instead." />}
+      {lease && latest === 0 && (
+        <Banner message="This lease was signed elsewhere, so its text is not here. Paste or upload it instead." />
+      )}
     </>
   );
 }

@@ -31,7 +31,8 @@ export function useReviewRequest(readSource: () => Source, onDone: () => void) {
     setFailure(null);
     try {
       const source = readSource();
-      const send = (useAi: boolean) => withUpgrade(() => operation.mutateAsync({ requestId, source, anyway, useAi }));
+      const send = (useAi: boolean) =>
+        withUpgrade(() => operation.mutateAsync({ requestId, source, anyway, useAi }));
       const { reviewId } = await (withoutAi ? send(false) : withAiConsent(send));
       startOver();
       onDone();

@@ -13,12 +13,21 @@ export function CollectionProgress({ rent, today }: { rent: RentFigures[]; today
         {expected.map(({ currency, collected, due }) => (
           <Stack key={currency} gap="sm">
             <Text weight="semibold">
-              {format.percent(collectedShare({ collected, due }))} collected{expected.length > 1 && ` in ${currency}`}
+              {format.percent(collectedShare({ collected, due }))} collected
+              {expected.length > 1 && ` in ${currency}`}
             </Text>
-            <ProgressBar label={`Rent collected in ${currency}`} tone="success" value={collectedShare({ collected, due })} />
+            <ProgressBar
+              label={`Rent collected in ${currency}`}
+              tone="success"
+              value={collectedShare({ collected, due })}
+            />
             <Row wrap justify="between">
-              <Text variant="small" tone="secondary" numeric>{format.money(collected, currency)} received</Text>
-              <Text variant="small" tone="secondary" numeric>{format.money(due, currency)} to come</Text>
+              <Text variant="small" tone="secondary" numeric>
+                {format.money(collected, currency)} received
+              </Text>
+              <Text variant="small" tone="secondary" numeric>
+                {format.money(due, currency)} to come
+              </Text>
             </Row>
           </Stack>
         ))}

@@ -31,7 +31,11 @@ export function EndingSoon({ leases }: { leases: Lease[] }) {
   if (leases.length === 0) return null;
   return (
     <Section title="Ending soon" action={{ label: 'See all', href: '/ending-soon' }}>
-      <ListCard>{leases.map((lease) => <EndingRow key={lease.id} lease={lease} />)}</ListCard>
+      <ListCard>
+        {leases.map((lease) => (
+          <EndingRow key={lease.id} lease={lease} />
+        ))}
+      </ListCard>
     </Section>
   );
 }
@@ -43,8 +47,16 @@ export function EndingSoonScreen() {
       subtitle={`In the next ${ENDING_SOON_DAYS} days`}
       width="form"
       query={usePaged(leasesEndingSoon(useUser().id, useToday()))}
-      renderRow={(lease) => <ListCard><EndingRow lease={lease} /></ListCard>}
-      empty={{ icon: 'calendar-outline', title: 'No lease ends soon', action: { label: 'See all leases', href: '/leases' } }}
+      renderRow={(lease) => (
+        <ListCard>
+          <EndingRow lease={lease} />
+        </ListCard>
+      )}
+      empty={{
+        icon: 'calendar-outline',
+        title: 'No lease ends soon',
+        action: { label: 'See all leases', href: '/leases' },
+      }}
     />
   );
 }

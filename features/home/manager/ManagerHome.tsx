@@ -24,9 +24,24 @@ function Welcome() {
       <Section title="What comes next">
         <Timeline
           events={[
-            { key: 'write', icon: 'document-text-outline', title: 'Write the lease', detail: 'Answer plain questions and get a complete draft.' },
-            { key: 'sign', icon: 'create-outline', title: 'Get it signed', detail: 'Everyone signs from their e-mail, with no account.' },
-            { key: 'collect', icon: 'wallet-outline', title: 'Collect the rent', detail: 'Charges, reminders and receipts follow from what was signed.' },
+            {
+              key: 'write',
+              icon: 'document-text-outline',
+              title: 'Write the lease',
+              detail: 'Answer plain questions and get a complete draft.',
+            },
+            {
+              key: 'sign',
+              icon: 'create-outline',
+              title: 'Get it signed',
+              detail: 'Everyone signs from their e-mail, with no account.',
+            },
+            {
+              key: 'collect',
+              icon: 'wallet-outline',
+              title: 'Collect the rent',
+              detail: 'Charges, reminders and receipts follow from what was signed.',
+            },
           ]}
         />
       </Section>
@@ -44,7 +59,10 @@ export function ManagerHome() {
     <Screen
       title="Home"
       subtitle={user.name}
-      actions={[useNotificationsAction(), hasProperties && { label: 'New lease', icon: 'add', href: '/leases/new' }]}
+      actions={[
+        useNotificationsAction(),
+        hasProperties && { label: 'New lease', icon: 'add', href: '/leases/new' },
+      ]}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <QueryBoundary query={query} skeleton={<Skeleton rows={5} />}>

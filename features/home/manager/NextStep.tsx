@@ -50,7 +50,11 @@ function stepsFor(summary: HomeSummary): (ComponentProps<typeof Banner> | false 
   ];
 }
 
-const ALL_WELL = { tone: 'success', title: 'All caught up', message: 'Everything is leased and no rent is late.' } as const;
+const ALL_WELL = {
+  tone: 'success',
+  title: 'All caught up',
+  message: 'Everything is leased and no rent is late.',
+} as const;
 
 export function NextStep({ summary }: { summary: HomeSummary }) {
   return <Banner {...(stepsFor(summary).find(Boolean) || ALL_WELL)} />;

@@ -7,7 +7,7 @@ import { leasesByEnd } from '@/domain/rent/queries';
 import { addDays, type CalendarDate } from '@/domain/values/dates';
 import { readRows, readTotals } from '@/lib/records';
 import { readCurrencies } from '../../rent/useCurrencies';
-import { portfolioQueries } from '../../rent/usePortfolioQueries';
+import { buildPortfolioQueries } from '../../rent/usePortfolioQueries';
 
 const ENDING_SHOWN = 3;
 
@@ -16,8 +16,12 @@ export const leasesEndingSoon = (managerId: string, today: CalendarDate) =>
   leasesByEnd({ managerId }, { from: addDays(today, -1), to: addDays(today, ENDING_SOON_DAYS) });
 
 async function readRent(managerId: string, currency: string, today: CalendarDate): Promise<RentFigures> {
-  const queries = portfolioQueries({ managerId, currency }, today);
-  const [due, overdue, received] = await Promise.all([readTotals(queries.due), readTotals(queries.overdue), readTotals(queries.collected)]);
+  const queries = buildPortfolioQueries({ managerId, currency }, today);
+  const [due, overdue, received] = await Promise.all([
+    readTotals(queries.due),
+    readTotals(queries.overdue),
+    readTotals(queries.collected),
+  ]);
   return {
     currency,
     due: due['billing.balance'],
@@ -30,7 +34,7 @@ async function readRent(managerId: string, currency: string, today: CalendarDate
 
 /** Firestore adds the figures up, so a thousand leases take as many requests as ten. */
 export async function readSummary(user: User, today: CalendarDate): Promise<HomeSummary> {
- const managerId = user.id;
+  const managerId = user.id;
   const [portfolio, active, awaiting, rent, endingSoon, drafts, requests] = await Promise.all([
     readTotals(portfolioSize({ ownerId: managerId })),
     readTotals(leasesWith({ managerId, status: 'active' })),

@@ -22,8 +22,19 @@ function Tenancy({ lease }: { lease: Lease }) {
       </BalanceCard>
       <AutopayCard lease={lease} />
       <ListCard>
-        {lease.status !== 'ended' && <ListRow icon="construct-outline" tone="warning" title="Request maintenance" href={`/maintenance/new?leaseId=${lease.id}`} />}
-        <ListRow icon="chatbubble-outline" title="Message your manager" href={`/leases/${lease.id}/messages`} />
+        {lease.status !== 'ended' && (
+          <ListRow
+            icon="construct-outline"
+            tone="warning"
+            title="Request maintenance"
+            href={`/maintenance/new?leaseId=${lease.id}`}
+          />
+        )}
+        <ListRow
+          icon="chatbubble-outline"
+          title="Message your manager"
+          href={`/leases/${lease.id}/messages`}
+        />
         <ListRow icon="document-text-outline" tone="gold" title="Lease documents" href="/my-lease" />
       </ListCard>
       <PushPrompt />
@@ -40,7 +51,10 @@ export function TenantHome() {
   const [chosenId, setChosenId] = useState<string>();
   const held = query.data ?? [];
   const lease = held.find(({ id }) => id === chosenId) ?? mostRelevant(held);
-  const options = held.map(({ id, title, startDate }) => ({ value: id, label: `${title}, from ${format.date(startDate)}` }));
+  const options = held.map(({ id, title, startDate }) => ({
+    value: id,
+    label: `${title}, from ${format.date(startDate)}`,
+  }));
   return (
     <Screen
       title={role === 'tenant' ? 'Home' : 'My rentals'}
@@ -49,7 +63,15 @@ export function TenantHome() {
       actions={[useNotificationsAction()]}
       onRefresh={() => queryClient.invalidateQueries()}
     >
-      {held.length > 1 && <SelectInput label="Lease" options={options} value={lease?.id} onChange={setChosenId} listFooter={<LoadMore query={query} />} />}
+      {held.length > 1 && (
+        <SelectInput
+          label="Lease"
+          options={options}
+          value={lease?.id}
+          onChange={setChosenId}
+          listFooter={<LoadMore query={query} />}
+        />
+      )}
       <QueryBoundary query={query} empty={NO_HELD_LEASE}>
         {() => lease && <Tenancy key={lease.id} lease={lease} />}
       </QueryBoundary>

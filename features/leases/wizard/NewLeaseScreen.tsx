@@ -57,7 +57,8 @@ function ChooseAndAnswer({ templateId }: { templateId?: string }) {
   const wanted = useRecord(templates, templateId);
   const remembered = useRememberedFacts(leased);
   const { assetType, currency } = leased?.property ?? {};
-  const template = wanted.data && assetType && suits(wanted.data.assetType, assetType) ? wanted.data : undefined;
+  const template =
+    wanted.data && assetType && suits(wanted.data.assetType, assetType) ? wanted.data : undefined;
   const draftKey = unfinishedKey(leased?.unit.id, assetType, currency, template?.id);
   const fresh = useOnceFresh(draftKey, [choices, wanted, remembered]);
 
@@ -69,7 +70,16 @@ function ChooseAndAnswer({ templateId }: { templateId?: string }) {
     </>
   );
   if (leased && fresh) {
-    return <NewLease key={draftKey} draftKey={draftKey} leased={leased} template={template} remembered={remembered.data} pickers={pickers} />;
+    return (
+      <NewLease
+        key={draftKey}
+        draftKey={draftKey}
+        leased={leased}
+        template={template}
+        remembered={remembered.data}
+        pickers={pickers}
+      />
+    );
   }
   return (
     <WizardFrame title="New lease" page="asset">

@@ -67,10 +67,15 @@ function Renewal({ lease, leased, signed }: NonNullable<Awaited<ReturnType<typeo
 
 export function RenewalScreen({ leaseId }: { leaseId: string }) {
   const query = useRead(['renewal', leaseId], () => readRenewed(leaseId));
- const { data, error, refetch } = query;
- const fresh = useOnceFresh(leaseId, [query]);
+  const { data, error, refetch } = query;
+  const fresh = useOnceFresh(leaseId, [query]);
   return (
-    <QueryScreen title="Renew lease" width="form" back={`/leases/${leaseId}`} query={{ data: fresh ? data : undefined, error, refetch }}>
+    <QueryScreen
+      title="Renew lease"
+      width="form"
+      back={`/leases/${leaseId}`}
+      query={{ data: fresh ? data : undefined, error, refetch }}
+    >
       {(renewed) => <Renewal {...renewed} />}
     </QueryScreen>
   );

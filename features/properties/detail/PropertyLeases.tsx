@@ -19,18 +19,39 @@ export function PropertyLeases({ property }: { property: Property }) {
     <>
       <PagedRows
         query={useLeasesAt(property, withPast ? LEASE_STATUSES : CURRENT)}
-        empty={{ icon: 'document-text-outline', title: withPast ? 'No leases' : 'No current leases', hint: 'Write one, or add one that is already signed.' }}
+        empty={{
+          icon: 'document-text-outline',
+          title: withPast ? 'No leases' : 'No current leases',
+          hint: 'Write one, or add one that is already signed.',
+        }}
       >
-        {(leases) => <Grid>{leases.map((lease) => <LeaseCard key={lease.id} lease={lease} />)}</Grid>}
+        {(leases) => (
+          <Grid>
+            {leases.map((lease) => (
+              <LeaseCard key={lease.id} lease={lease} />
+            ))}
+          </Grid>
+        )}
       </PagedRows>
-      <Button variant="ghost" label={withPast ? 'Hide past leases' : 'Show past leases'} onPress={() => setWithPast(!withPast)} />
+      <Button
+        variant="ghost"
+        label={withPast ? 'Hide past leases' : 'Show past leases'}
+        onPress={() => setWithPast(!withPast)}
+      />
     </>
   );
 }
 
 export function PropertyTenants({ property }: { property: Property }) {
   return (
-    <PagedRows query={useLeasesAt(property, IN_FORCE)} empty={{ icon: 'people-outline', title: 'Nobody yet', hint: 'People appear here once their lease is signed.' }}>
+    <PagedRows
+      query={useLeasesAt(property, IN_FORCE)}
+      empty={{
+        icon: 'people-outline',
+        title: 'Nobody yet',
+        hint: 'People appear here once their lease is signed.',
+      }}
+    >
       {(leases) => <TenantList tenantIds={leases.flatMap(({ tenantIds }) => tenantIds)} />}
     </PagedRows>
   );

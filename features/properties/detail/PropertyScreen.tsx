@@ -35,7 +35,8 @@ function PropertyDetail({ property }: { property: Property }) {
   const forIt = `?propertyId=${propertyId}`;
 
   async function remove() {
-    if (!(await confirmDeletion(name, 'Its units and saved calculations go with it. This cannot be undone.'))) return;
+    if (!(await confirmDeletion(name, 'Its units and saved calculations go with it. This cannot be undone.')))
+      return;
     await deletion.mutateAsync({ propertyId });
     toast.success('Property deleted');
     goBack('/properties');
@@ -52,7 +53,13 @@ function PropertyDetail({ property }: { property: Property }) {
         { label: 'Applications', icon: 'id-card-outline', href: `/applications${forIt}` },
         { label: 'Expenses', icon: 'receipt-outline', href: `/expenses${forIt}` },
         { label: 'Reports', icon: 'bar-chart-outline', href: `/reports${forIt}` },
-        { label: 'Delete property', icon: 'trash-outline', destructive: true, needsConnection: true, onPress: remove },
+        {
+          label: 'Delete property',
+          icon: 'trash-outline',
+          destructive: true,
+          needsConnection: true,
+          onPress: remove,
+        },
       ]}
     >
       <PropertySummary property={property} />

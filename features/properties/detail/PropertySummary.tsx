@@ -13,13 +13,18 @@ function Figures({ property }: { property: Property }) {
   const { id: propertyId, ownerId: managerId, currency, unitCount } = property;
   const format = useFormat();
   const occupancy = useOccupancy(property);
-  const owed = useTotals(leasesByBalance({ managerId, propertyId, currency }, ABOVE_ZERO)).data?.['billing.balance'];
+  const owed = useTotals(leasesByBalance({ managerId, propertyId, currency }, ABOVE_ZERO)).data?.[
+    'billing.balance'
+  ];
   const money = (amount?: number) => (amount === undefined ? '–' : format.money(amount, currency));
   return (
     <FigureStrip
       figures={[
         { label: 'Leased', value: occupancy ? `${occupancy.leased} of ${unitCount}` : '–' },
-        { label: vacancyWord(property), value: occupancy ? format.number(unitCount - occupancy.leased) : '–' },
+        {
+          label: vacancyWord(property),
+          value: occupancy ? format.number(unitCount - occupancy.leased) : '–',
+        },
         { label: 'Monthly rent', value: money(occupancy?.monthlyRent) },
         { label: 'Rent due', value: money(owed) },
       ]}
@@ -36,14 +41,21 @@ export function PropertySummary({ property }: { property: Property }) {
   return (
     <>
       <Card gap="none" padding="none">
-        <AssetBanner assetType={assetType} title={words.name} subtitle={fullPlaceName(property.jurisdiction)} />
+        <AssetBanner
+          assetType={assetType}
+          title={words.name}
+          subtitle={fullPlaceName(property.jurisdiction)}
+        />
         <Stack padding="lg">
           <DetailRows
             rows={[
               { label: 'Address', value: property.address },
               words.identifier && { label: words.identifier.label, value: property.identifier },
               { label: 'Owner', value: owner.data?.name ?? '–' },
-              purchasePrice !== null && { label: 'Purchase price', value: format.money(purchasePrice, currency) },
+              purchasePrice !== null && {
+                label: 'Purchase price',
+                value: format.money(purchasePrice, currency),
+              },
             ]}
           />
         </Stack>

@@ -37,15 +37,32 @@ export function UnitRow({ property, unit, lease, onEdit }: Props) {
       title={name}
       subtitle={lease ? tenantNames(lease) : asking}
       href={lease ? `/leases/${lease.id}` : undefined}
-      trailing={lease ? <Badge label="Leased" tone="success" /> : lease === null && <Badge label={vacancyWord(property)} />}
+      trailing={
+        lease ? (
+          <Badge label="Leased" tone="success" />
+        ) : (
+          lease === null && <Badge label={vacancyWord(property)} />
+        )
+      }
       action={
         <ActionMenu
           label={`Actions for ${name}`}
           items={[
             { label: 'Write a lease', icon: 'document-text-outline', href: `/leases/new?${forUnit}` },
-            !lease && { label: 'Add an existing lease', icon: 'download-outline', href: `/leases/existing?${forUnit}` },
+            !lease && {
+              label: 'Add an existing lease',
+              icon: 'download-outline',
+              href: `/leases/existing?${forUnit}`,
+            },
             { label: `Edit ${words.unit ?? 'market rent'}`, icon: 'create-outline', onPress: onEdit },
-            !lease && property.unitCount > 1 && { label: `Delete ${words.unit}`, icon: 'trash-outline', destructive: true, needsConnection: true, onPress: remove },
+            !lease &&
+              property.unitCount > 1 && {
+                label: `Delete ${words.unit}`,
+                icon: 'trash-outline',
+                destructive: true,
+                needsConnection: true,
+                onPress: remove,
+              },
           ]}
         />
       }

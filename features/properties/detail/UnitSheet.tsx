@@ -26,10 +26,22 @@ export function UnitSheet({ property, unit: { id: unitId, label, marketRent }, o
       form={form}
       submit={{ label: 'Save' }}
       onClose={onClose}
-      onSubmit={(details) => unitId ? update.mutateAsync({ ...details, unitId }) : add.mutateAsync({ ...details, requestId, propertyId: property.id })}
+      onSubmit={(details) =>
+        unitId
+          ? update.mutateAsync({ ...details, unitId })
+          : add.mutateAsync({ ...details, requestId, propertyId: property.id })
+      }
     >
       {word || label ? <TextField control={form.control} name="label" label="Name" kind="name" /> : null}
-      <MoneyField control={form.control} name="marketRent" label="Market rent" currency={property.currency} suffix="a month" optional hint="A new lease starts from this. It changes no existing lease." />
+      <MoneyField
+        control={form.control}
+        name="marketRent"
+        label="Market rent"
+        currency={property.currency}
+        suffix="a month"
+        optional
+        hint="A new lease starts from this. It changes no existing lease."
+      />
     </FormSheet>
   );
 }

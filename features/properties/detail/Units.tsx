@@ -26,12 +26,26 @@ export function Units({ property }: { property: Property }) {
         {(rows) => (
           <ListCard>
             {rows.map((unit) => (
-              <UnitRow key={unit.id} property={property} unit={unit} lease={active && (active.find(({ unitId }) => unitId === unit.id) ?? null)} onEdit={() => setEditing(unit)} />
+              <UnitRow
+                key={unit.id}
+                property={property}
+                unit={unit}
+                lease={active && (active.find(({ unitId }) => unitId === unit.id) ?? null)}
+                onEdit={() => setEditing(unit)}
+              />
             ))}
           </ListCard>
         )}
       </PagedRows>
-      {word ? <Button compact variant="secondary" icon="add" label={`Add ${word}`} onPress={() => setEditing(suggestion)} /> : null}
+      {word ? (
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          label={`Add ${word}`}
+          onPress={() => setEditing(suggestion)}
+        />
+      ) : null}
       {editing && <UnitSheet property={property} unit={editing} onClose={() => setEditing(null)} />}
     </>
   );

@@ -36,7 +36,9 @@ function EditProperty({ property }: { property: Property }) {
 
   return (
     <Screen {...PAGE} footer={<FormFooter form={form} label="Save property" onPress={save} />}>
-      {hasLeases && <Banner message="Leases already written keep the address, place and owner that they name." />}
+      {hasLeases && (
+        <Banner message="Leases already written keep the address, place and owner that they name." />
+      )}
       <FormProvider {...form}>
         <PropertyFields hasLeases={hasLeases} />
       </FormProvider>

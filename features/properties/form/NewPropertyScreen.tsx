@@ -20,12 +20,17 @@ type Typed = v.InferInput<typeof propertySchema>;
 
 /** Units typed before the type was changed to one that has none are out of sight, so they must not count. */
 const withoutHiddenUnits = (typed: Typed): Typed =>
-  ASSET_WORDS[typed.assetType].unit ? typed : { ...typed, units: typed.units.slice(0, 1).map((unit) => ({ ...unit, label: '' })) };
+  ASSET_WORDS[typed.assetType].unit
+    ? typed
+    : { ...typed, units: typed.units.slice(0, 1).map((unit) => ({ ...unit, label: '' })) };
 
 const schema = v.pipe(v.custom<Typed>(Boolean), v.transform(withoutHiddenUnits), propertySchema);
 
 /** The screens that send people here for a property, and expect them back with it. */
-const SENDERS = new Map([['lease', '/leases/new'], ['existing', '/leases/existing']]);
+const SENDERS = new Map([
+  ['lease', '/leases/new'],
+  ['existing', '/leases/existing'],
+]);
 
 export function NewPropertyScreen() {
   const { then = '', ...carried } = useLocalSearchParams<{ then?: string }>();
@@ -50,12 +55,17 @@ export function NewPropertyScreen() {
     const { propertyId } = await withUpgrade(() => create.mutateAsync({ ...details, requestId }));
     toast.success('Property added');
     const pathname = SENDERS.get(then);
-if (pathname) leave(() => router.dismissTo({ pathname, params: { ...carried, propertyId } }));
-else leave(() => router.replace(`/properties/${propertyId}`));
+    if (pathname) leave(() => router.dismissTo({ pathname, params: { ...carried, propertyId } }));
+    else leave(() => router.replace(`/properties/${propertyId}`));
   });
 
   return (
-    <Screen title="New property" width="form" back="/properties" footer={<FormFooter form={form} label="Save property" onPress={save} />}>
+    <Screen
+      title="New property"
+      width="form"
+      back="/properties"
+      footer={<FormFooter form={form} label="Save property" onPress={save} />}
+    >
       <FormProvider {...form}>
         <PropertyFields>
           <UnitFields />

@@ -11,7 +11,10 @@ import { defaultsAt, defaultsIn, listsEveryRegion } from './placeDefaults';
 
 const REGION_WORDS: Record<string, string> = { US: 'State', AU: 'State', CA: 'Province' };
 
-const optionOfZone = (zone: string) => ({ value: zone, label: zone.replace(/.*\//, '').replaceAll('_', ' ') });
+const optionOfZone = (zone: string) => ({
+  value: zone,
+  label: zone.replace(/.*\//, '').replaceAll('_', ' '),
+});
 
 export function PlaceFields({ keepsCurrency }: { keepsCurrency: boolean }) {
   const { control, setValue } = useFormContext<PropertyDetails>();
@@ -20,7 +23,9 @@ export function PlaceFields({ keepsCurrency }: { keepsCurrency: boolean }) {
   const user = useUser();
   const [country, setCountry] = useState(countryOf(jurisdiction) || user.country);
   const regions = regionsOf(country).map(optionOfPlace);
-  const elsewhere = listsEveryRegion(country) ? [] : [{ value: country, label: `Elsewhere in ${placeOf(country).name}` }];
+  const elsewhere = listsEveryRegion(country)
+    ? []
+    : [{ value: country, label: `Elsewhere in ${placeOf(country).name}` }];
   const { timeZones } = placeOf(jurisdiction);
 
   function chooseCountry(chosen: string) {
@@ -46,7 +51,13 @@ export function PlaceFields({ keepsCurrency }: { keepsCurrency: boolean }) {
         />
       )}
       {timeZones.length > 1 && (
-        <SelectField control={control} name="timeZone" label="Time zone" hint="Rent falls due by this clock." options={timeZones.map(optionOfZone)} />
+        <SelectField
+          control={control}
+          name="timeZone"
+          label="Time zone"
+          hint="Rent falls due by this clock."
+          options={timeZones.map(optionOfZone)}
+        />
       )}
     </>
   );

@@ -24,16 +24,34 @@ export function UnitFields() {
   }
 
   return (
-    <Section title={`${word}s`} hint={several ? undefined : 'Leave the name empty if you lease it as a whole.'}>
+    <Section
+      title={`${word}s`}
+      hint={several ? undefined : 'Leave the name empty if you lease it as a whole.'}
+    >
       {fields.map(({ id }, position) => {
         const which = several ? ` ${position + 1}` : '';
         return (
           <Card key={id}>
             <Grid>
-              <TextField control={control} name={`units.${position}.label`} label={`${word}${which} name`} kind="name" optional={!several} />
+              <TextField
+                control={control}
+                name={`units.${position}.label`}
+                label={`${word}${which} name`}
+                kind="name"
+                optional={!several}
+              />
               <MoneyField {...rent} name={`units.${position}.marketRent`} label="Market rent" />
             </Grid>
-            {several && <Button compact variant="ghost" icon="trash-outline" label="Remove" aria-label={`Remove ${unit}${which}`} onPress={() => remove(position)} />}
+            {several && (
+              <Button
+                compact
+                variant="ghost"
+                icon="trash-outline"
+                label="Remove"
+                aria-label={`Remove ${unit}${which}`}
+                onPress={() => remove(position)}
+              />
+            )}
           </Card>
         );
       })}

@@ -1,6 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ContactCard, goBack, ListCard, ListRow, PagedRows, QueryScreen, Screen, Section, toast } from '@/components/ui';
+import {
+  ContactCard,
+  goBack,
+  ListCard,
+  ListRow,
+  PagedRows,
+  QueryScreen,
+  Screen,
+  Section,
+  toast,
+} from '@/components/ui';
 import { deleteLessor } from '@/domain/properties/operations';
 import { propertiesOfLessor } from '@/domain/properties/queries';
 import { lessors, type Lessor } from '@/domain/properties/records';
@@ -29,14 +39,34 @@ function Owner({ lessor }: { lessor: Lessor }) {
     <Screen
       {...PAGE}
       actions={[{ label: 'Edit', icon: 'create-outline', onPress: () => setEditing(true) }]}
-      menu={[lessorId !== managerId && { label: 'Delete owner', icon: 'trash-outline', destructive: true, needsConnection: true, onPress: remove }]}
+      menu={[
+        lessorId !== managerId && {
+          label: 'Delete owner',
+          icon: 'trash-outline',
+          destructive: true,
+          needsConnection: true,
+          onPress: remove,
+        },
+      ]}
     >
       <ContactCard person={lessor} address={lessor.noticeAddress} />
       <ListCard>
-        <ListRow icon="card-outline" title="Payout account" subtitle="Where online rent for this owner goes" href={`/payouts/${lessorId}`} />
+        <ListRow
+          icon="card-outline"
+          title="Payout account"
+          subtitle="Where online rent for this owner goes"
+          href={`/payouts/${lessorId}`}
+        />
       </ListCard>
       <Section title="Properties">
-        <PagedRows query={owned} empty={{ icon: 'business-outline', title: 'No properties yet', hint: 'Choose this owner when you add or edit one.' }}>
+        <PagedRows
+          query={owned}
+          empty={{
+            icon: 'business-outline',
+            title: 'No properties yet',
+            hint: 'Choose this owner when you add or edit one.',
+          }}
+        >
           {(rows) => rows.map((property) => <PropertyCard key={property.id} property={property} />)}
         </PagedRows>
       </Section>

@@ -18,7 +18,10 @@ export function OwnerSheet({ lessor, onAdded, onClose }: Props) {
   const { requestId } = useRequestId();
   const add = useOperation(addLessor);
   const update = useOperation(updateLessor);
-  const form = useSchemaForm(lessorDetailsSchema, lessor ?? { name: '', email: '', phone: '', noticeAddress: '', country });
+  const form = useSchemaForm(
+    lessorDetailsSchema,
+    lessor ?? { name: '', email: '', phone: '', noticeAddress: '', country },
+  );
   const { control } = form;
   return (
     <FormSheet
@@ -32,11 +35,23 @@ export function OwnerSheet({ lessor, onAdded, onClose }: Props) {
         onAdded?.(lessorId);
       }}
     >
-      <TextField control={control} name="name" label="Legal name" kind="name" hint="The person or company that leases name." />
+      <TextField
+        control={control}
+        name="name"
+        label="Legal name"
+        kind="name"
+        hint="The person or company that leases name."
+      />
       <TextField control={control} name="email" label="E-mail" kind="email" />
       <TextField control={control} name="phone" label="Phone" kind="phone" optional />
       <TextField control={control} name="noticeAddress" label="Address for notices" kind="address" optional />
-      <SelectField control={control} name="country" label="Country" options={COUNTRY_OPTIONS} hint="Where the owner banks." />
+      <SelectField
+        control={control}
+        name="country"
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        hint="Where the owner banks."
+      />
     </FormSheet>
   );
 }

@@ -21,7 +21,13 @@ export function OwnersScreen() {
         empty={{ icon: 'person-outline', title: 'No owners yet' }}
         renderRow={({ id, name, email }) => (
           <ListCard>
-            <ListRow title={name} subtitle={email} leading={<Avatar name={name} />} trailing={id === managerId && <Badge label="You" tone="info" />} href={`/owners/${id}`} />
+            <ListRow
+              title={name}
+              subtitle={email}
+              leading={<Avatar name={name} />}
+              trailing={id === managerId && <Badge label="You" tone="info" />}
+              href={`/owners/${id}`}
+            />
           </ListCard>
         )}
       />

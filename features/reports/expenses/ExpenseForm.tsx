@@ -1,6 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { DateField, FormError, MoneyField, SelectField, submitWith, TextField, useLeaveGuard, useSchemaForm } from '@/components/forms';
+import {
+  DateField,
+  FormError,
+  MoneyField,
+  SelectField,
+  submitWith,
+  TextField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '@/components/forms';
 import { Button, confirm, goBack, Screen, toast } from '@/components/ui';
 import { AppError } from '@/domain/errors/AppError';
 import { placeOf } from '@/domain/places/place';
@@ -24,7 +33,12 @@ interface Props {
 const categoryOptions = (country: string) =>
   EXPENSE_CATEGORIES.map((value) => {
     const { label, taxLine } = CATEGORIES[value];
-    return { value, label, icon: CATEGORY_ICONS[value], hint: country === 'US' && taxLine ? `Schedule E, line ${taxLine}` : undefined };
+    return {
+      value,
+      label,
+      icon: CATEGORY_ICONS[value],
+      hint: country === 'US' && taxLine ? `Schedule E, line ${taxLine}` : undefined,
+    };
   });
 
 export function ExpenseForm({ start, saved }: Props) {
@@ -43,20 +57,29 @@ export function ExpenseForm({ start, saved }: Props) {
     leave(() => goBack('/expenses'));
   }
   const saving = useMutation({ mutationFn: (expense: Expense) => saveExpense(expense, saved) });
-  const deleting = useMutation({ mutationFn: (expense: Expense) => deleteExpense(expense).then(() => finish('Expense deleted')) });
+  const deleting = useMutation({
+    mutationFn: (expense: Expense) => deleteExpense(expense).then(() => finish('Expense deleted')),
+  });
 
   const save = submitWith(form, async (details) => {
     const { lessorId, currency } = booked ?? (await property.refetch({ throwOnError: true })).data ?? {};
     if (!lessorId || !currency) throw new AppError('not_found');
     const message = amountProblem(details.amount, currency);
     if (message) return form.setError('amount', { message }, { shouldFocus: true });
-    await saving.mutateAsync({ ...details, id: saved?.id ?? requestId, ownerId: user.id, lessorId, currency });
+    await saving.mutateAsync({
+      ...details,
+      id: saved?.id ?? requestId,
+      ownerId: user.id,
+      lessorId,
+      currency,
+    });
     finish('Expense saved');
   });
 
   async function remove(expense: Expense) {
     const question = { title: 'Delete this expense?', message: 'It will no longer count in your reports.' };
-    if (await confirm({ ...question, confirmLabel: 'Delete', destructive: true })) await deleting.mutateAsync(expense);
+    if (await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))
+      await deleting.mutateAsync(expense);
   }
 
   return (
@@ -64,7 +87,15 @@ export function ExpenseForm({ start, saved }: Props) {
       title={saved ? 'Edit expense' : 'New expense'}
       back="/expenses"
       width="form"
-      menu={[saved && { label: 'Delete', icon: 'trash-outline', destructive: true, needsConnection: true, onPress: () => remove(saved) }]}
+      menu={[
+        saved && {
+          label: 'Delete',
+          icon: 'trash-outline',
+          destructive: true,
+          needsConnection: true,
+          onPress: () => remove(saved),
+        },
+      ]}
       footer={
         <>
           <FormError form={form} />
@@ -73,11 +104,34 @@ export function ExpenseForm({ start, saved }: Props) {
       }
     >
       <PropertyField control={control} name="propertyId" label="Property" />
-      <MoneyField control={control} name="amount" label="Amount" currency={(booked ?? placeOf(user.country)).currency} />
-      <SelectField control={control} name="category" label="Category" options={categoryOptions(user.country)} />
+      <MoneyField
+        control={control}
+        name="amount"
+        label="Amount"
+        currency={(booked ?? placeOf(user.country)).currency}
+      />
+      <SelectField
+        control={control}
+        name="category"
+        label="Category"
+        options={categoryOptions(user.country)}
+      />
       <DateField control={control} name="date" label="Date paid" />
-      <TextField control={control} name="note" label="Note" optional multiline rows={2} limit={MAX_NOTE_CHARACTERS} />
-      <PhotoField label="Receipt" max={1} value={receiptKey ? [receiptKey] : []} onChange={([key = null]) => form.setValue('receiptKey', key, { shouldDirty: true })} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        optional
+        multiline
+        rows={2}
+        limit={MAX_NOTE_CHARACTERS}
+      />
+      <PhotoField
+        label="Receipt"
+        max={1}
+        value={receiptKey ? [receiptKey] : []}
+        onChange={([key = null]) => form.setValue('receiptKey', key, { shouldDirty: true })}
+      />
     </Screen>
   );
 }

@@ -11,7 +11,11 @@ export function NewExpenseScreen() {
   const { propertyId = null, note = '' } = useLocalSearchParams<{ propertyId?: string; note?: string }>();
   const date = todayIn(useFormat().timeZone, now());
   // A note arrives only from a resolved maintenance request.
-  return <ExpenseForm start={{ propertyId, date, note, category: note ? 'repairs' : null, amount: null, receiptKey: null }} />;
+  return (
+    <ExpenseForm
+      start={{ propertyId, date, note, category: note ? 'repairs' : null, amount: null, receiptKey: null }}
+    />
+  );
 }
 
 export function ExpenseScreen() {

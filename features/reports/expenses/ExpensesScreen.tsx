@@ -32,7 +32,11 @@ export function ExpensesScreen() {
   const { propertyId } = useLocalSearchParams<{ propertyId?: string }>();
   const query = usePaged(expensesByDate({ ownerId: useUser().id, propertyId }));
   const property = useRecord(properties, propertyId).data;
-  const add = { label: 'Add expense', icon: 'add', href: { pathname: '/expenses/new', params: { propertyId } } } as const;
+  const add = {
+    label: 'Add expense',
+    icon: 'add',
+    href: { pathname: '/expenses/new', params: { propertyId } },
+  } as const;
   return (
     <ListScreen
       title="Expenses"

@@ -8,7 +8,9 @@ function LegalPage({ title, sections }: { title: string; sections: Record<string
       {Object.entries(sections).map(([heading, paragraphs]) => (
         <Section key={heading} title={heading}>
           {paragraphs.map((paragraph) => (
-            <Text key={paragraph} selectable>{paragraph}</Text>
+            <Text key={paragraph} selectable>
+              {paragraph}
+            </Text>
           ))}
         </Section>
       ))}

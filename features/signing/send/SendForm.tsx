@@ -50,7 +50,8 @@ export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersi
         label={`Send version ${version.number}`}
         icon="paper-plane-outline"
         needsConnection
-        disabled={!ready} busy={sending.isPending}
+        disabled={!ready}
+        busy={sending.isPending}
         onPress={send}
       />
     </>

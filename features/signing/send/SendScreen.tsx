@@ -4,6 +4,8 @@ import { SendForm } from './SendForm';
 
 export const SendScreen = () => (
   <EditableLease title="Send for signature">
-    {({ lease, version }) => <SendForm key={JSON.stringify(inviteesFrom(version.parties))} lease={lease} version={version} />}
+    {({ lease, version }) => (
+      <SendForm key={JSON.stringify(inviteesFrom(version.parties))} lease={lease} version={version} />
+    )}
   </EditableLease>
 );

@@ -22,11 +22,22 @@ function HeldLease({ lease }: { lease: Lease }) {
       </Row>
       <DetailRows
         rows={[
-          { label: capitalized(words.lessor), value: lease.parties.find(({ role }) => role === 'lessor')?.name },
+          {
+            label: capitalized(words.lessor),
+            value: lease.parties.find(({ role }) => role === 'lessor')?.name,
+          },
           { label: capitalized(words.lessee), value: tenantNames(lease) },
           { label: 'Starts', value: format.date(lease.startDate) },
-          { label: 'Ends', value: lastDay ? `${format.date(lastDay)}${billing?.lastDay ? '' : ', then month to month'}` : 'When either side gives notice' },
-          { label: capitalized(words.rent), value: `${format.money(currentRent(lease), currency)} ${PER_PERIOD[lease.frequency]}` },
+          {
+            label: 'Ends',
+            value: lastDay
+              ? `${format.date(lastDay)}${billing?.lastDay ? '' : ', then month to month'}`
+              : 'When either side gives notice',
+          },
+          {
+            label: capitalized(words.rent),
+            value: `${format.money(currentRent(lease), currency)} ${PER_PERIOD[lease.frequency]}`,
+          },
           lease.deposit > 0 && { label: 'Deposit', value: format.money(lease.deposit, currency) },
         ]}
       />
@@ -34,7 +45,9 @@ function HeldLease({ lease }: { lease: Lease }) {
       {lease.signedVersionId ? (
         <Button icon="reader-outline" label={`Read the ${words.lease}`} href={`/my-lease/${id}`} />
       ) : (
-        <Text tone="secondary">This {words.lease} was signed outside Leasemoor. Ask your manager for a copy.</Text>
+        <Text tone="secondary">
+          This {words.lease} was signed outside Leasemoor. Ask your manager for a copy.
+        </Text>
       )}
       {!lease.signedElsewhere && <SignedPdfButton leaseId={id} />}
     </Card>

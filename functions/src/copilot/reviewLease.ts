@@ -19,7 +19,12 @@ type Source = InputOf<typeof operations.reviewLease>['source'];
 async function materialOf(source: Source, { store, uid }: CallContext<'manager'>) {
   if ('text' in source) {
     const { text, fileName, pagesWithoutText } = source;
-    const origin = { title: fileName || 'Pasted lease', leaseId: null, leaseVersionId: null, pagesWithoutText };
+    const origin = {
+      title: fileName || 'Pasted lease',
+      leaseId: null,
+      leaseVersionId: null,
+      pagesWithoutText,
+    };
     return { text: reviewableText(text), known: {}, origin };
   }
   const version = await store.owned(leaseVersions, source.leaseVersionId, uid);
@@ -27,7 +32,12 @@ async function materialOf(source: Source, { store, uid }: CallContext<'manager'>
   return {
     text: reviewableText(readableText(parseDocument(version.body))),
     known: { assetType: lease.assetType, place: lease.jurisdiction },
-    origin: { title: `${lease.title} · v${version.number}`, leaseId: lease.id, leaseVersionId: version.id, pagesWithoutText: [] },
+    origin: {
+      title: `${lease.title} · v${version.number}`,
+      leaseId: lease.id,
+      leaseVersionId: version.id,
+      pagesWithoutText: [],
+    },
   };
 }
 

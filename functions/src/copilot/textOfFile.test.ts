@@ -26,13 +26,16 @@ const bombPdf = () =>
     pdf.getPage(0).node.set(PDFName.of('Contents'), pdf.context.register(stream));
   });
 
-const officeContainer = (part: string) => Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.from(part, 'utf16le')]);
+const officeContainer = (part: string) =>
+  Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.from(part, 'utf16le')]);
 
 describe('reading a lease file', () => {
   it('gives the same findings from PDF, DOCX and TXT', async () => {
     const expected = await findingsIn('lease.txt', Buffer.from(ONE_SIDED_LEASE));
     expect(expected).toContain('entry_without_notice');
-    expect(await findingsIn('LEASE.TXT', Buffer.from(`\uFEFF${ONE_SIDED_LEASE.replaceAll('\n', '\r\n')}`))).toBe(expected);
+    expect(
+      await findingsIn('LEASE.TXT', Buffer.from(`\uFEFF${ONE_SIDED_LEASE.replaceAll('\n', '\r\n')}`)),
+    ).toBe(expected);
     expect(await findingsIn('lease.docx', docxOf(ONE_SIDED_LEASE))).toBe(expected);
     expect(await findingsIn('lease.pdf', await pdfOf(ONE_SIDED_LEASE))).toBe(expected);
   });
@@ -44,7 +47,10 @@ describe('reading a lease file', () => {
       field.addToPage(pdf.getPage(0), { x: 130, y: 777, width: 80, height: 12 });
       pdf.addPage();
     });
-    expect(await textOfFile('form.pdf', form)).toEqual({ text: expect.stringMatching(/^Monthly rent: \$975\n/), pagesWithoutText: [2] });
+    expect(await textOfFile('form.pdf', form)).toEqual({
+      text: expect.stringMatching(/^Monthly rent: \$975\n/),
+      pagesWithoutText: [2],
+    });
   });
 
   it('takes exactly 60,000 characters whole', async () => {

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { MAX_RAW_CHARACTERS } from '@/domain/copilot/input';
 import { AppError, type ErrorCode } from '@/domain/errors/AppError';
@@ -13,7 +14,7 @@ export async function unpack(format: 'pdf' | 'docx', bytes: Uint8Array): Promise
   // The thread's own limit covers its heap but not its buffers, which only the process's size shows.
   const memoryCeiling = process.memoryUsage.rss() + MEMORY_LIMIT_MB * 1024 * 1024;
   const deadline = performance.now() + TIME_LIMIT_MS;
-  const worker = new Worker(new URL('./unpack.worker.mjs', import.meta.url), {
+  const worker = new Worker(path.join(import.meta.dirname, 'unpack.worker.mjs'), {
     workerData: { format, bytes, maxCharacters: MAX_RAW_CHARACTERS },
     resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
     execArgv: [],

@@ -7,5 +7,8 @@ import type { Transaction } from '../core/transaction';
 export async function completeLessor(tx: Transaction, lessorId: string, answers: Answers) {
   const { name, noticeAddress, phone } = await tx.require(lessors, lessorId);
   if (name !== lessorName(answers) || (noticeAddress && phone)) return;
-  tx.update(lessors, lessorId, { noticeAddress: noticeAddress || lessorAddress(answers), phone: phone || lessorPhone(answers) });
+  tx.update(lessors, lessorId, {
+    noticeAddress: noticeAddress || lessorAddress(answers),
+    phone: phone || lessorPhone(answers),
+  });
 }

@@ -74,8 +74,12 @@ export const draftLeaseHandler = handle(draftLease, async (input, context) => {
 
   const save = (aiClauses: Drafting['aiClauses']) =>
     store.transact(async (tx) => {
-      const [saved] = await Promise.all([tx.get(leases, leaseId), tx.require(units, unitId), completeLessor(tx, property.lessorId, answers)]);
- if (saved) return { leaseId };
+      const [saved] = await Promise.all([
+        tx.get(leases, leaseId),
+        tx.require(units, unitId),
+        completeLessor(tx, property.lessorId, answers),
+      ]);
+      if (saved) return { leaseId };
       const lease = newLease({
         id: leaseId,
         property,

@@ -12,7 +12,10 @@ const WORDS = {
       'If you subscribe to Pro, cancel it in your app store: closing the account does not.',
     ],
   },
-  done: { subject: 'Your Leasemoor data has been deleted', paragraphs: ['We have deleted your data, as you asked.', WHAT_STAYS] },
+  done: {
+    subject: 'Your Leasemoor data has been deleted',
+    paragraphs: ['We have deleted your data, as you asked.', WHAT_STAYS],
+  },
 };
 
 export const deletionMail = defineMail<{ to: Letter['to']; stage: keyof typeof WORDS }>({

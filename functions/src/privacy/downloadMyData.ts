@@ -27,5 +27,8 @@ export const downloadMyData = handle(operations.downloadMyData, async ({ part },
   if (!reached) throw new AppError('download_outdated');
 
   const name = `Leasemoor data ${context.now.slice(0, 10)}${part || next ? ` part ${number}` : ''}.zip`;
-  return { file: { name, mimeType: 'application/zip', base64: Buffer.from(zipSync(archive)).toString('base64') }, next };
+  return {
+    file: { name, mimeType: 'application/zip', base64: Buffer.from(zipSync(archive)).toString('base64') },
+    next,
+  };
 });

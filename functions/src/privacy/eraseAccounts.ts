@@ -33,4 +33,6 @@ async function eraseAccount(context: Context, deletion: Deletion) {
 }
 
 export const eraseAccounts: Task = (context) =>
-  forEachMatching(context.store, deletionsByDueTime({}, { to: context.now }), (deletion) => eraseAccount(context, deletion));
+  forEachMatching(context.store, deletionsByDueTime({}, { to: context.now }), (deletion) =>
+    eraseAccount(context, deletion),
+  );

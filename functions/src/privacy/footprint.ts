@@ -29,7 +29,10 @@ export async function footprintOf(store: Reader, { id: uid, requestedAt }: Delet
   const searches = [...new Set(names.flatMap((name) => searchTermOf(name) ?? []))];
   const candidates = await Promise.all([
     store.list(leasesHeldBy({ memberIds: uid })),
-    store.getMany(leases, signing.map(({ leaseId }) => leaseId)),
+    store.getMany(
+      leases,
+      signing.map(({ leaseId }) => leaseId),
+    ),
     ...entries.map(({ id, managerId }) => store.list(leasesOfTenant({ managerId, tenantIds: id }))),
     ...searches.map((searchTerms) => store.list(leasesNaming({ searchTerms }))),
   ]);
@@ -54,7 +57,10 @@ export async function footprintOf(store: Reader, { id: uid, requestedAt }: Delet
     applications: applied.filter(isEarlier),
     partiesOn,
     leases: distinct(candidates.flat()).filter(
-      (lease) => lease.managerId !== uid && isEarlier(lease) && (lease.memberIds.includes(uid) || partiesOn(lease).length > 0),
+      (lease) =>
+        lease.managerId !== uid &&
+        isEarlier(lease) &&
+        (lease.memberIds.includes(uid) || partiesOn(lease).length > 0),
     ),
   };
 }

@@ -18,7 +18,9 @@ async function stopManaging(tx: Transaction, lease: Lease, now: string) {
     latestVersionId: lease.signedVersionId,
   });
   const book = stopBilling(await openBook(tx, lease, now));
-  const entries = book.entries.map((entry) => (entry.kind === 'payment' && entry.photoKey ? { ...entry, photoKey: null } : entry));
+  const entries = book.entries.map((entry) =>
+    entry.kind === 'payment' && entry.photoKey ? { ...entry, photoKey: null } : entry,
+  );
   if (saveBook(tx, { ...book, entries }).status === 'ended') return;
   await notifyTenants(tx, lease, {
     topic: 'payments',
@@ -34,11 +36,17 @@ async function leaveLease(context: Context, leaseId: string, { requestedAt }: De
   const lease = await store.require(leases, leaseId);
   if (!wasSignedHere(lease) && lease.memberIds.length === 0) return eraseLease(context, leaseId);
 
-  await eraseMatching(context, having(leaseVersions, 'leaseId', leaseId), ({ id }) => id !== lease.signedVersionId);
+  await eraseMatching(
+    context,
+    having(leaseVersions, 'leaseId', leaseId),
+    ({ id }) => id !== lease.signedVersionId,
+  );
   await eraseMedia(context, (await store.require(ledgers, leaseId)).entries);
   await store.transact(async (tx) => stopManaging(tx, await tx.require(leases, leaseId), requestedAt));
 }
 
 /** A lease that was signed here, or that a tenant can open, stays for them with its billing stopped. The rest go. */
 export const leaveAsManager = (context: Context, deletion: Deletion) =>
-  forEachMatching(context.store, having(leases, 'managerId', deletion.id), ({ id }) => leaveLease(context, id, deletion));
+  forEachMatching(context.store, having(leases, 'managerId', deletion.id), ({ id }) =>
+    leaveLease(context, id, deletion),
+  );

@@ -29,11 +29,15 @@ async function eraseNoticesAbout(context: Context, uid: string, person: Person, 
   const requests = await context.store.list(having(maintenanceRequests, 'requesterId', uid));
   const traces = [person.email, ...footprint.names, ...requests.map(({ id }) => `/maintenance/${id}`)];
   const readers = new Set([
-    ...[...footprint.entries, ...footprint.applications, ...footprint.leases].map(({ managerId }) => managerId),
+    ...[...footprint.entries, ...footprint.applications, ...footprint.leases].map(
+      ({ managerId }) => managerId,
+    ),
     ...footprint.leases.flatMap(({ memberIds }) => memberIds),
   ]);
   for (const userId of readers) {
-    await eraseMatching(context, having(notifications, 'userId', userId), (notice) => mentions(notice, traces));
+    await eraseMatching(context, having(notifications, 'userId', userId), (notice) =>
+      mentions(notice, traces),
+    );
   }
 }
 
@@ -65,9 +69,16 @@ async function maskContactDetails({ store }: Context, lease: Lease, contacts: Pe
   );
 }
 
-async function leaveLease(context: Context, uid: string, person: Person, lease: Lease, { partiesOn }: Footprint) {
+async function leaveLease(
+  context: Context,
+  uid: string,
+  person: Person,
+  lease: Lease,
+  { partiesOn }: Footprint,
+) {
   const { store } = context;
-  const hasOtherReaders = lease.memberIds.some((id) => id !== uid) || (await store.get(users, lease.managerId));
+  const hasOtherReaders =
+    lease.memberIds.some((id) => id !== uid) || (await store.get(users, lease.managerId));
   if (!hasOtherReaders && lease.signedElsewhere) return eraseLease(context, lease.id);
 
   await eraseUnfinishedSignings(context, lease.id, person.email);
@@ -76,7 +87,9 @@ async function leaveLease(context: Context, uid: string, person: Person, lease: 
     const current = await tx.require(leases, lease.id);
     const theirs = partiesOn(current);
     tx.update(leases, lease.id, {
-      parties: current.parties.map((party) => (theirs.includes(party) ? { ...party, email: '', phone: '' } : party)),
+      parties: current.parties.map((party) =>
+        theirs.includes(party) ? { ...party, email: '', phone: '' } : party,
+      ),
       memberIds: current.memberIds.filter((id) => id !== uid),
     });
     await refreshThread(tx, lease.id);
@@ -94,7 +107,9 @@ export async function leaveAsParty(context: Context, deletion: Deletion) {
   for (const lease of footprint.leases) await leaveLease(context, uid, person, lease, footprint);
   for (const { id } of footprint.applications) {
     await deleteMatching(store, having(applicationTokens, 'applicationId', id));
-    await store.transact((tx) => [applicationDrafts, applications].forEach((collection) => tx.delete(collection, id)));
+    await store.transact((tx) =>
+      [applicationDrafts, applications].forEach((collection) => tx.delete(collection, id)),
+    );
   }
   for (const entry of footprint.entries) {
     await store.transact(async (tx) => {

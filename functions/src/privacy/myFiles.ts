@@ -1,10 +1,22 @@
 import { users, type User } from '@/domain/account/records';
-import { applicationDrafts, applicationLinks, applications, screeningRecords } from '@/domain/applications/records';
+import {
+  applicationDrafts,
+  applicationLinks,
+  applications,
+  screeningRecords,
+} from '@/domain/applications/records';
 import { calcResults } from '@/domain/calculators/records';
 import { reviews, reviewTexts } from '@/domain/copilot/records';
 import type { Collection, Identified } from '@/domain/data/collection';
 import type { Query } from '@/domain/data/query';
-import { draftings, leases, leaseVersions, officialTexts, reminders, type Lease } from '@/domain/leases/records';
+import {
+  draftings,
+  leases,
+  leaseVersions,
+  officialTexts,
+  reminders,
+  type Lease,
+} from '@/domain/leases/records';
 import { maintenanceRequests } from '@/domain/maintenance/records';
 import { messages } from '@/domain/messages/records';
 import { notifications } from '@/domain/notifications/records';
@@ -50,9 +62,24 @@ const MANAGED: Collection<Identified & { managerId: string }>[] = [
   maintenanceRequests,
   messages,
 ];
-const OWNED: Collection<Identified & { ownerId: string }>[] = [plans, properties, units, templates, expenses, calcResults];
-const SHARED_ON_A_LEASE: Collection<Identified & { leaseId: string }>[] = [ledgers, maintenanceRequests, messages];
-const BY_ADDRESS: Collection<Identified & { email: string }>[] = [signers, applicationDrafts, screeningRecords];
+const OWNED: Collection<Identified & { ownerId: string }>[] = [
+  plans,
+  properties,
+  units,
+  templates,
+  expenses,
+  calcResults,
+];
+const SHARED_ON_A_LEASE: Collection<Identified & { leaseId: string }>[] = [
+  ledgers,
+  maintenanceRequests,
+  messages,
+];
+const BY_ADDRESS: Collection<Identified & { email: string }>[] = [
+  signers,
+  applicationDrafts,
+  screeningRecords,
+];
 
 const READ_ME = `Your Leasemoor data
 
@@ -65,7 +92,10 @@ pictures/        Photos and signatures, under the names that the records give th
 Records are JSON. Money is in the currency's smallest unit, so 120000 USD is $1,200.00. Times are in UTC.
 `;
 
-const textFile = (path: string, text: () => string): File => ({ path, read: () => Promise.resolve(Buffer.from(text())) });
+const textFile = (path: string, text: () => string): File => ({
+  path,
+  read: () => Promise.resolve(Buffer.from(text())),
+});
 
 async function* recordFiles<Row extends Identified>(
   { store, services: { media } }: Context,
@@ -77,17 +107,21 @@ async function* recordFiles<Row extends Identified>(
   for await (const page of store.pages(query, 100)) {
     const name = `${query.collection.name}${++pages > 1 ? `-${pages}` : ''}`;
     yield textFile(`${folder}/${name}.json`, () => JSON.stringify(page.map(shown), null, 2));
-    if (media) yield* page.flatMap(mediaKeysIn).map((key) => ({ path: `pictures/${key}`, read: () => media.get(key) }));
+    if (media)
+      yield* page
+        .flatMap(mediaKeysIn)
+        .map((key) => ({ path: `pictures/${key}`, read: () => media.get(key) }));
   }
 }
 
 const signedCopies = (context: Context, some: Lease[]) =>
-  some.filter(wasSignedHere).map(
-    ({ id, title, signatureRequestId }): File => ({
-      path: `signed-leases/${title.replace(/[^\p{L}\p{N}]+/gu, ' ').slice(0, 60)} ${id}.pdf`,
-      read: async () => (signatureRequestId ? Buffer.from((await signedPdf(context, signatureRequestId)).base64, 'base64') : null),
-    }),
-  );
+  some.filter(wasSignedHere).map(({ id, title, signatureRequestId }): File => ({
+    path: `signed-leases/${title.replace(/[^\p{L}\p{N}]+/gu, ' ').slice(0, 60)} ${id}.pdf`,
+    read: async () =>
+      signatureRequestId
+        ? Buffer.from((await signedPdf(context, signatureRequestId)).base64, 'base64')
+        : null,
+  }));
 
 /** Everything that a person may read about themselves, always in the same order. Nothing is loaded until read. */
 export async function* myFiles(context: Context, { id: uid, email }: User): AsyncGenerator<File> {
@@ -103,17 +137,25 @@ export async function* myFiles(context: Context, { id: uid, email }: User): Asyn
   ];
   for (const query of aboutThem) yield* recordFiles<Identified>(context, 'about-you', query);
   // Screening results are for the manager alone; the agency gives the applicant the report itself.
-  yield* recordFiles(context, 'about-you', having(applications, 'email', email), ({ offer, form, submittedAt }) => ({ offer, form, submittedAt }));
+  yield* recordFiles(
+    context,
+    'about-you',
+    having(applications, 'email', email),
+    ({ offer, form, submittedAt }) => ({ offer, form, submittedAt }),
+  );
 
   for (const lease of await store.list(leasesHeldBy({ memberIds: uid }))) {
     const folder = `rented/${lease.id}`;
     yield* recordFiles(context, folder, having(leases, 'id', lease.id));
-    if (lease.signedVersionId) yield* recordFiles(context, folder, having(leaseVersions, 'id', lease.signedVersionId));
-    for (const collection of SHARED_ON_A_LEASE) yield* recordFiles(context, folder, having(collection, 'leaseId', lease.id));
+    if (lease.signedVersionId)
+      yield* recordFiles(context, folder, having(leaseVersions, 'id', lease.signedVersionId));
+    for (const collection of SHARED_ON_A_LEASE)
+      yield* recordFiles(context, folder, having(collection, 'leaseId', lease.id));
     if (lease.managerId !== uid) yield* signedCopies(context, [lease]);
   }
 
   for (const collection of OWNED) yield* recordFiles(context, 'managed', having(collection, 'ownerId', uid));
-  for (const collection of MANAGED) yield* recordFiles(context, 'managed', having(collection, 'managerId', uid));
+  for (const collection of MANAGED)
+    yield* recordFiles(context, 'managed', having(collection, 'managerId', uid));
   for await (const page of store.pages(having(leases, 'managerId', uid))) yield* signedCopies(context, page);
 }

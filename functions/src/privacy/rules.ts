@@ -40,7 +40,10 @@ interface Rule {
 const NOBODY = 'deleted';
 
 /** Every record whose field names the account is deleted, with its pictures. */
-const deletedBy = <Row extends Identified>(collection: Collection<Row>, ...fields: (keyof Row & string)[]): Rule => ({
+const deletedBy = <Row extends Identified>(
+  collection: Collection<Row>,
+  ...fields: (keyof Row & string)[]
+): Rule => ({
   name: collection.name,
   covers: [collection],
   async erase(context, { id }) {
@@ -77,7 +80,9 @@ const storePurchases: Rule = {
   erase: ({ store }, deletion) =>
     forEachMatching(store, having(purchases, 'ownerId', deletion.id), ({ id, expiresAt }) =>
       store.transact((tx) =>
-        expiresAt ? tx.delete(purchases, id) : tx.update(purchases, id, { ownerId: NOBODY, receipt: '', checkAt: null }),
+        expiresAt
+          ? tx.delete(purchases, id)
+          : tx.update(purchases, id, { ownerId: NOBODY, receipt: '', checkAt: null }),
       ),
     ),
 };
@@ -86,7 +91,8 @@ const unsentMail: Rule = {
   name: outgoing.name,
   covers: [outgoing],
   async erase(context, { person }) {
-    if (person) await eraseMatching(context, outgoingByNextAttempt({}), (item) => mentions(item, [person.email]));
+    if (person)
+      await eraseMatching(context, outgoingByNextAttempt({}), (item) => mentions(item, [person.email]));
   },
 };
 
@@ -136,7 +142,6 @@ export const UNTOUCHED: [Collection, string][] = [
   [pdfChunks, 'A signed PDF belongs to every party.'],
   [applying.screeningRecords, 'The FCRA’s five years for claims outlast a deletion.'],
   [paying.retiredMethods, 'It is the queue that removes saved methods at the payment service.'],
-  [paying.payoutLinks, 'They are hashes, and dead without their account.'],
   [pushTickets, 'They name nobody and last an hour.'],
   [attemptCounts, 'They name nobody and last an hour.'],
   [deletions, 'Each removes itself when it is finished.'],

@@ -8,14 +8,19 @@ import { scopeOf } from './scope';
 /** A page ends with the property that takes it past this many units. */
 const UNITS_A_PAGE = 25;
 
-export const listRentRoll = handle(operations.listRentRoll, async ({ afterPropertyId, ...filter }, context) => {
-  const { store, uid } = context;
-  const scope = await scopeOf(filter, context);
-  const after = afterPropertyId ? await store.owned(properties, afterPropertyId, uid) : undefined;
-  const next = await store.list(scope.propertiesQuery, { limit: MOST_NAMED_PROPERTIES, after });
-  const page = next.filter((_, at) => sumOf(next.slice(0, at), ({ unitCount }) => unitCount) < UNITS_A_PAGE);
-  return {
-    table: await loadRentRoll(scope, page),
-    lastPropertyId: page.length < next.length ? (page.at(-1)?.id ?? null) : null,
-  };
-});
+export const listRentRoll = handle(
+  operations.listRentRoll,
+  async ({ afterPropertyId, ...filter }, context) => {
+    const { store, uid } = context;
+    const scope = await scopeOf(filter, context);
+    const after = afterPropertyId ? await store.owned(properties, afterPropertyId, uid) : undefined;
+    const next = await store.list(scope.propertiesQuery, { limit: MOST_NAMED_PROPERTIES, after });
+    const page = next.filter(
+      (_, at) => sumOf(next.slice(0, at), ({ unitCount }) => unitCount) < UNITS_A_PAGE,
+    );
+    return {
+      table: await loadRentRoll(scope, page),
+      lastPropertyId: page.length < next.length ? (page.at(-1)?.id ?? null) : null,
+    };
+  },
+);

@@ -1,6 +1,12 @@
 import type { Property } from '@/domain/properties/records';
 import { ABOVE_ZERO } from '@/domain/rent/queries';
-import { leasesByLastDay, leasesHoldingDeposits, leasesInArrears, leasesOfProperties, unitsOfProperties } from '@/domain/reports/queries';
+import {
+  leasesByLastDay,
+  leasesHoldingDeposits,
+  leasesInArrears,
+  leasesOfProperties,
+  unitsOfProperties,
+} from '@/domain/reports/queries';
 import { rentRollTable } from '@/domain/reports/rentRoll';
 import type { Scope } from './scope';
 

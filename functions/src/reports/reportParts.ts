@@ -1,14 +1,25 @@
 import { cellText, isNumeric, type Cell, type Column, type Report } from '@/domain/reports/report';
 import type { PdfPart } from '../pdf/sheet';
 
-const WEIGHTS: Record<Column['type'], number> = { text: 2, money: 1.15, date: 1.15, month: 1, count: 0.8, status: 1 };
+const WEIGHTS: Record<Column['type'], number> = {
+  text: 2,
+  money: 1.15,
+  date: 1.15,
+  month: 1,
+  count: 0.8,
+  status: 1,
+};
 
 export function reportParts({ figures, tables, note }: Report, currency: string, locale: string): PdfPart[] {
   return [
-    { kind: 'figures', values: figures.map((figure) => [figure.title, cellText(figure.value, figure, currency, locale)]) },
+    {
+      kind: 'figures',
+      values: figures.map((figure) => [figure.title, cellText(figure.value, figure, currency, locale)]),
+    },
     { kind: 'note', text: note },
     ...tables.flatMap(({ title, columns, rows, total }): PdfPart[] => {
-      const written = (row: Cell[]) => columns.map((column, at) => cellText(row[at], column, currency, locale));
+      const written = (row: Cell[]) =>
+        columns.map((column, at) => cellText(row[at], column, currency, locale));
       return [
         { kind: 'heading', text: title },
         {

@@ -9,7 +9,13 @@ export async function scopeOf(filter: ReportFilter, { store, uid, now }: CallCon
     filter.propertyId ? store.owned(properties, filter.propertyId, uid) : null,
     filter.lessorId ? store.owned(lessors, filter.lessorId, uid) : null,
   ]);
-  const where = { managerId: uid, ownerId: uid, currency: filter.currency, propertyId: property?.id, lessorId: lessor?.id };
+  const where = {
+    managerId: uid,
+    ownerId: uid,
+    currency: filter.currency,
+    propertyId: property?.id,
+    lessorId: lessor?.id,
+  };
   return {
     store,
     now,

@@ -41,10 +41,11 @@ export const copyMail = defineMail<{ requestId: string; to: Contact }>({
   async report({ requestId, to }, outcome, { store, now }) {
     if (outcome === 'delayed') return;
     const type = outcome === 'delivered' ? 'copy_mailed' : 'not_delivered';
-    const record = () => store.transact(async (tx) => {
-      const request = await tx.require(signatureRequests, requestId);
-      saveStep(tx, { request, signers: [], happenings: [{ type, at: now, ...to }] });
-    });
+    const record = () =>
+      store.transact(async (tx) => {
+        const request = await tx.require(signatureRequests, requestId);
+        saveStep(tx, { request, signers: [], happenings: [{ type, at: now, ...to }] });
+      });
     const recording = (recordings.get(store) ?? Promise.resolve()).then(record, record);
     recordings.set(store, recording);
     await recording;
