@@ -5,8 +5,12 @@ import { isEditable, isRenewable } from '@/domain/leases/status';
 import { tenantNames } from '@/domain/leases/tenantNames';
 import { useRecord } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
+import { LeaseReviews } from '../../copilot/LeaseReviews';
+import { LedgerPanel } from '../../rent/LedgerPanel';
 import { SigningPanel } from '../../signing/panel/SigningPanel';
 import { useSaveTemplate } from '../../templates/useSaveTemplate';
+import { TenancyPanel } from '../../tenancy/TenancyPanel';
+import { LeaseTenants } from '../../tenants/LeaseTenants';
 import { BeforeYouSend } from '../checklist/BeforeYouSend';
 import { LeaseReminders } from '../Reminders';
 import { useLeaseText } from '../useLeaseText';
@@ -43,11 +47,15 @@ function LeaseDetail({ lease, onRefresh }: { lease: Lease; onRefresh: () => unkn
       <LeaseFigures lease={lease} />
       {isEditable(lease) && <SigningPanel lease={lease} />}
       {hasUnsent && <BeforeYouSend lease={lease} />}
-      {lease.signedAt && <LeaseReminders leaseId={lease.id} />}
+      {lease.signedAt ? <LeaseReminders leaseId={lease.id} /> : null}
+      <LedgerPanel lease={lease} />
       <LeaseLinks lease={lease} />
+      <TenancyPanel lease={lease} />
+      <LeaseTenants lease={lease} />
       <Parties lease={lease} />
       {!isEditable(lease) && <SigningPanel lease={lease} />}
       {!lease.signedElsewhere && <VersionHistory lease={lease} />}
+      {lease.latestVersionId ? <LeaseReviews lease={lease} /> : null}
       {templateSheet}
     </Screen>
   );
