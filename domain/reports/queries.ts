@@ -20,6 +20,11 @@ export const propertiesInScope = defineQuery(properties, {
   sum: ['unitCount'],
 });
 
+export const propertiesByCurrency = defineQuery(properties, {
+  where: { ownerId: '==' },
+  orderBy: ['currency', 'asc'],
+});
+
 export const rentUnderLease = defineQuery(leases, {
   where: { managerId: '==', currency: '==', status: '==', propertyId: '==?', lessorId: '==?' },
   sum: ['billing.monthlyRent'],

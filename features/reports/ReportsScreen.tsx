@@ -18,11 +18,11 @@ import { todayIn } from '@/domain/values/dates';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 import { now } from '@/lib/services';
-import { useCurrencies } from '../rent/useCurrencies';
 import { ExportSheet } from './ExportSheet';
 import { PeriodPicker, rangeOf, type Period } from './PeriodPicker';
 import { ReportView } from './ReportView';
 import { ScopePicker, type Scope } from './ScopePicker';
+import { useReportCurrencies } from './useReportCurrencies';
 
 const KINDS = [
   { value: 'income', label: 'Income' },
@@ -46,7 +46,7 @@ export function ReportsScreen() {
   const [chosenCurrency, setCurrency] = useState<string>();
   const [exporting, setExporting] = useState(false);
 
-  const currencies = useCurrencies();
+  const currencies = useReportCurrencies();
   const property = useRecord(properties, scope.propertyId).data;
   const lessor = useRecord(lessors, scope.lessorId).data;
   const currency = chosenCurrency ?? property?.currency ?? currencies.data?.[0];
