@@ -26,6 +26,8 @@ const arrangementSchema = v.object({
     v.object({ from: dateSchema, amount: amountSchema, madeOn: dateSchema, reason: v.string() }),
   ),
   onlinePayments: v.picklist(ONLINE_PAYMENT_MODES),
+  /** Set when the manager deletes their account. From then on no rent, fee or reminder is generated. */
+  stoppedOn: v.nullable(dateSchema),
   postedThrough: dateSchema,
   remindedThrough: dateSchema,
 });

@@ -1,6 +1,6 @@
 import { AppError } from '../errors/AppError';
 import type { Lease } from '../leases/records';
-import { earlier, type CalendarDate } from '../values/dates';
+import type { CalendarDate } from '../values/dates';
 import type { Arrangement } from './billing';
 import { adjustmentsOf } from './cancellations';
 import { newAdjustment, type AdjustmentEntry, type Entry } from './entries';
@@ -40,11 +40,14 @@ export const rearrange = (book: Book, changes: Partial<Arrangement>): Book => ({
   arrangement: { ...book.arrangement, ...changes },
 });
 
-/** Sets `lastDay` to today at the latest, so no further rent is posted, and disables online payment. */
+/**
+ * Disables rent, late fees, reminders, the renewal transfer and online payment. Idempotent.
+ * `lastDay` is kept: shortening it would credit unused days and end a tenancy that is still in force.
+ */
 export const stopBilling = (book: Book) =>
   rearrange(book, {
-    lastDay: earlier(book.today, book.arrangement.lastDay ?? book.today),
-    continues: false,
+    stoppedOn: book.arrangement.stoppedOn ?? book.today,
+    takesOverFrom: null,
     onlinePayments: 'off',
   });
 

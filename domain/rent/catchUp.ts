@@ -6,9 +6,11 @@ import { postLateFees } from './postLateFees';
 import { postRent } from './postRent';
 import type { Ledger } from './records';
 
-/** Adds whatever the terms and the calendar call for by the book's day. Doing so twice adds nothing. */
-export const catchUp = (book: Book): Book =>
-  rearrange(postLateFees(postRent(book)), { postedThrough: book.today });
+/** Posts the rent and late fees due by `book.today`, unless billing has stopped. Idempotent. */
+export function catchUp(book: Book): Book {
+  const posted = book.arrangement.stoppedOn ? book : postLateFees(postRent(book));
+  return rearrange(posted, { postedThrough: book.today });
+}
 
 /** A stored ledger as it stands on `date`, so that no change depends on when the job last ran. */
 export function bookOn(

@@ -7,7 +7,12 @@ import { newAdjustment, newCharge } from './entries';
 import { lastDayOf } from './lastDay';
 import type { Opening } from './operations';
 
-function emptyBook(lease: Lease, today: CalendarDate, billFrom: CalendarDate, continues: boolean): Book {
+function createEmptyBook(
+  lease: Lease,
+  today: CalendarDate,
+  billFrom: CalendarDate,
+  continues: boolean,
+): Book {
   return {
     lease,
     today,
@@ -25,6 +30,7 @@ function emptyBook(lease: Lease, today: CalendarDate, billFrom: CalendarDate, co
       depositSettledOn: null,
       rentChanges: [],
       onlinePayments: 'any',
+      stoppedOn: null,
       postedThrough: today,
       remindedThrough: today,
     },
@@ -41,7 +47,7 @@ interface Signing {
 export function openSignedLedger(lease: Lease, today: CalendarDate, signing: Signing): Book {
   const continues = signing.continuesByLaw || lastDayOf(lease) === null;
   const dates = { date: today, dueDate: later(lease.startDate, today) };
-  return append(catchUp(emptyBook(lease, today, lease.startDate, continues)), [
+  return append(catchUp(createEmptyBook(lease, today, lease.startDate, continues)), [
     newCharge({
       id: entryId(lease, 'deposit'),
       type: 'deposit',
@@ -61,7 +67,7 @@ export function openExistingLedger(lease: Lease, today: CalendarDate, opening: O
   const id = entryId(lease, 'opening');
   const date = addDays(earlier(billFrom, today), -1);
   return catchUp(
-    append(emptyBook(lease, today, billFrom, lastDayOf(lease) === null), [
+    append(createEmptyBook(lease, today, billFrom, lastDayOf(lease) === null), [
       openingBalance > 0
         ? newCharge({ id, type: 'rent', label: 'Opening balance', amount: openingBalance, date })
         : newAdjustment({ id, type: 'credit', reason: 'Opening balance', amount: -openingBalance, date }),

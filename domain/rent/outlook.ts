@@ -6,12 +6,15 @@ import { chargesFor } from './postRent';
 
 export type Outlook = Pick<Billing, 'next' | 'endsOn'>;
 
-function nextRent(book: Book): Outlook['next'] {
+function getNextRent(book: Book): Outlook['next'] {
   const { lease, arrangement, today } = book;
-  const posted = new Set(book.entries.map((entry) => entry.kind === 'charge' && entry.period?.from));
+  if (arrangement.stoppedOn) return null;
+  const postedPeriodStarts = new Set(
+    book.entries.map((entry) => entry.kind === 'charge' && entry.period?.from),
+  );
   for (const period of periodsOf(lease, arrangement.lastDay)) {
     const { dueDate } = period;
-    if (dueDate <= today || dueDate < arrangement.billFrom || posted.has(period.from)) continue;
+    if (dueDate <= today || dueDate < arrangement.billFrom || postedPeriodStarts.has(period.from)) continue;
     const charges = chargesFor(book, ratesOf(lease, arrangement), period);
     return { dueDate, amount: sumOf(charges, (charge) => charge.amount) };
   }
@@ -22,5 +25,5 @@ function nextRent(book: Book): Outlook['next'] {
 export function outlookOf(book: Book): Outlook {
   const end = book.arrangement.lastDay ?? book.lease.endDate;
   const isAhead = end !== null && end >= book.today && !book.lease.renewedByLeaseId;
-  return { next: nextRent(book), endsOn: isAhead ? end : null };
+  return { next: getNextRent(book), endsOn: isAhead ? end : null };
 }

@@ -31,8 +31,9 @@ const MOST_PRESSING_FIRST = ['late_fee', 'overdue', 'due'] as const;
 export const morningOf = (timeZone: string, date: CalendarDate): Instant =>
   addMs(startOfDayIn(timeZone, date), MORNING_MS);
 
-/** The reminders still to be sent if nothing changes. */
-export function plannedReminders(book: Book, { open, balance }: Standing, outlook: Outlook): Reminder[] {
+/** Returns the reminders scheduled after `remindedThrough`, assuming no further entries. */
+export function planReminders(book: Book, { open, balance }: Standing, outlook: Outlook): Reminder[] {
+  if (book.arrangement.stoppedOn) return [];
   const { next, endsOn } = outlook;
   const owed = open.map(({ dueDate, unpaid }) => ({ dueDate, amount: unpaid }));
   if (next) owed.push({ dueDate: next.dueDate, amount: next.amount + Math.min(balance, 0) });
@@ -54,7 +55,7 @@ export function plannedReminders(book: Book, { open, balance }: Standing, outloo
 /** Takes the reminders whose morning has come. After an outage a tenant gets one, not a backlog. */
 export function takeReminders(book: Book, now: Instant): { book: Book; reminders: Reminder[] } {
   const through = todayIn(book.lease.timeZone, addMs(now, -MORNING_MS));
-  const ready = plannedReminders(book, standingOf(book.entries), outlookOf(book)).filter(
+  const ready = planReminders(book, standingOf(book.entries), outlookOf(book)).filter(
     (reminder) => reminder.sendOn <= through,
   );
   const ofKind = (kind: Reminder['kind']) => ready.filter((reminder) => reminder.kind === kind);

@@ -7,7 +7,7 @@ import { ratesOf, type Book } from './book';
 import { firstLateDay } from './lateFee';
 import { outlookOf, type Outlook } from './outlook';
 import { isScheduledRent } from './postLateFees';
-import { morningOf, plannedReminders } from './reminders';
+import { morningOf, planReminders } from './reminders';
 import { rentOn } from './schedule';
 import type { Standing } from './standing';
 
@@ -55,7 +55,7 @@ function nextAttention(book: Book, standing: Standing, outlook: Outlook): Instan
       ]),
     ].filter((day) => day && day > today),
   );
-  const reminderDay = first(plannedReminders(book, standing, outlook).map((reminder) => reminder.sendOn));
+  const reminderDay = first(planReminders(book, standing, outlook).map((reminder) => reminder.sendOn));
   return (
     first([
       changeDay && startOfDayIn(lease.timeZone, changeDay),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Badge, Card, DetailRows, Divider, Row, Stack, Text } from '@/components/ui';
 import type { Lease } from '@/domain/leases/records';
 import { isBilled } from '@/domain/rent/closing';
-import { TenancyNotices } from '@/features/tenancy/TenancyNotices';
+import { BillingNotices } from './BillingNotices';
 import { balanceLook } from './statusLooks';
 import { useLeaseView } from './useLeaseView';
 
@@ -42,7 +42,7 @@ export function BalanceCard({ lease, children }: { lease: Lease; children?: Reac
           ]}
         />
       </Card>
-      <TenancyNotices lease={lease} />
+      <BillingNotices lease={lease} />
     </>
   );
 }

@@ -1,26 +1,27 @@
 import { useState } from 'react';
-import { Banner, Button, ButtonRow, Screen, Section, type MenuItem } from '@/components/ui';
+import { Button, ButtonRow, Screen, Section, type MenuItem } from '@/components/ui';
 import type { BilledLease } from '@/domain/rent/closing';
 import { partyNames } from '@/domain/rent/entryWords';
 import type { BalanceAdjustment } from '@/domain/rent/manualEntries';
 import { QueuedItems } from '@/features/offline/QueuedItems';
 import { AutopayNote } from '@/features/payments/AutopayNote';
 import { PayRentButton } from '@/features/payments/PayRentButton';
-import { TenancyNotices } from '@/features/tenancy/TenancyNotices';
 import { TenancyPanel } from '@/features/tenancy/TenancyPanel';
 import { queryClient } from '@/lib/queryClient';
 import { AdjustmentSheet } from './AdjustmentSheet';
+import { BillingNotices } from './BillingNotices';
 import { ChargeSheet } from './ChargeSheet';
 import { Entries } from './Entries';
 import { LeaseGate } from './LeaseGate';
 import { LedgerFigures } from './LedgerFigures';
 import { recordPaymentOn } from './links';
+import { ProcessingBanner } from './ProcessingBanner';
 import { useLeaseView } from './useLeaseView';
 
 function Ledger({ lease }: { lease: BilledLease }) {
-  const { manages, money } = useLeaseView(lease);
+  const { manages } = useLeaseView(lease);
   const [sheet, setSheet] = useState<'charge' | BalanceAdjustment | null>(null);
-  const { balance, processing } = lease.billing;
+  const { balance } = lease.billing;
   const opens = (which: typeof sheet) => ({ needsConnection: true, onPress: () => setSheet(which) });
   const menu: (MenuItem | false)[] = [
     { label: 'Open the lease', icon: 'document-text-outline', href: `/leases/${lease.id}` },
@@ -44,14 +45,8 @@ function Ledger({ lease }: { lease: BilledLease }) {
         </ButtonRow>
       )}
       {manages ? <AutopayNote lease={lease} /> : <PayRentButton lease={lease} />}
-      <TenancyNotices lease={lease} />
-      {processing > 0 && (
-        <Banner
-          icon="time-outline"
-          title={`${money(processing)} is processing`}
-          message="It already counts toward the balance, and holds off any late fee, unless the bank returns it."
-        />
-      )}
+      <BillingNotices lease={lease} />
+      <ProcessingBanner lease={lease} />
       <QueuedItems kind="payment" leaseId={lease.id} />
       <Section title="History">
         <Entries lease={lease} />

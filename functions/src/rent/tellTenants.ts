@@ -18,18 +18,20 @@ export interface Addressed {
 export const addressees = ({ id: leaseId, managerId, tenantIds }: Lease): Addressed[] =>
   tenantIds.map((tenantId) => ({ managerId, tenantId, leaseId }));
 
-/** Who a tenant's letter goes to, with replies going to the manager. Null for a tenant with no address. */
-export async function envelopeFor({ managerId, tenantId, leaseId }: Addressed, { store, services }: Context) {
+/** Addresses mail to the tenant's account if they have one, else to their contact record. Null without an address. */
+export async function getEnvelope({ managerId, tenantId, leaseId }: Addressed, { store, services }: Context) {
   const [tenant, manager] = await Promise.all([store.get(tenants, tenantId), store.get(users, managerId)]);
-  if (!tenant?.email) return null;
+  const account = tenant?.userId ? await store.get(users, tenant.userId) : null;
+  const recipient = account ?? tenant;
+  if (!recipient?.email) return null;
   const action = { label: 'See your ledger', url: `${services.appUrl}/leases/${leaseId}/ledger` };
-  return { to: tenant, replyTo: manager ?? undefined, action: tenant.userId ? action : undefined };
+  return { to: recipient, replyTo: manager ?? undefined, action: account ? action : undefined };
 }
 
 export const tenantMail = defineMail<Addressed & { letter: TenantLetter }>({
   kind: 'tenantLetter',
   async write({ letter, ...addressed }, context) {
-    const envelope = await envelopeFor(addressed, context);
+    const envelope = await getEnvelope(addressed, context);
     return envelope && { ...envelope, ...letter };
   },
 });

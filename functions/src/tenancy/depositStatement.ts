@@ -11,7 +11,7 @@ import { sumOf } from '@/domain/values/money';
 import type { Reader } from '../core/reader';
 import { defineMail } from '../outgoing/defineMail';
 import { makePdf, pdfName } from '../pdf/makePdf';
-import { envelopeFor, type Addressed } from '../rent/tellTenants';
+import { getEnvelope, type Addressed } from '../rent/tellTenants';
 
 export const STATEMENT_TITLE = 'Deposit statement';
 
@@ -74,7 +74,7 @@ export const statementMail = defineMail<Addressed>({
   kind: 'depositStatement',
   async write(addressed, context) {
     const { store } = context;
-    const envelope = await envelopeFor(addressed, context);
+    const envelope = await getEnvelope(addressed, context);
     if (!envelope) return null;
     const lease = await store.require(leases, addressed.leaseId);
     const ledger = await store.require(ledgers, lease.id);
