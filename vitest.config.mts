@@ -28,7 +28,15 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
-      { resolve, test: { name: 'release', include: ['test/release/**/*.test.ts'], testTimeout: 240_000 } },
+      {
+        resolve,
+        test: {
+          name: 'release',
+          include: ['test/release/**/*.test.ts'],
+          testTimeout: 240_000,
+          hookTimeout: 480_000,
+        },
+      },
     ],
   },
 });

@@ -7,6 +7,7 @@ import { devServices } from '../stack/devServices';
 import { movableClock } from '../stack/movableClock';
 import type { Stack } from '../stack/stack';
 import { askDesk, mailboxOf } from './deskClient';
+import { createHttpCaller } from './httpCaller';
 
 export type Call = <Op extends Operation>(operation: Op, input: InputOf<Op>) => Promise<OutputOf<Op>>;
 
@@ -17,13 +18,13 @@ export interface Actor {
   call: Call;
 }
 
-const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value ?? null));
+const roundTripJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value ?? null));
 
 /**
- * The product's own server, run in this process against a stack's emulators and stand-ins.
- * Sample data, tests and benchmarks all act through it.
+ * Connects sample data, tests and benchmarks to the emulators and stand-ins of `stack`.
+ * Operations run on an in-process backend, or on the functions emulator when `transport` is `http`.
  */
-export function connectWorld(stack: Stack) {
+export function connectWorld(stack: Stack, { transport }: { transport?: 'http' } = {}) {
   process.env.METADATA_SERVER_DETECTION = 'none';
   process.env.FIRESTORE_EMULATOR_HOST = `${stack.host}:${stack.ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${stack.host}:${stack.ports.auth}`;
@@ -32,21 +33,24 @@ export function connectWorld(stack: Stack) {
   const { store, auth, services } = backend.newContext();
   const mailbox = mailboxOf(stack);
 
-  const callAs =
+  const createLocalCaller =
     (uid: string | null): Call =>
     async ({ name }, input) =>
-      overTheWire(
-        await backend.call(name, overTheWire(input), { uid, ip: null, device: 'Leasemoor scenarios' }),
+      roundTripJson(
+        await backend.call(name, roundTripJson(input), { uid, ip: null, device: 'Leasemoor scenarios' }),
       );
 
+  const createCaller = (uid: string | null) =>
+    transport === 'http' ? createHttpCaller(stack, auth, uid) : createLocalCaller(uid);
+
   async function signInMail(email: string) {
-    await callAs(null)(requestSignInLink, { email, requestId: randomUUID() });
+    await createCaller(null)(requestSignInLink, { email, requestId: randomUUID() });
     return mailbox.latest(email, /^Sign in/);
   }
 
   async function actor(email: string): Promise<Actor> {
     const { uid } = await auth.getUserByEmail(email);
-    return { uid, email, call: callAs(uid) };
+    return { uid, email, call: createCaller(uid) };
   }
 
   return {
@@ -57,13 +61,13 @@ export function connectWorld(stack: Stack) {
     services,
     mailbox,
     clock: movableClock(stack),
-    visitor: { call: callAs(null) },
+    visitor: { call: createCaller(null) },
     signInMail,
     /** An account that has signed in before. */
     actor,
     async signIn(email: string) {
       const { token } = await signInMail(email);
-      await callAs(null)(redeemSignInLink, { token, tapped: true, requestId: null });
+      await createCaller(null)(redeemSignInLink, { token, tapped: true, requestId: null });
       return actor(email);
     },
     runJob: backend.runScheduledJob,

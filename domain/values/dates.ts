@@ -119,7 +119,11 @@ const instantFormat = memoize(
 export const formatInstant = (instant: Instant, timeZone: string, locale = 'en-US') =>
   instantFormat(locale, timeZone).format(Date.parse(instant));
 
-export const dateSchema = v.pipe(v.string('Choose a date.'), v.check(isCalendarDate, 'Choose a date.'));
+export const dateSchema = v.pipe(
+  v.string('Choose a date.'),
+  v.length(10, 'Choose a date.'),
+  v.check(isCalendarDate, 'Choose a date.'),
+);
 export const monthSchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 export const instantSchema = v.pipe(v.string(), v.isoTimestamp());
 export const timeZoneSchema = v.pipe(v.string(), v.maxLength(64), v.check(isTimeZone, 'Choose a time zone.'));

@@ -16,8 +16,12 @@ export interface ScreenCase {
   shows: string | RegExp;
 }
 
-const SCREENS = (await loadDefaults<ScreenCase[]>('test/screens', /\.ts$/)).flat();
+export const SCREENS = (await loadDefaults<ScreenCase[]>('test/screens', /\.ts$/)).flat();
 const sessions = new Map();
+
+export async function resolvePath(world: World, { path }: ScreenCase) {
+  return typeof path === 'string' ? path : path(world, await world.actor(LOGINS.manager.email));
+}
 
 /** Declares a test for each case in test/screens/, which opens it and hands it to `inspect`. */
 export function forEachScreen(tag, inspect) {
@@ -30,8 +34,7 @@ export function forEachScreen(tag, inspect) {
         sessions.set(screen.as, await signInPage.context().storageState());
       }
       const page = await newDevice({ storageState: sessions.get(screen.as), reducedMotion: 'reduce' });
-      const manager = await world.actor(LOGINS.manager.email);
-      await page.goto(typeof screen.path === 'string' ? screen.path : await screen.path(world, manager));
+      await page.goto(await resolvePath(world, screen));
       await screen.open?.(page);
       await expect(page.getByText(screen.shows).filter({ visible: true }).first()).toBeVisible();
       await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
