@@ -8,16 +8,28 @@ import { MAX_ROLL_BYTES, readSheet } from '@/domain/imports/sheet';
 import { DATE_ORDERS } from '@/domain/imports/spelledDates';
 import { placeOf } from '@/domain/places/place';
 import { placeCodeSchema } from '@/domain/places/placeCode';
+import { dateSchema } from '@/domain/values/dates';
 
-const USAGE = 'Usage: inspect -- import FILE [--dates month-first|day-first] [--place US-TX]';
-const optionsSchema = v.object({ dates: v.optional(v.picklist(DATE_ORDERS)), place: placeCodeSchema });
+const USAGE =
+  'Usage: inspect -- import FILE [--dates month-first|day-first] [--place US-TX] [--property NAME] [--start YYYY-MM-DD]';
+const optionsSchema = v.object({
+  dates: v.optional(v.picklist(DATE_ORDERS)),
+  place: placeCodeSchema,
+  property: v.optional(v.string()),
+  start: v.optional(dateSchema),
+});
 
 /** The rows of a rent roll as the import screen reads them, with amounts in minor units. */
 export default async function inspectImport(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { dates: { type: 'string' }, place: { type: 'string', default: 'US' } },
+    options: {
+      dates: { type: 'string' },
+      place: { type: 'string', default: 'US' },
+      property: { type: 'string' },
+      start: { type: 'string' },
+    },
   });
   const [file] = positionals;
   if (!file || !v.is(optionsSchema, values)) throw new Error(USAGE);
@@ -30,6 +42,8 @@ export default async function inspectImport(args: string[]) {
     jurisdiction: code,
     timeZone,
     locale,
+    propertyName: values.property,
+    startDate: values.start,
     dateOrder: values.dates ?? null,
   });
   if (rows.length === 0) throw new AppError('roll_empty');
@@ -37,7 +51,7 @@ export default async function inspectImport(args: string[]) {
     throw new Error(`The date ${ambiguousDate} is ambiguous. Add --dates month-first or --dates day-first.`);
   }
 
-  const read = rows.filter(({ problems }) => problems.length === 0).map(({ entry }) => entry);
+  const validEntries = rows.filter(({ problems }) => problems.length === 0).map(({ entry }) => entry);
   const problems = rows.flatMap(({ row, problems }) => problems.map((problem) => ({ row, problem })));
-  return JSON.stringify({ rows: read, problems }, null, 2);
+  return JSON.stringify({ rows: validEntries, problems }, null, 2);
 }

@@ -11,26 +11,23 @@ const COLUMNS = {
   ],
   unit: [
     'Unit',
-    '(unit|apt|apartment|suite|flat|room|space|einheit)(name|label|number|num|no|id)?',
+    '(unit|apt|apartment|suite|flat|room|space|einheit|wohnung)(name|label|number|num|no|id)?',
     '(unit|apt|suite){2}',
   ],
   tenant: [
     'Tenant',
-    `(primary|main|current)?${PERSON}((full)?names?)?|mieter`,
+    `(primary|main|current)?${PERSON}1?((full)?names?)?1?|mieter`,
     `(${PERSON})?firstname`,
     '(full)?names?',
   ],
-  email: ['E-mail', `(${PERSON}|contact|primary)?e?mails?(address(es)?)?`],
+  email: ['E-mail', `(${PERSON}1?|contact|primary)?e?mails?(address(es)?)?1?`],
   rent: [
     'Rent',
+    `(current|actual|base|lease|contract)?(monthly${RENT}|${RENT}((per)?month|mo|pcm))`,
     `(current|actual|base|lease|contract)?${PERIOD}?${RENT}${PERIOD}?`,
     `${PERIOD}(payment|rate|amount)`,
   ],
-  startDate: [
-    'Lease start',
-    '(lease|tenancy|term)?(start|begin|from|commencement)s?(date|on)?|mietbeginn',
-    'moved?in(date)?',
-  ],
+  startDate: ['Lease start', '(lease|tenancy|term)?(start|begin|from|commencement)s?(date|on)?|mietbeginn'],
   endDate: [
     'Lease end',
     '(lease|tenancy|term)?(end|to|until|expiry|expiration|expire|exp)s?(date|on)?|mietende',
@@ -43,6 +40,18 @@ const COLUMNS = {
     'Balance owed',
     '(opening|current|outstanding|tenant)?balance(due|owed|owing)?',
     '(amount)?(pastdue|arrears|owed|owing|outstanding)',
+  ],
+  prepaid: ['Paid ahead', 'prepa(id|yments?)(rent|balance)?'],
+  moveInDate: ['Move-in date', 'moved?in(date)?'],
+  moveOutDate: ['Move-out date', 'moved?out(date)?'],
+  dateRange: ['Lease start and end', 'lease(term|dates|period)'],
+  coTenant: [
+    'Other tenants',
+    `(co|additional|other|second(ary)?)${PERSON}(names?)?|${PERSON}(name)?2(name)?`,
+  ],
+  coTenantEmail: [
+    'Other tenants’ e-mail',
+    `((co|additional|other|second(ary)?)${PERSON}|${PERSON}2)e?mails?|(${PERSON})?e?mail2`,
   ],
   dueDay: ['Due day', '(rent|payment)?(due(day|on)|daydue)(ofmonth)?', '(rent|payment)?duedate'],
   frequency: ['Rent period', '(rent|payment|billing)?frequency', '(rent|billing)(cycle|period)'],
@@ -63,7 +72,7 @@ const COLUMNS = {
 
 export type Field = keyof typeof COLUMNS;
 export const FIELDS = Object.keys(COLUMNS) as Field[];
-export const labelOf = (field: Field) => COLUMNS[field][0];
+export const getFieldLabel = (field: Field) => COLUMNS[field][0];
 
 /** Which column, counted from 0, holds each field. */
 export type ColumnMap = Partial<Record<Field, number>>;
@@ -72,21 +81,38 @@ const PATTERNS = FIELDS.flatMap((field) =>
   COLUMNS[field].slice(1).map((source) => ({ field, pattern: new RegExp(`^(${source})$`) })),
 );
 
-const bare = (heading: string) =>
+const PERSON_HEADING = new RegExp(`^${PERSON}$`);
+
+const normalizeHeading = (heading: string) =>
   heading
     .slice(0, 80)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\(.*?\)|\[.*?\]|[\s_](in )?(usd|eur|gbp|cad|aud|nzd|chf)$|[^a-z0-9]/g, '');
 
+/** Maps each field to at most one column, and each column to at most one field. */
 export function matchColumns(headings: readonly string[]): ColumnMap {
-  const unclaimed = headings.map(bare);
+  // In the column pair "Resident", "Name", the first holds an account number and the second the name.
+  const unmatched = headings
+    .map(normalizeHeading)
+    .map((heading, index, all) => (PERSON_HEADING.test(heading) && all[index + 1] === 'name' ? '' : heading));
   const columns: ColumnMap = {};
   for (const { field, pattern } of PATTERNS) {
-    const column = field in columns ? -1 : unclaimed.findIndex((heading) => pattern.test(heading));
-    if (column < 0) continue;
-    columns[field] = column;
-    unclaimed[column] = '';
+    const columnIndex = field in columns ? -1 : unmatched.findIndex((heading) => pattern.test(heading));
+    if (columnIndex < 0) continue;
+    columns[field] = columnIndex;
+    unmatched[columnIndex] = '';
   }
   return columns;
+}
+
+export const getColumnField = (columns: ColumnMap, columnIndex: number) =>
+  FIELDS.find((field) => columns[field] === columnIndex) ?? null;
+
+/** Maps `field` to `columnIndex`, replacing the previous mapping of both. A null `field` unmaps the column. */
+export function assignColumn(columns: ColumnMap, columnIndex: number, field: Field | null): ColumnMap {
+  const otherColumns = Object.fromEntries(
+    Object.entries(columns).filter(([, index]) => index !== columnIndex),
+  );
+  return field ? { ...otherColumns, [field]: columnIndex } : otherColumns;
 }

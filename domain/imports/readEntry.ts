@@ -4,6 +4,7 @@ import { ASSET_WORDS } from '../assets/words';
 import { termsSchema } from '../leases/terms';
 import { placeOf } from '../places/place';
 import { unitDetailsSchema } from '../properties/records';
+import type { CalendarDate } from '../values/dates';
 import { amountProblem } from '../values/money';
 import { understood, unreadable } from '../values/reading';
 import { readNumber } from '../values/typedNumbers';
@@ -16,8 +17,10 @@ import { readDate, type DateOrder } from './spelledDates';
 import { currencyNamedIn, readMoney } from './spelledMoney';
 import { assetTypeIn, frequencyIn, readFrequency, readPlace, splitRent } from './spelledWords';
 
-/** What holds for a row that does not say otherwise. */
-export interface Assumptions {
+/** The values that apply to a row that omits them. */
+export interface RowDefaults {
+  propertyName?: string;
+  startDate?: CalendarDate | null;
   assetType: AssetType;
   jurisdiction: string;
   timeZone: string;
@@ -26,14 +29,15 @@ export interface Assumptions {
   locale: string;
 }
 
-/** The assumptions, with what the rest of the file says. */
-type Context = Assumptions & { rentHeading: string; currency?: string };
+/** The defaults, plus the values inferred from the whole file. */
+type Context = RowDefaults & { rentHeading: string; currency?: string };
 
-function amountIn(row: RowCells, field: Field, currency: string, locale: string) {
+function readAmountCell(row: RowCells, field: Field, currency: string, locale: string) {
   return row.read(field, (cell) => {
     const reading = readMoney(splitRent(cell).amount, currency, locale);
     if (!reading.ok || (reading.value === 0 && (field !== 'rent' || isVacant(row)))) return reading;
-    const problem = amountProblem(field === 'balance' ? Math.abs(reading.value) : reading.value, currency);
+    const isSigned = field === 'balance' || field === 'prepaid';
+    const problem = amountProblem(isSigned ? Math.abs(reading.value) : reading.value, currency);
     return problem ? unreadable(problem) : reading;
   });
 }
@@ -43,10 +47,13 @@ function readPercent(cell: string, locale: string) {
   return reading.ok && (reading.value < 0 || reading.value > 100) ? unreadable('Enter 0 to 100%.') : reading;
 }
 
-function readLease(row: RowCells, currency: string, { locale, dateOrder, rentHeading }: Context): RollLease {
-  const amount = (field: Field) => amountIn(row, field, currency, locale) ?? 0;
-  const date = (field: Field) => row.read(field, (cell) => readDate(cell, dateOrder));
-  const days = (field: 'dueDay' | 'graceDays') =>
+const OPEN_ENDED = /^(m[t2-]?m|month|periodic|ongoing|rolling|open|at.?will)/i;
+
+function readLease(row: RowCells, currency: string, context: Context): RollLease {
+  const { locale, dateOrder, rentHeading } = context;
+  const readAmount = (field: Field) => readAmountCell(row, field, currency, locale) ?? 0;
+  const readDateCell = (field: Field) => row.read(field, (cell) => readDate(cell, dateOrder));
+  const readDayCount = (field: 'dueDay' | 'graceDays') =>
     row.read(
       field,
       (cell) => readNumber(cell.replace(/(st|nd|rd|th| days?)\b\D*$/i, ''), locale, 0),
@@ -56,48 +63,51 @@ function readLease(row: RowCells, currency: string, { locale, dateOrder, rentHea
   const feeIsPercent = row.text('lateFee').includes('%');
   const lease: RollLease = {
     tenants: readTenants(row),
-    startDate: date('startDate') ?? '',
-    endDate: /^(m[t2-]?m|month|periodic|ongoing|rolling|open)/i.test(row.text('endDate'))
-      ? null
-      : (date('endDate') ?? null),
-    rentAmount: amount('rent'),
+    startDate: readDateCell('startDate') ?? context.startDate ?? '',
+    endDate: OPEN_ENDED.test(row.text('endDate')) ? null : (readDateCell('endDate') ?? null),
+    rentAmount: readAmount('rent'),
     frequency:
       row.read('frequency', readFrequency) ??
       frequencyIn(splitRent(row.text('rent')).period || rentHeading) ??
       'monthly',
-    dueDay: days('dueDay') ?? 1,
-    graceDays: days('graceDays') ?? 0,
+    dueDay: readDayCount('dueDay') ?? 1,
+    graceDays: readDayCount('graceDays') ?? 0,
     lateFeeType: feeIsPercent ? 'percent' : 'flat',
     lateFeeValue: feeIsPercent
       ? (row.read('lateFee', (cell) => readPercent(cell, locale)) ?? 0)
-      : amount('lateFee'),
-    deposit: amount('deposit'),
-    openingBalance: amount('balance'),
+      : readAmount('lateFee'),
+    deposit: readAmount('deposit'),
+    openingBalance: readAmount('balance') - Math.abs(readAmount('prepaid')),
   };
 
   if (!row.text('rent')) row.refuse('rent', 'Enter the rent.');
-  if (!row.text('startDate')) row.refuse('startDate', 'Enter the day the lease began.');
+  if (!row.text('startDate') && !context.startDate) row.refuse('startDate', 'Enter the day the lease began.');
   if (lease.endDate && lease.endDate < lease.startDate)
     row.refuse('endDate', 'This is before the lease starts.');
   if (lease.frequency === 'once' && !lease.endDate)
     row.refuse('endDate', 'Rent paid once needs an end date.');
+  if (row.text('moveOutDate'))
+    row.notes.push(`Moves out ${row.text('moveOutDate')}. Record that on the lease, or rent goes on.`);
   return lease;
 }
 
 /** Reads one row. Its result counts only if `row.problems` stays empty. */
-export function readEntry(row: RowCells, name: string, assumed: Context): RollEntry {
+export function readEntry(row: RowCells, name: string, context: Context): RollEntry {
   const fields = rollPropertySchema.entries;
   const jurisdiction =
-    row.read('place', (cell) => readPlace(cell, assumed.jurisdiction)) ?? assumed.jurisdiction;
+    row.read('place', (cell) => readPlace(cell, context.jurisdiction)) ?? context.jurisdiction;
   const place = placeOf(jurisdiction);
-  const named = (text: string) => currencyNamedIn(text, assumed.currency ?? place.currency);
+  const findCurrency = (text: string) => currencyNamedIn(text, context.currency ?? place.currency);
   const currency =
-    named(row.text('currency')) ?? named(row.text('rent')) ?? assumed.currency ?? place.currency;
-  if (row.text('currency') && !named(row.text('currency')))
+    findCurrency(row.text('currency')) ??
+    findCurrency(row.text('rent')) ??
+    context.currency ??
+    place.currency;
+  if (row.text('currency') && !findCurrency(row.text('currency')))
     row.refuse('currency', 'Use a code, such as USD or EUR.');
 
   const spelledType = assetTypeIn(row.text('assetType'));
-  const assetType = spelledType ?? assumed.assetType;
+  const assetType = spelledType ?? context.assetType;
   if (row.text('assetType') && !spelledType) {
     row.notes.push(`Its type is not one we know, so it comes in as “${ASSET_WORDS[assetType].name}”.`);
   }
@@ -106,7 +116,7 @@ export function readEntry(row: RowCells, name: string, assumed: Context): RollEn
   const region = `${row.text('place')} ${row.text('postcode')}`.trim();
   const address =
     street && row.text('city') ? [street, row.text('city'), region].filter(Boolean).join(', ') : street;
-  const asking = isVacant(row) && !row.text('marketRent') ? 'rent' : 'marketRent';
+  const marketRentField = isVacant(row) && !row.text('marketRent') ? 'rent' : 'marketRent';
 
   return {
     property: {
@@ -120,13 +130,13 @@ export function readEntry(row: RowCells, name: string, assumed: Context): RollEn
           fields.identifier,
         ) ?? '',
       jurisdiction,
-      timeZone: jurisdiction === assumed.jurisdiction ? assumed.timeZone : place.timeZone,
+      timeZone: jurisdiction === context.jurisdiction ? context.timeZone : place.timeZone,
       currency,
     },
     unit: {
       label: row.read('unit', understood, unitDetailsSchema.entries.label) ?? '',
-      marketRent: amountIn(row, asking, currency, assumed.locale) || null,
+      marketRent: readAmountCell(row, marketRentField, currency, context.locale) || null,
     },
-    lease: isVacant(row) ? null : readLease(row, currency, assumed),
+    lease: isVacant(row) ? null : readLease(row, currency, context),
   };
 }

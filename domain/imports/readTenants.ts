@@ -1,37 +1,58 @@
 import { emailSchema, nameSchema, phoneSchema } from '../values/text';
-import { MOST_TENANTS, type RollLease } from './rollEntry';
+import { MAX_TENANTS, type RollLease } from './rollEntry';
 import { checked, type RowCells } from './rowCells';
 
-const partsOf = (text: string, separator: RegExp) =>
+/** Matches text that may list two full names, such as "Ana Ruiz, Bo Chen". */
+const TWO_FULL_NAMES = /\S \S+ ?(,|&| and) \S+ \S/i;
+
+const splitList = (text: string, separator: RegExp) =>
   text
     .split(separator)
     .map((part) => part.trim())
     .filter(Boolean);
 
-/** "Ruiz & Sons" and "Ruiz, Ana" are each one tenant, unless there is an e-mail address for every part. */
-function namesIn(text: string, addresses: number) {
-  const ways = [/;/, /[;&/]| and /i, /[;&/,]| and /i].map((separator) => partsOf(text, separator));
-  return ways.find((names) => names.length === addresses) ?? partsOf(text, /;/);
+const splitEmails = (text: string) =>
+  splitList(text.replace(/mailto:|[^;,<>]*<|>/gi, ' '), /[\s;,]+(?:[&/] |and )?/);
+
+/** "Ruiz & Sons" and "Ruiz, Ana" are each one tenant, unless `emailCount` equals the number of parts. */
+function splitNames(text: string, emailCount: number) {
+  const candidates = [/;/, /[;&/]| and /i, /[;&/,]| and /i].map((separator) => splitList(text, separator));
+  return candidates.find((names) => names.length === emailCount) ?? splitList(text, /;/);
+}
+
+/** Pairs the names in `namesText` with the addresses in `emailField`, by index. */
+function readContacts(row: RowCells, namesText: string, emailField: 'email' | 'coTenantEmail') {
+  const emails = splitEmails(row.text(emailField));
+  const names = splitNames(namesText, emails.length);
+  if (names.length === 0) return [];
+
+  if (emails.filter((email) => email.includes('@')).length > names.length) {
+    row.refuse(
+      emailField,
+      'There are more addresses than tenants. Separate the tenants’ names with semicolons.',
+    );
+  } else if (emails.length > names.length) row.accept(emailField, checked(emailSchema, row.text(emailField)));
+
+  return names.map((name, index) => ({
+    name: row.accept('tenant', checked(nameSchema, name)) ?? '',
+    email: (emails[index] && row.accept(emailField, checked(emailSchema, emails[index]))) ?? '',
+  }));
 }
 
 export function readTenants(row: RowCells): RollLease['tenants'] {
-  const emails = partsOf(row.text('email').replace(/mailto:|[^;,<>]*<|>/gi, ' '), /[\s;,]+(?:[&/] |and )?/);
-  const phones = partsOf(row.text('phone'), /[;,]| \/ /);
-  const names = namesIn(`${row.text('tenant')} ${row.text('lastName')}`, emails.length);
+  const phones = splitList(row.text('phone'), /[;,]| \/ /);
+  const contacts = [
+    ...readContacts(row, `${row.text('tenant')} ${row.text('lastName')}`, 'email'),
+    ...readContacts(row, row.text('coTenant'), 'coTenantEmail'),
+  ];
 
-  if (names.length === 0) row.refuse('tenant', 'Enter a name.');
-  else if (names.length > MOST_TENANTS)
-    row.refuse('tenant', `A lease can have at most ${MOST_TENANTS} tenants.`);
-  else if (emails.filter((email) => email.includes('@')).length > names.length) {
-    row.refuse(
-      'email',
-      'There are more addresses than tenants. Separate the tenants’ names with semicolons.',
-    );
-  } else if (emails.length > names.length) row.accept('email', checked(emailSchema, row.text('email')));
+  if (contacts.length === 0) row.refuse('tenant', 'Enter a name.');
+  if (contacts.length > MAX_TENANTS) row.refuse('tenant', `A lease can have at most ${MAX_TENANTS} tenants.`);
+  if (contacts.some(({ name }) => TWO_FULL_NAMES.test(name)))
+    row.notes.push('Read as one tenant. For roommates, separate the names with semicolons.');
 
-  return names.slice(0, MOST_TENANTS).map((name, place) => ({
-    name: row.accept('tenant', checked(nameSchema, name)) ?? '',
-    email: (emails[place] && row.accept('email', checked(emailSchema, emails[place]))) ?? '',
-    phone: row.accept('phone', checked(phoneSchema, phones[place] ?? '')) ?? '',
+  return contacts.slice(0, MAX_TENANTS).map((contact, index) => ({
+    ...contact,
+    phone: row.accept('phone', checked(phoneSchema, phones[index] ?? '')) ?? '',
   }));
 }

@@ -5,12 +5,12 @@ import { propertyDetailsSchema, unitDetailsSchema } from '../properties/records'
 import { minorSchema } from '../values/money';
 import { folded } from '../values/sortKey';
 
-export const MOST_TENANTS = 8;
+export const MAX_TENANTS = 8;
 
 export const rollPropertySchema = v.omit(propertyDetailsSchema, ['purchasePrice', 'lessorId']);
 
 const rollLeaseSchema = v.object({
-  tenants: v.pipe(v.array(v.omit(partySchema, ['role'])), v.minLength(1), v.maxLength(MOST_TENANTS)),
+  tenants: v.pipe(v.array(v.omit(partySchema, ['role'])), v.minLength(1), v.maxLength(MAX_TENANTS)),
   ...v.pick(termsSchema, [
     'startDate',
     'endDate',

@@ -1,14 +1,24 @@
 import * as v from 'valibot';
 import { understood, unreadable, type Reading } from '../values/reading';
-import { labelOf, type ColumnMap, type Field } from './columns';
+import { getFieldLabel, type ColumnMap, type Field } from './columns';
 
-const LONGEST_CELL = 1000;
-const NOTHING = /^([$€£]? ?[-–—]+ ?[$€£]?|#?n\/a|none|null|nan|\\n)$/i;
+const MAX_CELL_LENGTH = 1000;
+const EMPTY_MARKER = /^([$€£]? ?[-–—]+ ?[$€£]?|#?n\/a|none|null|nan|\\n)$/i;
+const RANGE_SEPARATOR = / (?:-|to|through) | ?[–—] ?|(?<=\/\d+)-/i;
 
-export function textIn(cells: readonly string[], columns: ColumnMap, field: Field) {
-  // One character past any field's limit is enough to have it refused.
-  const text = (cells[columns[field] ?? -1] ?? '').slice(0, LONGEST_CELL);
-  return NOTHING.test(text) || text === 'NA' ? '' : text;
+function getMappedText(cells: readonly string[], columns: ColumnMap, field: Field) {
+  // MAX_CELL_LENGTH exceeds every field's length limit, so a truncated value still fails validation.
+  const text = (cells[columns[field] ?? -1] ?? '').slice(0, MAX_CELL_LENGTH);
+  return EMPTY_MARKER.test(text) || text === 'NA' ? '' : text;
+}
+
+/** The text of `field` in a row. An empty lease date falls back to the date range, then to the move-in date. */
+export function getCellText(cells: readonly string[], columns: ColumnMap, field: Field) {
+  const text = getMappedText(cells, columns, field);
+  if (text || (field !== 'startDate' && field !== 'endDate')) return text;
+  const [rangeStart = '', rangeEnd = ''] = getMappedText(cells, columns, 'dateRange').split(RANGE_SEPARATOR);
+  if (field === 'endDate') return rangeEnd;
+  return rangeEnd ? rangeStart : getMappedText(cells, columns, 'moveInDate');
 }
 
 export function checked<Value>(schema: v.GenericSchema<unknown, Value>, input: unknown): Reading<Value> {
@@ -20,11 +30,11 @@ export function checked<Value>(schema: v.GenericSchema<unknown, Value>, input: u
 export function rowCells(cells: readonly string[], columns: ColumnMap) {
   const problems: string[] = [];
   const notes: string[] = [];
-  const text = (field: Field) => textIn(cells, columns, field);
+  const text = (field: Field) => getCellText(cells, columns, field);
 
   function refuse(field: Field, problem: string) {
     const shown = text(field).length > 40 ? `${text(field).slice(0, 40)}…` : text(field);
-    problems.push(`${labelOf(field)}${shown && ` “${shown}”`}: ${problem}`);
+    problems.push(`${getFieldLabel(field)}${shown && ` “${shown}”`}: ${problem}`);
   }
 
   function accept<Value>(field: Field, reading: Reading<Value>) {

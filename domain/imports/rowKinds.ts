@@ -7,7 +7,8 @@ const ONLY_TOTAL = new RegExp(`^${TOTAL}\\W*$`, 'i');
 const MENTIONS_TOTAL = new RegExp(`\\b${TOTAL}\\b|^\\d+ (units?|rows?|records?|leases?)\\b`, 'i');
 const FORMER =
   /^(past|former|previous|ended|terminated|evicted|cancell?ed|moved.?out|inactive)( (tenant|resident))?$/i;
-const VACANT = /^\W*(vacant|vacancy|empty|available|unoccupied|no tenant)\W*(unit|rented|unrented)?$/i;
+const VACANT =
+  /^\W*(vacant|vacancy|empty|available|unoccupied|no tenant|model|admin|down)\W*(unit|rented|unrented)?$/i;
 const UNIT_NUMBER = /^([a-z]|[a-z]?[\d-]{1,5}[a-z]?)$/;
 const NAMING: Field[] = ['property', 'address', 'identifier', 'unit', 'tenant', 'lastName'];
 
@@ -30,7 +31,7 @@ function isCaption(row: RowCells, cells: readonly string[]) {
 }
 
 /** Reports put more than units between their headings and their last line. */
-export function kindOf(row: RowCells, cells: readonly string[], headings: readonly string[]) {
+export function classifyRow(row: RowCells, cells: readonly string[], headings: readonly string[]) {
   if (cells.every((cell, column) => cell.toLowerCase() === (headings[column] ?? '').toLowerCase()))
     return 'headings';
   if (isTotal(row, cells)) return 'total';

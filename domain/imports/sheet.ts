@@ -4,10 +4,10 @@ import { oneLine } from '../values/text';
 import { matchColumns } from './columns';
 
 export const MAX_ROLL_BYTES = 5 * 1024 * 1024;
-export const MOST_ROWS = 5000;
+export const MAX_ROWS = 5000;
 /** Leaves room for a heading, a total and an empty line around every row. */
-const MOST_LINES = MOST_ROWS * 5;
-const MOST_COLUMNS = 200;
+const MAX_LINES = MAX_ROWS * 5;
+const MAX_COLUMNS = 200;
 const LINES_ABOVE_HEADINGS = 30;
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -27,18 +27,21 @@ export interface Sheet {
 const cleanCell = (cell: string) =>
   oneLine(cell.trim().replace(/[\r\n]+/g, '; ')).replace(/^=?"([^"]*)"$|^'(?=[\d=+@-])/, '$1');
 
-const filled = (cells: readonly string[]) => cells.filter((cell) => cell.trim()).length;
+const countFilledCells = (cells: readonly string[]) => cells.filter((cell) => cell.trim()).length;
 
-/** The delimiter and line that give the most known headings, or failing that the most columns. */
+const countKnownHeadings = (headings: readonly string[]) => Object.keys(matchColumns(headings)).length;
+
+/** The delimiter and line that give the most knownCount headings, or failing that the most columns. */
 function findHeadings(text: string) {
   const candidates = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(text.slice(0, 100_000), { delimiter, preview: LINES_ABOVE_HEADINGS }).data.map(
       (cells, line) => {
-        const known = Object.keys(matchColumns(cells.slice(0, MOST_COLUMNS))).length;
+        const knownCount = countKnownHeadings(cells.slice(0, MAX_COLUMNS));
         return {
           delimiter,
           line,
-          score: (known > 1 ? known * MOST_COLUMNS : 0) + Math.min(filled(cells), MOST_COLUMNS),
+          score:
+            (knownCount > 1 ? knownCount * MAX_COLUMNS : 0) + Math.min(countFilledCells(cells), MAX_COLUMNS),
         };
       },
     ),
@@ -48,6 +51,13 @@ function findHeadings(text: string) {
     line: 0,
     score: 0,
   });
+}
+
+/** Joins headings that wrap onto `nextLine` ("Market" above "Rent"). Returns null if `nextLine` is data. */
+function joinWrappedHeadings(headings: readonly string[], nextLine: readonly string[]) {
+  if (countFilledCells(nextLine) < 2 || nextLine.some((cell) => /\d/.test(cell))) return null;
+  const joined = headings.map((heading, index) => `${heading} ${nextLine[index] ?? ''}`.trim());
+  return countKnownHeadings(joined) > countKnownHeadings(headings) ? joined : null;
 }
 
 /** Finds the table in a CSV file. */
@@ -64,14 +74,18 @@ export function readSheet(file: string): Sheet {
     step({ data, errors }) {
       row += 1;
       if (errors.some(({ type }) => type === 'Quotes')) throw new AppError('roll_open_quote', { row });
-      if (row <= line || filled(data) === 0) return;
-      if (rows.length > MOST_LINES) throw new AppError('roll_too_long');
-      if (filled(data.slice(MOST_COLUMNS)) > 0) throw new AppError('roll_too_wide');
-      rows.push({ row, cells: data.slice(0, MOST_COLUMNS).map(cleanCell) });
+      if (row <= line || countFilledCells(data) === 0) return;
+      if (rows.length > MAX_LINES) throw new AppError('roll_too_long');
+      if (countFilledCells(data.slice(MAX_COLUMNS)) > 0) throw new AppError('roll_too_wide');
+      rows.push({ row, cells: data.slice(0, MAX_COLUMNS).map(cleanCell) });
     },
   });
 
   const [headings, ...body] = rows;
-  if (!headings || filled(headings.cells) < 2 || body.length === 0) throw new AppError('roll_empty');
-  return { delimiter, headings: headings.cells, rows: body };
+  if (!headings || countFilledCells(headings.cells) < 2 || body.length === 0)
+    throw new AppError('roll_empty');
+  const wrappedHeadings = joinWrappedHeadings(headings.cells, body[0]?.cells ?? []);
+  return wrappedHeadings
+    ? { delimiter, headings: wrappedHeadings, rows: body.slice(1) }
+    : { delimiter, headings: headings.cells, rows: body };
 }

@@ -7,7 +7,7 @@ import { capitalized } from '@/domain/values/text';
 import type { ExistingProps } from './existingForm';
 
 const FREQUENCIES = RENT_FREQUENCIES.map((value) => ({ value, label: capitalized(value) }));
-const AFTER_END = [
+export const AFTER_END_OPTIONS = [
   { value: 'month_to_month', label: 'Month to month' },
   { value: 'ends', label: 'It ends' },
 ];
@@ -41,7 +41,12 @@ export function ExistingTerms({
         <DateField control={control} name="startDate" label="Start date" />
         <DateField control={control} name="endDate" label="End date" optional />
         {endDate ? (
-          <ChoiceField control={control} name="afterEnd" label="After the end date" options={AFTER_END} />
+          <ChoiceField
+            control={control}
+            name="afterEnd"
+            label="After the end date"
+            options={AFTER_END_OPTIONS}
+          />
         ) : null}
       </Section>
       <Section title="Payments">

@@ -1,0 +1,3 @@
+import { workspaceScreen } from '@/features/workspaceScreen';
+
+export default workspaceScreen('ImportScreen');
