@@ -7,6 +7,8 @@ import { services } from './services';
 export async function call<Op extends Operation>(operation: Op, input: InputOf<Op>): Promise<OutputOf<Op>> {
   const timeout = operation.heavy ? 300_000 : 70_000;
   const callable = httpsCallable(services().firebase.functions, callableFor(operation), { timeout });
-  const { data } = await callable({ operation: operation.name, input }).catch(rethrow);
+  // The SDK encodes `undefined` as null, which optional fields reject. JSON serialization omits it.
+  const payload: unknown = JSON.parse(JSON.stringify({ operation: operation.name, input }));
+  const { data } = await callable(payload).catch(rethrow);
   return data;
 }

@@ -1,5 +1,6 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useSyncExternalStore } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { messageOf } from '@/domain/errors/AppError';
 
 interface Question {
@@ -27,6 +28,7 @@ interface OverlayState {
 }
 
 const NOTICE_MS = { success: 3500, info: 5000, danger: 8000 };
+const HAPTIC_TYPES = { success: NotificationFeedbackType.Success, danger: NotificationFeedbackType.Error };
 
 let state: OverlayState = { question: null, notice: null, sheets: [] };
 const listeners = new Set<() => void>();
@@ -68,17 +70,18 @@ export const confirmDiscard = () =>
     destructive: true,
   });
 
-function show(notice: Notice) {
+function showNotice(notice: Notice) {
   update({ notice });
   AccessibilityInfo.announceForAccessibility(notice.message);
+  if (Platform.OS !== 'web' && notice.tone !== 'info') void notificationAsync(HAPTIC_TYPES[notice.tone]);
   setTimeout(() => {
     if (state.notice === notice) update({ notice: null });
   }, NOTICE_MS[notice.tone]);
 }
 
 export const toast = {
-  success: (message: string) => show({ tone: 'success', message }),
-  info: (message: string) => show({ tone: 'info', message }),
+  success: (message: string) => showNotice({ tone: 'success', message }),
+  info: (message: string) => showNotice({ tone: 'info', message }),
   error: (error: unknown) =>
-    show({ tone: 'danger', message: typeof error === 'string' ? error : messageOf(error) }),
+    showNotice({ tone: 'danger', message: typeof error === 'string' ? error : messageOf(error) }),
 };

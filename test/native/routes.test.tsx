@@ -10,6 +10,9 @@ import { services } from '@/lib/services';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('@/routes', () => ({
+  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('app'),
+}));
 // Snapshot listeners need XMLHttpRequest, which this environment lacks. The initial reads use fetch.
 jest.mock('@/hooks/useLiveUpdates');
 
