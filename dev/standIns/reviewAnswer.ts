@@ -1,6 +1,6 @@
 import type { AiReview } from '@/domain/copilot/aiFindings';
 import { builtInReview } from '@/domain/copilot/builtInReview';
-import { passagesOf } from '@/domain/copilot/text/passages';
+import { splitPassages } from '@/domain/copilot/text/passages';
 import { topicOf } from '@/domain/copilot/topics';
 import { listOf } from '@/domain/values/text';
 
@@ -40,7 +40,7 @@ export function reviewAnswer(input: string): AiReview {
   const { lease } = JSON.parse(input) as { lease: string };
   const { summary, present } = builtInReview(lease);
   const covered = present.slice(4, 9).map((id) => topicOf(id).label.toLowerCase());
-  const sentences = passagesOf(lease).map(({ text }) => text);
+  const sentences = splitPassages(lease).map(({ text }) => text);
   return {
     summary: summary.replace(
       / The built-in review.*/,

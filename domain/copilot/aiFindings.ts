@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { oneLine } from '../values/text';
 import { SEVERITIES, worstFirst, type Findings, type Risk, type Span } from './records';
 import { suggestionsFor } from './summary';
-import { passagesOf } from './text/passages';
+import { splitPassages } from './text/passages';
 
 export const MOST_AI_FINDINGS = 8;
 const QUOTATION_WORDS = { least: 4, most: 200 };
@@ -35,7 +35,7 @@ const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
 
 /** The findings whose quotation is in the text. Each shows its whole sentence, so a dropped "not" is seen. */
 export function quotedRisks(text: string, findings: AiReview['findings']): Risk[] {
-  const sentences = passagesOf(text).map(({ span }) => span);
+  const sentences = splitPassages(text).map(({ span }) => span);
   return findings.slice(0, MOST_AI_FINDINGS).flatMap(({ quotation, ...finding }) => {
     const quoted = findQuotation(text, quotation);
     if (!quoted) return [];

@@ -99,6 +99,28 @@ describe('leases written elsewhere', () => {
     });
   });
 
+  it('follows a lessee that goes by its own name', () => {
+    const text =
+      'Member shall pay $400 per month. Member acknowledges the rules. Member shall pay the legal fees of Owner.';
+    expect(review(text).risks).toMatchObject([{ kind: 'one_way_attorney_fees' }]);
+  });
+
+  it('reads amounts that are written with an ISO currency code', () => {
+    expect(termsIn('The annual rent is AED 84,000.').Rent).toMatch(/^AED\s84,000\.00 per year$/);
+  });
+
+  it('reads a deposit “in the amount of” a sum', () => {
+    expect(termsIn('Tenant gives a security deposit in the amount of $950.').Deposit).toBe('$950.00');
+  });
+
+  it.each([
+    'Tenant shall pay a late payment charge equal to $10.00 per day.',
+    'A further occupant costs extra rent of $120 per month.',
+    'Base rent is $42.00 per rentable square foot.',
+  ])('does not read a rent from “%s”', (text) => {
+    expect(termsIn(text).Rent).toBeUndefined();
+  });
+
   it('leaves a date as written when it could be read two ways', () => {
     expect(termsIn('The term starts on 03/04/2027 and ends on 13/04/2028.')).toEqual({
       Starts: '03/04/2027',

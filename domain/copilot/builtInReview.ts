@@ -1,16 +1,16 @@
 import { rulesFor } from '../places/residentialRules';
 import { findTopics } from './clauses/findTopics';
-import { factsOf, type Known } from './facts/facts';
+import { extractFacts, type Known } from './facts/facts';
 import { termsInWords } from './facts/keyTerms';
 import type { Findings } from './records';
 import { findRisks } from './risks/findRisks';
 import { suggestionsFor, summaryOf } from './summary';
-import { passagesOf } from './text/passages';
+import { splitPassages } from './text/passages';
 import { isEssential, isExpected, TOPIC_IDS } from './topics';
 
 /** Reviews tidied text by its wording alone, with no AI service. */
 export function builtInReview(text: string, known: Known = {}): Findings {
-  const facts = factsOf(passagesOf(text), known);
+  const facts = extractFacts(splitPassages(text), known);
   const { assetType, place } = facts;
   const rules = place ? rulesFor({ assetType, jurisdiction: place }) : null;
 
@@ -34,11 +34,14 @@ export function builtInReview(text: string, known: Known = {}): Findings {
 }
 
 const LEASING_WORDS =
-  /\b(?:(?:sub)?leas(?:e[sd]?|ing)|less(?:or|ee)|landlord|tenan(?:ts?|cy)|rent(?:s|al|er|ed)?|hir(?:er?|ing)|leave and licen[cs]e|charter(?:er)?)\b/gi;
-const FEWEST_TOPICS = 3;
+  /\b(?:(?:sub)?leas(?:e[sd]?|ing)|less(?:or|ee)|landlord|tenan(?:ts?|cy)|rent(?:s|al|er|ed)?|hir(?:er?|ing)|charter(?:er)?)\b/gi;
+/** These count only in an Indian leave and licence agreement, because software licences use them too. */
+const LICENCE_WORDS = /\blicen[cs](?:or|ee)\b/gi;
+const MIN_TOPIC_COUNT = 3;
 
-/** Other contracts share a lease's topics but not its words; an article about renting, the reverse. */
+/** Requires both leasing vocabulary, which other contracts lack, and clauses, which articles about renting lack. */
 export function looksLikeLease(text: string, { present }: Findings) {
-  const mentions = text.match(LEASING_WORDS)?.length ?? 0;
-  return mentions >= Math.max(2, text.length / 2000) && present.length >= FEWEST_TOPICS;
+  const vocabulary = /leave and licen[cs]e/i.test(text) ? LICENCE_WORDS : LEASING_WORDS;
+  const matchCount = text.match(vocabulary)?.length ?? 0;
+  return matchCount >= Math.max(2, text.length / 2000) && present.length >= MIN_TOPIC_COUNT;
 }

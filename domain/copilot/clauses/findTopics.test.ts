@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { passagesOf } from '../text/passages';
+import { splitPassages } from '../text/passages';
 import { findTopics } from './findTopics';
 
-const topicsIn = (text: string) => findTopics(passagesOf(text));
+const topicsIn = (text: string) => findTopics(splitPassages(text));
 const casesOf = (table: Record<string, string[]>) =>
   Object.entries(table).flatMap(([topic, texts]) => texts.map((text) => [topic, text] as const));
 

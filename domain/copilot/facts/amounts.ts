@@ -14,7 +14,7 @@ export interface Rent {
 }
 
 const RENT =
-  '(?<!(pet|additional|parking|prorated|total|percentage) )(rent|rentals?|hire|(lease|monthly|weekly) payments?|(charter|base) (fee|price))';
+  '(?<!(pet|additional|parking|prorated|total|percentage) )(rent|rentals?|hire|(lease|monthly|weekly) payments?|(charter|base|licen[cs]e) (fee|price))';
 const OTHER_CHARGE =
   '(late|deposit|pets?|parking|penalty|returned|increase*|utilit*|insurance|fee of|charge of)';
 /** Words that stay on the subject: no other charge or amount comes between. */
@@ -23,10 +23,18 @@ const EACH = String.raw`\)?,? ?(in advance )?((per|a|an|each|every|/) ?(calendar
 
 const RENT_PHRASES = [
   wording(`${RENT}${THEN}${MONEY}${EACH}`),
-  wording(`(monthly|weekly|quarterly) (\\w+ )?(rent|rentals?|hire|payments?|install?ments?)${THEN}${MONEY}`),
+  wording(
+    `(monthly|weekly|quarterly) (\\w+ )?(rent|rentals?|hire|licen[cs]e fee|payments?|install?ments?)${THEN}${MONEY}`,
+  ),
   wording(`pay*${THEN}${MONEY}${EACH}(?! (for|toward*) ~ (pets?|parking|water|utilit*))`),
-  wording(`(annual |yearly )?(base )?${RENT}(?! agreement)${THEN}${MONEY}(?! late| per square)`),
+  wording(
+    `(annual |yearly )?(base )?${RENT}(?! agreement)${THEN}${MONEY}(?! late| (per|a|/) ?(\\w+ )?(square|sq|rsf))`,
+  ),
 ];
+
+// Text before or after a match that shows the amount is not the rent.
+const SURCHARGE_PREFIX = /\b(?:late|extra|fails? to|(?:fee|penalty) (?:equal to|of) [^.;]{0,30}) $/;
+const DEPOSIT_SUFFIX = /^ (?:security |damage )?deposit/;
 
 const PERIOD_WORDS: [Period, RegExp][] = [
   ['week', wording('week|weekly|pw')],
@@ -43,15 +51,19 @@ function periodIn(phrase: string) {
   return named(afterAmount) ?? named(phrase.split(' ')[0] ?? '');
 }
 
-const rentIn =
+const createRentParser =
   (phrase: RegExp) =>
-  (passage: Passage): Rent | undefined => {
-    const found = phrase.exec(passage.words);
-    const amount = numberFrom(found?.groups?.figure);
-    return found && amount ? { amount, sign: found.groups?.sign ?? '$', per: periodIn(found[0]) } : undefined;
+  ({ words }: Passage): Rent | undefined => {
+    const match = phrase.exec(words);
+    const amount = numberFrom(match?.groups?.figure);
+    if (!match || !amount) return undefined;
+    const precedingText = words.slice(0, match.index);
+    const followingText = words.slice(match.index + match[0].length);
+    if (SURCHARGE_PREFIX.test(precedingText) || DEPOSIT_SUFFIX.test(followingText)) return undefined;
+    return { amount, sign: match.groups?.sign ?? '$', per: periodIn(match[0]) };
   };
 
-export const findRent = (passages: Passage[]) => firstStated(passages, ...RENT_PHRASES.map(rentIn));
+export const findRent = (passages: Passage[]) => firstStated(passages, ...RENT_PHRASES.map(createRentParser));
 
 /** Rent with no stated period is taken as monthly. Daily and hourly rates have no monthly figure. */
 export function monthlyAmount({ amount, per = 'month' }: Rent) {

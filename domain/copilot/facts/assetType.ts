@@ -14,7 +14,7 @@ const signs = (phrase: string) => new RegExp(wording(phrase).source, 'g');
 
 const SUBJECTS = {
   premises: signs(
-    'premises|commercial(?= lease)|apartment|dwelling|tenancy|residential|flat(?! fee| rate| tire)|house|building|suite|bedrooms?|utilities|sublease|office space',
+    'premises|commercial(?= lease)|apartment|dwelling|tenancy|residential|flat(?! fee| rate| tire)|house|building|suite|bedrooms?|utilities|sublease|office space|(?<!storage )(the|rental) unit|pets?|facility|kitchen|warehouse',
   ),
   vehicle: signs('vehicles?|cars?|automobile|truck|van|motorcycle|vin|odometer|mileage'),
   boat: signs('vessel|boat|yacht|bareboat|skipper|marina|moor*|seaworth*'),
@@ -29,7 +29,7 @@ const USES = {
     'residential|residence|dwelling|apartment|flat|bedrooms?|pets?|household|roommates?|guests?|occupants?|home|house|shorthold|habitab*',
   ),
   business: signs(
-    "commercial(?! purpose| use| activit)|offices?|retail|(tenant's|its) business|trade fixtures|rentable|operating (expenses|costs)|signage|square (feet|foot)|warehouse|shop|estoppel|invitees|employees",
+    "commercial(?! purpose| use| activit)|offices?|retail|(tenant's|its) business|trade fixtures|rentable|operating (expenses|costs)|signage|square (feet|foot)|warehouse|facility|shop|estoppel|invitees|employees|(only|solely|exclusively) for (the )?(commercial|business)",
   ),
 };
 const WORKPLACE_KINDS = {

@@ -18,10 +18,12 @@ export interface LateFee {
 
 const LATENESS = wording(
   'late (payment |rent )?(fee|charge|penalt(y|ie))s?|late (payments?|rent)|(fails? to|not) pay (the )?rent',
-  '(rent|payments?|install?ments?|amounts?|sums?) ~~ (late|overdue|past due|delinquent|delay*|not (been )?(paid|received|made)|(paid|received) after|unpaid)',
+  '(rent|payments?|install?ments?|amounts?|sums?) ~~ (late|overdue|past due|delinquent|delay*|not (been )?(paid|received|made)|(paid|received|made) after|unpaid)',
   '(overdue|past due|delinquent|delay* in|unpaid) (rent|pay*|amounts?|sums?)',
 );
-const CHARGING = wording('fees?|charge*|penalt*|interest|surcharge|fine|additional|incur*|plus|extra');
+const CHARGING = wording(
+  'fees?|charge*|penalt*|interest|surcharge|fine|additional|incur*|plus|extra|(each|every|per) day',
+);
 const NOT_LATENESS = wording(
   'returned|dishono*|bounce*|insufficient|nsf|deposit|legal fees|hold(ing)? ?over',
 );

@@ -4,6 +4,12 @@ import { wording } from '../text/wording';
 
 const REGIONS = COUNTRIES.flatMap(({ code }) => regionsOf(code));
 
+// Indian leases usually name a state or a city but not the country.
+const INDIAN_PLACES =
+  'maharashtra,karnataka,tamil nadu,telangana,kerala,gujarat,rajasthan,haryana,uttar pradesh,west bengal,new delhi,delhi,mumbai,pune,bengaluru,bangalore,chennai,kolkata'.split(
+    ',',
+  );
+
 // Regions come last, so that Georgia is the state.
 const CODES = new Map([
   ...[...COUNTRIES, ...REGIONS].map(({ name, code }) => [name.toLowerCase(), code] as const),
@@ -12,6 +18,8 @@ const CODES = new Map([
   ['québec', 'CA-QC'],
   ['northern ireland', 'GB'],
   ['scotland', 'GB'],
+  ...INDIAN_PLACES.map((name) => [name, 'IN'] as const),
+  ...['dubai', 'abu dhabi', 'uae'].map((name) => [name, 'AE'] as const),
 ]);
 const NAMES = new RegExp(
   `\\b(?:${[...CODES.keys()]

@@ -4,24 +4,26 @@ import type { Facts } from '../facts/facts';
 import { moneyWords } from '../facts/keyTerms';
 import type { LateCharge, LateFee } from '../facts/lateFees';
 import type { Risk, Severity } from '../records';
+import { WORKPLACES } from '../topics';
 import { riskAt } from './riskRule';
 
-/** A fee that grows by the day is judged by what it comes to after this long. */
-const DAYS_LATE = 10;
-const TIMES_CHARGED = { day: DAYS_LATE, week: 2, month: 1, year: DAYS_LATE / 365 };
+/** A recurring fee is compared with the limits after it has accrued for this many days. */
+const DAYS_LATE = 30;
+const CHARGE_COUNTS = { day: DAYS_LATE, week: 4, month: 1, year: DAYS_LATE / 365 };
 const STEEP_PERCENT = 10;
 const STEEP_YEARLY_INTEREST = 25;
-/** Stands in for a rent left blank, so that only a fee that is steep for any ordinary rent is flagged. */
-const GENEROUS_RENT = 2400;
+/** The monthly rent assumed when the lease leaves it blank. It applies only in `ASSUMED_RENT_CURRENCIES`. */
+const ASSUMED_RENT = 1800;
+const ASSUMED_RENT_CURRENCIES = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'GBP', 'EUR'];
 
-function costOf({ charges, choice }: LateFee, ceiling: LateCharge | undefined, rent: number) {
-  const once = ({ size, percent }: LateCharge) => (percent ? (rent * size) / 100 : size);
-  const costs = charges.map((charge) => once(charge) * TIMES_CHARGED[charge.per ?? 'month']);
+function calculateCost({ charges, choice }: LateFee, ceiling: LateCharge | undefined, rent: number) {
+  const getChargeAmount = ({ size, percent }: LateCharge) => (percent ? (rent * size) / 100 : size);
+  const costs = charges.map((charge) => getChargeAmount(charge) * CHARGE_COUNTS[charge.per ?? 'month']);
   const chosen = choice === 'lesser' ? Math.min(...costs) : Math.max(...costs);
-  return Math.min(choice ? chosen : sumOf(costs, Number), ceiling ? once(ceiling) : Infinity);
+  return Math.min(choice ? chosen : sumOf(costs, Number), ceiling ? getChargeAmount(ceiling) : Infinity);
 }
 
-const words = (
+const describeRisk = (
   severity: Severity,
   note: string,
   advice = 'Charge one late fee of about 5% of the rent.',
@@ -33,8 +35,8 @@ const words = (
   advice,
 });
 
-/** Late fees past the place's cap or, where it has none, past what courts tend to accept. */
-export function lateFeeRisks(facts: Facts, cap: MoneyLimit | null): Risk[] {
+/** Returns a risk for each late fee above `cap`, or above `STEEP_PERCENT` of the rent when `cap` is null. */
+export function findLateFeeRisks(facts: Facts, cap: MoneyLimit | null): Risk[] {
   const ceiling = facts.lateFees.find(({ value }) => value.ceiling)?.value.ceiling;
   const statedRent = facts.monthlyRent && facts.rent?.value.amount;
 
@@ -43,16 +45,22 @@ export function lateFeeRisks(facts: Facts, cap: MoneyLimit | null): Risk[] {
       ({ per, percent }) =>
         percent && (per === 'year' || (per === 'month' && passage.words.includes('interest'))),
     );
-    const yearly = interest ? interest.size * (interest.per === 'month' ? 12 : 1) : 0;
-    if (yearly > STEEP_YEARLY_INTEREST) {
-      return riskAt(passage, words('medium', `Interest of ${yearly}% a year may be past usury limits.`));
+    const annualRate = interest ? interest.size * (interest.per === 'month' ? 12 : 1) : 0;
+    if (annualRate > STEEP_YEARLY_INTEREST) {
+      return riskAt(
+        passage,
+        describeRisk('medium', `Interest of ${annualRate}% a year may be past usury limits.`),
+      );
     }
     if (fee.charges.every((charge) => charge === interest)) return [];
-    if (!statedRent && facts.currency === 'INR' && fee.charges.some(({ percent }) => !percent)) return [];
+    const hasFlatCharge = fee.charges.some(({ percent }) => !percent);
+    const canAssumeRent =
+      ASSUMED_RENT_CURRENCIES.includes(facts.currency) && !WORKPLACES.includes(facts.assetType);
+    if (!statedRent && hasFlatCharge && !canAssumeRent) return [];
 
-    const rent = statedRent || GENEROUS_RENT;
-    const cost = costOf(fee, ceiling, rent);
-    const when = fee.charges.some(({ per }) => per === 'day' || per === 'week')
+    const rent = statedRent || ASSUMED_RENT;
+    const cost = calculateCost(fee, ceiling, rent);
+    const lateness = fee.charges.some(({ per }) => per === 'day' || per === 'week')
       ? `${DAYS_LATE} days late`
       : 'late';
     if (cap && toMinor(cost, facts.currency) > cap.max + 1) {
@@ -60,7 +68,7 @@ export function lateFeeRisks(facts: Facts, cap: MoneyLimit | null): Risk[] {
       const advice = cap.max ? `Lower the late fee to ${cap.rule}.` : 'Remove the late fee.';
       return riskAt(
         passage,
-        words('high', `Paying ${when} costs ${moneyWords(cost, facts)}. ${limit}`, advice),
+        describeRisk('high', `Paying ${lateness} costs ${moneyWords(cost, facts)}. ${limit}`, advice),
         cap.cite,
       );
     }
@@ -70,7 +78,7 @@ export function lateFeeRisks(facts: Facts, cap: MoneyLimit | null): Risk[] {
     const size = statedRent
       ? `${moneyWords(cost, facts)}, or ${percent}% of a month’s rent`
       : 'a large share of the rent';
-    const note = `Paying ${when} costs ${size}. Courts strike fees that go beyond the owner’s real loss.`;
-    return riskAt(passage, words(percent >= 2 * STEEP_PERCENT ? 'high' : 'medium', note));
+    const note = `Paying ${lateness} costs ${size}. Courts strike fees that go beyond the owner’s real loss.`;
+    return riskAt(passage, describeRisk(percent >= 2 * STEEP_PERCENT ? 'high' : 'medium', note));
   });
 }

@@ -11,7 +11,7 @@ import { figureIn, firstStated } from '../facts/stated';
 import type { Risk } from '../records';
 import { DEPOSIT } from '../text/vocabulary';
 import { wording } from '../text/wording';
-import { lateFeeRisks } from './lateFeeRisks';
+import { findLateFeeRisks } from './lateFeeRisks';
 import { riskAt } from './riskRule';
 
 const WITHIN_DAYS = '(within|no later than|up to) (?<figure>\\d+) (calendar |business )?days';
@@ -126,11 +126,11 @@ function graceRisk({ graceDays, lateFees }: Facts, { grace, name }: PlaceRules) 
 
 /** Figures past the limits of the place. With no rules for it, only late fees can be judged. */
 export function limitRisks(facts: Facts, rules: PlaceRules | null): Risk[] {
-  if (!rules) return lateFeeRisks(facts, null);
+  if (!rules) return findLateFeeRisks(facts, null);
   const tenancy = tenancyOf(facts, rules);
   return [
     depositRisk(facts, rules, tenancy),
-    ...lateFeeRisks(facts, tenancy && lateFeeCap(rules, tenancy)),
+    ...findLateFeeRisks(facts, tenancy && lateFeeCap(rules, tenancy)),
     depositReturnRisk(facts, rules),
     entryNoticeRisk(facts, rules),
     graceRisk(facts, rules),

@@ -2,7 +2,7 @@ import type { AssetType } from '../../assets/assetType';
 import { oneLine } from '../../values/text';
 import type { Facts } from '../facts/facts';
 import type { Risk, Severity } from '../records';
-import { affirms } from '../text/negation';
+import { isAffirmed } from '../text/negation';
 import type { Passage } from '../text/passages';
 
 type RiskWords = Pick<Risk, 'kind' | 'severity' | 'title' | 'note' | 'advice'>;
@@ -38,20 +38,20 @@ export const riskAt = (
   byAi: false,
 });
 
-function says({ grants, denies, unless }: RiskRule, { words, title }: Passage) {
-  const isHeading = title && words.replace(/[.:]$/, '').endsWith(title);
-  return (denies?.test(words) || (grants && !isHeading && affirms(words, grants))) && !unless?.test(words);
+function matchesRule({ grants, denies, unless }: RiskRule, { words, title }: Passage) {
+  const isHeading = title && !/\w/.test(words.slice(words.indexOf(title) + title.length));
+  return (denies?.test(words) || (grants && !isHeading && isAffirmed(words, grants))) && !unless?.test(words);
 }
 
-/** Every passage that breaks the rule. */
+/** Returns a risk for each passage that matches `rule`, or none if any passage matches `rule.unlessAnywhere`. */
 export function applyRule(rule: RiskRule, facts: Facts): Risk[] {
   if (rule.only && !rule.only.includes(facts.assetType)) return [];
   const risks = facts.passages.flatMap((passage) => {
-    if (!says(rule, passage)) return [];
+    if (!matchesRule(rule, passage)) return [];
     const severity =
       typeof rule.severity === 'function' ? rule.severity(passage.words, facts) : rule.severity;
     return severity ? [riskAt(passage, { ...rule, severity })] : [];
   });
-  const madeFair = risks.length > 0 && facts.passages.some(({ words }) => rule.unlessAnywhere?.test(words));
-  return madeFair ? [] : risks;
+  const isExempt = risks.length > 0 && facts.passages.some(({ words }) => rule.unlessAnywhere?.test(words));
+  return isExempt ? [] : risks;
 }

@@ -1,16 +1,24 @@
+import { LEASE } from '../text/vocabulary';
 import { wording } from '../text/wording';
 import { HOMES, PREMISES } from '../topics';
 import type { RiskRule } from './riskRule';
 
-const WAIVES = '(waives?|waived|waiving|gives? up|giving up|relinquish*|forgo*|renounc*)';
+const WAIVES =
+  '(waives?|waived|waiving|gives? up|giving up|relinquish*|forgo*|renounc*|(forfeit|surrender)s? (\\S+ ){1,2}rights?|agrees? to (a|the) waiver of)';
 const IS_WAIVED = '(is|are|be) (waived|disclaimed|excluded)';
 const HARM = '(injur*|death|damages?|loss|losses|harm|anything|accidents?|claims?|liabilit*)';
+const TENANT_DUTY =
+  '(?<!(to|by|of|notify) )tenant ((?!landlord|report|notify|request)\\S+ ){0,7}(responsib*|pay|pays|make|bears?|perform|handles?|covers?)';
+const ALL_REPAIRS =
+  'all (\\w+,? (and )?){0,2}(?<!(minor|routine|small|cosmetic|such|these|other|garden|lawn|yard) )repairs';
+const BUILDING_SYSTEM = '(structural|roof|foundation|furnace)';
 const OWN_FAULT = wording(
   '(even|including|includes|regardless|whether|notwithstanding|irrespective) ~~ (negligen*|fault)',
   "(from|by|of|for|to) landlord's (own |sole )?negligence",
 );
 const ANY_CAUSE = wording(
-  'any (cause|reason)|whatsoever|how(so)?ever (caused|arising)|regardless of (the )?cause|any circumstances?|injur*|death',
+  'any (cause|reason)|whatsoever|how(so)?ever (caused|arising)|regardless of (the )?cause|any circumstances?|of any (kind|nature)|injur*|death',
+  'any and all (liabilit*|claims)|(all|any) (rights and )?claims against landlord|to sue',
 );
 const KEEPS_FAULT = wording(
   "(except*|unless|other than|save|excluding|not (caused|due|resulting|arising)) ~~ (negligen*|fault|misconduct|wil+ful*|landlord's (breach|acts?|failure)|(caused|required|provided) by (landlord|law))",
@@ -34,16 +42,22 @@ export const WAIVERS: RiskRule[] = [
       `habitability ~ ${IS_WAIVED}`,
       'tenant ~ (responsib*|pay|pays|make|bears?|perform) ~ all ~ (repairs?|maintenance) ~~ (structural|roof|foundation|regardless of)',
       'tenant ~ (responsib*|pay|pays|bears?) ~ all ~ repairs?,? ~ including ~ (plumbing|heating|electrical|hvac)',
-      "all repairs ~ (structural|major|roof|plumbing) ~~ (by tenant|tenant's)",
+      "all repairs ~ (structural|major|roof|plumbing) ~~ ((by|responsibility of) tenant|tenant's)",
+      `${TENANT_DUTY} (for |the costs? of |any and |making ){0,3}${ALL_REPAIRS}(?= and maintenance|\\W{0,2}$|, (whether|regardless))`,
+      `${ALL_REPAIRS} (and maintenance )?(is|are|shall be|will be) (the )?(sole )?(responsibility of tenant|tenant's (sole )?responsibility)`,
+      `${TENANT_DUTY} ((?!landlord)\\S+ ){0,3}(repairs?|replac*) ((?!landlord)\\S+ ){0,5}${BUILDING_SYSTEM}`,
+      `${WAIVES} ~ (repair and deduct|(right to|of) (withhold rent|rent withholding))`,
+      `${WAIVES} ~~ sections? 1941`,
     ),
     denies: wording(
-      '(no|without( any)?|not make any) (\\w+,? ){0,4}(warrant*|guarant*|representations?) ~~ habitab*',
+      '(no|without( any)?|not make any) (\\w+,? ){0,4}(warrant*|guarant*|representations?) ~~ (habitab*|livable|fit (to live|for (living|habitation|occupancy)))',
+      'rent ~ (even if|regardless of|whether or not) ~ ((unin|un)?habitab*|unlivable|unfit)',
       'not (warrant|guarantee|promise) ~ (habitab*|livable|fit (to live|for habitation))',
-      'landlord ~ (no (obligation|duty|responsibility)|not (be )?(obligated|obliged|required|responsible)) (whatsoever )?(to|for) (make |making |perform |provide )?(any )?(repairs?|maintain*|maintenance|heat)',
+      'landlord ~ (no (obligation|duty|responsibility)|not (be )?(obligated|obliged|required|responsible)) (whatsoever )?(to|for) (make |making |perform |provide |carry out )?(any )?(repairs?|maintain*|maintenance|heat)',
       'landlord (will|shall) (make no|not make any) repairs|landlord (will|shall) not (fix|repair) anything',
     ),
     unless: wording(
-      "(caused by|due to|result* from) ~ tenant|tenant's (own )?(appliances|belongings|property)|(except*|other than|excluding) ~ (structural|roof|law)",
+      "(caused by|due to|result* from|(necessary|necessitated) by) (\\w+,? ){0,5}tenant(?!'s (sole |own )?(cost|expense))|tenant's (own )?(appliances|belongings|property)|(except*|other than|excluding) ~ (structural|roof|law)",
     ),
   },
   {
@@ -61,11 +75,16 @@ export const WAIVERS: RiskRule[] = [
     advice: 'Add an exception for harm caused by the owner’s negligence or willful misconduct.',
     grants: wording(
       `(releases?|discharges?|exonerates?|absolves?)(?! (or \\w+ )?tenant| of)(?= ~~ from ~ (liabilit*|claims?) ~~ (negligen*|injur*|damage*|loss))`,
+      `(releases?|discharges?) landlord ~ (from|for) (any|all) ~ ${HARM}`,
+      'landlord (is|shall be) (released|exempt*|absolved|relieved) (from|of) ~ liabilit*',
+      `tenant ${WAIVES} ((any and all|all|any) (rights and )?claims against landlord(?! (for|arising|relat*|by reason)(?! ~ this ${LEASE}))|(the|any|all) rights? to sue)`,
+      '(indemnif*|harmless) ~~ (regardless|irrespective) of ((who is at )?fault|negligence)',
       `(?<!landlord )${WAIVES}(?= ~ (claims?|right to sue).{0,400}(negligen*|injur*|damage))`,
       "(indemnif*|harmless) ~~ (even (if|when|where|though)|regardless of|whether or not|including) ~ (landlord's (own |sole )?(negligence|fault)|negligence of landlord)",
     ),
     denies: wording(
       `(?<!to |by |of )landlord ~ (not|never|in no (event|way|case)|under no circumstances),? (be )?(held )?(liable|responsible) ~~ ${HARM}`,
+      `tenant ~ not (to )?(sue landlord|hold landlord (liable|responsible)) ~ ${HARM}`,
       `(no (event|circumstances?) (shall|will)|neither) landlord ~ (liable|responsible) ~~ ${HARM}`,
       `landlord ~ (no|not (accept|assume|have)( any)?|disclaims? (any|all)) (liability|responsibility) ~~ ${HARM}`,
     ),
@@ -84,7 +103,10 @@ export const WAIVERS: RiskRule[] = [
       `jury ~~ ${IS_WAIVED}`,
       '(tried|heard|decided) ~ (without|not( by)?) a jury',
     ),
-    denies: wording('(no right to|not (to )?(demand|request|seek)) (a )?(jury|trial by jury)'),
+    denies: wording(
+      '(no right to|not (to )?(demand|request|seek)) (a )?(jury|trial by jury)',
+      '(is|be) no (jury trial|trial by jury)',
+    ),
   },
   {
     kind: 'class_action_waiver',
@@ -138,7 +160,7 @@ export const WAIVERS: RiskRule[] = [
     grants: wording(
       'confess* ~ judgments?|judgments? ~ (by confession|confessed)|cognovit|warrant of attorney',
       '(authori[sz]es?|empowers?|appoints?) ~ attorney ~~ (enter|entry of) (a )?judgment',
-      '(consents?|agrees?) ~ judgment ~~ without (prior )?(notice|(a )?hearing|(a )?trial)',
+      '(consents?|agrees?|may obtain) ~ judgment ~~ without (prior )?(notice|(a )?hearing|(a )?trial)',
     ),
   },
 ];

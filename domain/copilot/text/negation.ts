@@ -1,7 +1,7 @@
 import { wording } from './wording';
 
 const FINITE_VERB =
-  /\b(?:shall|will|may|must|can|does|do|is|are|has|have|agrees?|waives|gives|forfeits|grants|authori[sz]es|reserves|renews|releases|goes|becomes|converts|continues)\b/g;
+  /\b(?:shall|will|may|must|can|does|do|is|are|has|have|agrees?|(?<=(?:parties|tenant|each|both) )waive|waives|gives|forfeits|grants|authori[sz]es|reserves|renews|releases|goes|becomes|converts|continues)\b/g;
 const ASIDE = /, (?:even |whether|if|unless|except|regardless|for any|under any|at any)[^,]{0,120},/g;
 const ADDED_PROHIBITION =
   /\b(?:and|but) (?:landlord )?(?:(?:shall|will|may|must) (?:not|never)|never|not(?= without))\b[^;,]*/g;
@@ -21,8 +21,8 @@ function endsDenied(text: string) {
   return DENIED_AFTER.test(words.slice(verb.index)) || DENIED_BEFORE.test(words.slice(0, verb.index));
 }
 
-/** Whether a passage says this, rather than ruling it out. */
-export function affirms(passage: string, statement: RegExp): boolean {
+/** Returns true if `passage` matches `statement` and the verb that governs the match is not negated. */
+export function isAffirmed(passage: string, statement: RegExp): boolean {
   if (!statement.test(passage)) return false;
   const words = passage.replace(ADDED_PROHIBITION, '');
   const found = statement.exec(words);
@@ -30,5 +30,5 @@ export function affirms(passage: string, statement: RegExp): boolean {
   const end = found.index + found[0].length;
   if (!endsDenied(words.slice(0, end))) return true;
   const exception = /\b(?:but|however)\b/.exec(words.slice(end));
-  return exception !== null && affirms(words.slice(end + exception.index), statement);
+  return exception !== null && isAffirmed(words.slice(end + exception.index), statement);
 }

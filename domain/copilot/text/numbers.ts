@@ -29,8 +29,10 @@ function valueOf(spelled: string) {
 }
 
 const NUMBER = String.raw`\d(?:[\d,.]{0,14}\d)?`;
+/** ISO codes that are normalized to `$`. `findCurrency` recovers the code from the original text. */
+export const CURRENCY_CODES = 'usd|cad|aud|nzd|sgd|hkd|aed|sar|qar|pkr|bdt|zar|ngn|kes|ghs|php|myr|thb|chf';
 const CURRENCIES = Object.entries({
-  $: String.raw`(?:us|ca?|au?|nz) ?\$|\$|usd|cad|aud|nzd|dollars?`,
+  $: String.raw`(?:us|ca?|au?|nz) ?\$|\$|${CURRENCY_CODES}|dollars?`,
   '£': '£|gbp|pounds? sterling',
   '€': '€|eur|euros?',
   '₹': String.raw`₹|inr|rs\.?|rupees`,
@@ -47,13 +49,13 @@ const SAID_TWICE = new RegExp(
   'g',
 );
 
-/** Writes every figure one way: "thirty (30) days" as "30 days", "Fifty and 00/100 Dollars" as "$50". */
-export function withDigits(words: string): string {
+/** Normalizes numbers and amounts: "thirty (30) days" as "30 days", "Fifty and 00/100 Dollars" as "$50". */
+export function normalizeNumbers(words: string): string {
   const digits = words
     .replace(SPELLED, valueOf)
     .replace(SPELLED_DAY, (ordinal) => `${ORDINALS.indexOf(ordinal) + 1}th`)
     .replace(/ (?:and|&) (?:\d\d|no|xx)\/100(?:ths)?/g, '')
-    .replace(/(\d) dollars and (\d\d) cents/g, '$1.$2 dollars')
+    .replace(/(\d) dollars (?:and )?(\d\d) cents/g, '$1.$2 dollars')
     .replace(/(\d) and (?:1|a) half/g, '$1.5')
     .replace(/ ?(?:%|\bper ?cent\b)/g, '%');
   return CURRENCIES.reduce(

@@ -1,5 +1,5 @@
 import type { Span } from '../records';
-import { lessorNameIn } from './lessorName';
+import { findPartyAlias } from './partyAliases';
 import { plainWords } from './plainWords';
 
 /** A sentence, a heading or a line of a form. */
@@ -21,7 +21,7 @@ const LEADING_MARKS = new RegExp(
 );
 const LABEL = /^([a-z][^:.\n]{1,48}?)\**(?::| [-–—] )/i;
 const VERB =
-  /\b(?:shall|will|must|may|agrees?|waives?|gives?|accepts?|forfeits?|accrues?|owes?|renews|won['’]t|is|are|has|have|be|pays|can|cannot|does|if|not|follows|following|including)\b/i;
+  /\b(?:shall|will|must|may|agrees?|waives?|surrenders|gives?|accepts?|forfeits?|accrues?|owes?|renews|won['’]t|is|are|has|have|be|pays|can|cannot|does|if|not|follows|following|including)\b/i;
 const RUNS_ON =
   /(?:[,(-]|\b(?:the|an?|of|to|and|or|for|in|on|by|with|without|any|all|no|such|that|this|at|as|from))$/i;
 const ABBREVIATION =
@@ -85,7 +85,15 @@ function titleOf(text: string) {
   return title && plainWords(title).replace(/[.:]+$/, '');
 }
 
-export function passagesOf(lease: string): Passage[] {
+/** Rewrites the lease's own term for `role` to the standard term that the detectors match. */
+function replacePartyAlias(passages: Passage[], role: 'landlord' | 'tenant'): Passage[] {
+  const alias = findPartyAlias(passages.map(({ words }) => words).join(' '), role);
+  if (!alias) return passages;
+  const aliasPattern = new RegExp(`\\b(?:the )?${alias}\\b`, 'g');
+  return passages.map((passage) => ({ ...passage, words: passage.words.replace(aliasPattern, role) }));
+}
+
+export function splitPassages(lease: string): Passage[] {
   let under = '';
   const passages = spansOf(lease).map((span) => {
     const text = lease.slice(span.start, span.end);
@@ -93,9 +101,5 @@ export function passagesOf(lease: string): Passage[] {
     under = title || under;
     return { span, text, words: plainWords(text), title, under };
   });
-
-  const name = lessorNameIn(passages.map(({ words }) => words).join(' '));
-  if (!name) return passages;
-  const named = new RegExp(`\\b(?:the )?${name}\\b`, 'g');
-  return passages.map((passage) => ({ ...passage, words: passage.words.replace(named, 'landlord') }));
+  return replacePartyAlias(replacePartyAlias(passages, 'landlord'), 'tenant');
 }

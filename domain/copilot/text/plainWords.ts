@@ -1,4 +1,4 @@
-import { withDigits } from './numbers';
+import { normalizeNumbers } from './numbers';
 
 /** Many words for one thing become one, so that each detector need know only that one. */
 const SAME_MEANING: [RegExp, string][] = [
@@ -16,7 +16,14 @@ const SAME_MEANING: [RegExp, string][] = [
   [/\b(?:your|my)\b/g, "tenant's"],
   [/\b(?:the |said ){1,2}(?=landlord|tenant)/g, ''],
   [/\b(landlord|tenant)'(?!s)/g, "$1's"],
-  [/\b(?:attorney|lawyer|solicitor|counsel|legal)(?:'s|s'|s)? (?:fees?|costs|expenses)\b/g, 'legal fees'],
+  [
+    /\blandlord(?:,| and| or| and\/or) (?:its|his|her|their|landlord's) (?:\w+ ){0,2}(?:agents?|employees|representatives?|officers)\b(?:(?!tenant |landlord )[\w, ]){0,100}?(?= (?:may|shall|will|can)\b)/g,
+    'landlord',
+  ],
+  [
+    /\b(?:attorney|lawyer|solicitor|counsel|legal)(?:'s|s'|s)? (?:fees?|costs|expenses|bills)\b/g,
+    'legal fees',
+  ],
   [/\b(?:can't|cannot)\b/g, 'can not'],
   [/\bwon't\b/g, 'will not'],
   [/n't\b/g, ' not'],
@@ -36,5 +43,8 @@ export function plainWords(text: string): string {
     .replace(/(?<!\d)[-‐-―]|[-‐-―](?!\d)|[_|]|\.{3,}/g, ' ')
     .replace(/\s+/g, ' ')
     .trim();
-  return SAME_MEANING.reduce((words, [pattern, word]) => words.replace(pattern, word), withDigits(plain));
+  return SAME_MEANING.reduce(
+    (words, [pattern, word]) => words.replace(pattern, word),
+    normalizeNumbers(plain),
+  );
 }

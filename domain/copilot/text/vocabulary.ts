@@ -10,4 +10,4 @@ export const ASSET =
   '(premises|property|apartment|unit|dwelling|house|home|flat|room|residence|building|space|suite|shop|vehicle|car|truck|van|vessel|boat|yacht|aircraft|airplane|equipment|goods|machine*|asset)s?';
 export const LEASE = '(lease|sublease|agreement|tenancy|contract|charter|rental|hire|licen[cs]e)';
 export const DEPOSIT =
-  '((?<!direct |pet |key |booking |holding )deposits?(?! (in the|of any|any) )|(rental |security )bond|bond(?= of|:| is| will| amount)|caution money)';
+  '((?<!direct |pet |key |booking |holding )deposits?(?! (in the(?! (amount|sum))|of any|any) )|(rental |security )bond|bond(?= of|:| is| will| amount)|caution money)';
