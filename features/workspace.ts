@@ -1,4 +1,5 @@
 // Code that two lazy chunks share is loaded at once, so every signed-in screen is in this one chunk.
+export { initializeStore } from '@/state/store';
 export * from './applications/screens';
 export * from './calculators/screens';
 export * from './copilot/screens';

@@ -2,17 +2,27 @@ import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { AppError } from '@/domain/errors/AppError';
 import type * as Workspace from './workspace';
 
-let loaded: typeof Workspace | undefined;
+type ScreenName = Exclude<keyof typeof Workspace, 'initializeStore'>;
 
-export const loadWorkspace = async () => (loaded ??= await import('./workspace'));
+let loadedWorkspace: typeof Workspace | undefined;
+let storeInitialization: Promise<void> | undefined;
+
+/** Loads the chunk of signed-in screens and their store. A failed download is retried by the next call. */
+export async function loadWorkspace() {
+  const workspace = await import('./workspace');
+  storeInitialization ??= workspace.initializeStore();
+  await storeInitialization;
+  loadedWorkspace = workspace;
+  return workspace;
+}
 
 /**
  * The route for a signed-in screen, whose code stays out of the first load. `React.lazy` would suspend
  * once for each screen, and React then holds the fallback for 300 ms.
  */
-export const workspaceScreen = (name: keyof typeof Workspace) =>
+export const workspaceScreen = (name: ScreenName) =>
   function WorkspaceRoute() {
-    const [workspace, setWorkspace] = useState<typeof loaded | null>(loaded);
+    const [workspace, setWorkspace] = useState<typeof loadedWorkspace | null>(loadedWorkspace);
     useEffect(() => {
       loadWorkspace().then(setWorkspace, () => setWorkspace(null));
     }, []);

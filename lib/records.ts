@@ -3,7 +3,7 @@ import type { Query } from '@/domain/data/query';
 import { AppError } from '@/domain/errors/AppError';
 import { rethrow } from './firebase/asAppError';
 
-const loadFirestore = () => import('./firebase/firestoreRequests');
+export const loadFirestore = () => import('./firebase/firestoreRequests');
 
 async function request<Result>(
   make: (firestore: Awaited<ReturnType<typeof loadFirestore>>) => Promise<Result>,

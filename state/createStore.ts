@@ -2,7 +2,6 @@ import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit'
 import { persistReducer, type Storage } from 'redux-persist';
 import * as v from 'valibot';
 import { ownedByAccount, type Owned } from './account';
-import { device, deviceSchema } from './device';
 import { outbox, queuedSchema } from './outbox';
 import { shareOutbox } from './shareOutbox';
 import { drafts, savedReads, shelvedSchema } from './shelves';
@@ -42,7 +41,6 @@ export function createStore(storage: Storage) {
 
   return configureStore({
     reducer: combineReducers({
-      device: stored(device.name, deviceSchema, device.reducer),
       drafts: owned(drafts, shelvedSchema),
       savedReads: owned(savedReads, shelvedSchema),
       outbox: owned(outbox, queuedSchema),

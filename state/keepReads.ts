@@ -39,8 +39,12 @@ export function keepReads(store: AppStore, client: QueryClient) {
 
   function restore(query: Query) {
     const unreachable = !onlineManager.isOnline() || hasCode(query.state.fetchFailureReason, 'offline');
+    // Every screen waits for the profile, so its saved copy is used at once and revalidated.
+    const isProfile = query.queryKey[0] === 'users';
     const saved =
-      unreachable && query.state.data === undefined && savedFor(query, store.getState().savedReads.entries);
+      (unreachable || isProfile) &&
+      query.state.data === undefined &&
+      savedFor(query, store.getState().savedReads.entries);
     if (saved) query.setState({ ...saved, status: 'success', isInvalidated: true });
   }
 

@@ -13,11 +13,14 @@ interface Figure {
   tone?: TextTone;
 }
 
-/** An amount must never break across lines, so a long one is set smaller. */
-function FigureValue({ value, tone }: Omit<Figure, 'label'>) {
+const getMaxLineLength = (values: string[]) =>
+  Math.max(...values.flatMap((value) => value.split('\n')).map((line) => line.length));
+
+/** An amount must never wrap, so the font size decreases as `lineLength` grows. */
+function FigureValue({ value, tone, lineLength }: Omit<Figure, 'label'> & { lineLength: number }) {
   const { isNarrow, isWide } = useScreenSize();
-  const room = isWide ? 13 : isNarrow ? 8 : 11;
-  const excess = Math.max(...value.split('\n').map((line) => line.length)) - room;
+  const characterCapacity = isWide ? 13 : isNarrow ? 8 : 11;
+  const excess = lineLength - characterCapacity;
   const variant = excess <= 0 ? 'heading' : excess <= 2 ? 'subheading' : excess <= 3 ? 'body' : 'small';
   return (
     <Text variant={variant} weight="bold" tone={tone} numeric>
@@ -43,7 +46,7 @@ export function FigureTile({ icon, tone, label, value, hint, ...target }: TilePr
         <Text variant="small" weight="medium" tone="secondary">
           {label}
         </Text>
-        <FigureValue value={value} />
+        <FigureValue value={value} lineLength={getMaxLineLength([value])} />
         {hint ? (
           <Text variant="small" tone="secondary">
             {hint}
@@ -55,17 +58,22 @@ export function FigureTile({ icon, tone, label, value, hint, ...target }: TilePr
 }
 
 export function FigureStrip({ figures }: { figures: Sparse<Figure> }) {
-  const shown = present(figures);
-  const fitOneLine = shown.length <= 3 && shown.every(({ value }) => value.length <= 6);
+  const visibleFigures = present(figures);
+  const lineLength = getMaxLineLength(visibleFigures.map(({ value }) => value));
+  const fitOneLine = visibleFigures.length <= 3 && lineLength <= 6;
   return (
     <Card>
-      <Grid gap="lg" columns={fitOneLine ? shown.length : 2} wideColumns={Math.min(shown.length, 4)}>
-        {shown.map(({ label, ...figure }) => (
+      <Grid
+        gap="lg"
+        columns={fitOneLine ? visibleFigures.length : 2}
+        wideColumns={Math.min(visibleFigures.length, 4)}
+      >
+        {visibleFigures.map(({ label, ...figure }) => (
           <Stack key={label} role="group" aria-label={label} gap="none">
             <Text variant="small" weight="medium" tone="secondary">
               {label}
             </Text>
-            <FigureValue {...figure} />
+            <FigureValue {...figure} lineLength={lineLength} />
           </Stack>
         ))}
       </Grid>

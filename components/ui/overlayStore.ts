@@ -2,6 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { messageOf } from '@/domain/errors/AppError';
+import { createObservable } from '@/lib/observable';
 
 interface Question {
   title: string;
@@ -30,34 +31,26 @@ interface OverlayState {
 const NOTICE_MS = { success: 3500, info: 5000, danger: 8000 };
 const HAPTIC_TYPES = { success: NotificationFeedbackType.Success, danger: NotificationFeedbackType.Error };
 
-let state: OverlayState = { question: null, notice: null, sheets: [] };
-const listeners = new Set<() => void>();
+const overlayState = createObservable<OverlayState>({ question: null, notice: null, sheets: [] });
 
-function update(change: Partial<OverlayState>) {
-  state = { ...state, ...change };
-  listeners.forEach((listener) => listener());
-}
+const updateOverlays = (changes: Partial<OverlayState>) =>
+  overlayState.set({ ...overlayState.get(), ...changes });
 
-function subscribe(listener: () => void) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export const useOverlayState = () => useSyncExternalStore(subscribe, () => state);
+export const useOverlayState = () => useSyncExternalStore(overlayState.subscribe, overlayState.get);
 
 export function registerSheet(id: string) {
-  update({ sheets: [...state.sheets, id] });
-  return () => update({ sheets: state.sheets.filter((other) => other !== id) });
+  updateOverlays({ sheets: [...overlayState.get().sheets, id] });
+  return () => updateOverlays({ sheets: overlayState.get().sheets.filter((other) => other !== id) });
 }
 
 export function confirm(question: Question) {
-  state.question?.answer(false);
+  overlayState.get().question?.answer(false);
   return new Promise<boolean>((resolve) => {
     function answer(confirmed: boolean) {
-      update({ question: null });
+      updateOverlays({ question: null });
       resolve(confirmed);
     }
-    update({ question: { ...question, answer } });
+    updateOverlays({ question: { ...question, answer } });
   });
 }
 
@@ -71,11 +64,11 @@ export const confirmDiscard = () =>
   });
 
 function showNotice(notice: Notice) {
-  update({ notice });
+  updateOverlays({ notice });
   AccessibilityInfo.announceForAccessibility(notice.message);
   if (Platform.OS !== 'web' && notice.tone !== 'info') void notificationAsync(HAPTIC_TYPES[notice.tone]);
   setTimeout(() => {
-    if (state.notice === notice) update({ notice: null });
+    if (overlayState.get().notice === notice) updateOverlays({ notice: null });
   }, NOTICE_MS[notice.tone]);
 }
 

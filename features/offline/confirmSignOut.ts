@@ -2,6 +2,7 @@ import { confirm } from '@/components/ui';
 import { listOf, plural } from '@/domain/values/text';
 import { signOut } from '@/hooks/useSession';
 import { devicePhotos } from '@/lib/photos/devicePhotos';
+import { accountClosed } from '@/state/account';
 import { persistor, store } from '@/state/store';
 import { releaseDevice } from '../notifications/usePush';
 
@@ -21,6 +22,7 @@ function unsentInWords() {
 export async function signOutAndClear() {
   await releaseDevice();
   await signOut();
+  store.dispatch(accountClosed());
   await Promise.all([persistor.flush(), devicePhotos.keepOnly(() => false)]);
 }
 

@@ -13,8 +13,7 @@ import {
   type Option,
 } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
-import type { ThemePreference } from '@/state/device';
-import { setThemePreference, useThemePreference } from '@/state/preferences';
+import { setThemePreference, useThemePreference, type ThemePreference } from '@/state/preferences';
 import { usePushPermission } from '../notifications/usePush';
 import { confirmSignOut } from '../offline/confirmSignOut';
 import { useEntitlement } from '../plan/useEntitlement';

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { router, Tabs } from 'expo-router';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TabRootContext } from '@/components/navigation/TabRootContext';
@@ -8,7 +9,7 @@ import { MORE } from './destinations';
 import { useTabs } from './useTabs';
 
 // Off by default on the web, where a hidden tab's controls would stay within the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 function RoleTabBar({ state }: BottomTabBarProps) {
   const { tabs, currentHref } = useTabs(state.routes[state.index]?.name ?? '');

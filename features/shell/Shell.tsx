@@ -1,4 +1,5 @@
 import { Stack as RouteStack } from 'expo-router';
+import { Provider } from 'react-redux';
 import { TabRootContext } from '@/components/navigation/TabRootContext';
 import { QueryScreen, Row, Stack } from '@/components/ui';
 import { users } from '@/domain/account/records';
@@ -6,6 +7,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { useSession } from '@/hooks/useSession';
 import { UserContext } from '@/hooks/useUser';
+import { store } from '@/state/store';
 import { RoleSetupScreen } from '../account/RoleSetupScreen';
 import { WorkspaceSync } from '../offline/WorkspaceSync';
 import { usePurchaseRecovery } from '../plan/usePurchaseRecovery';
@@ -50,7 +52,9 @@ export function Shell() {
       <QueryScreen title="Leasemoor" query={profile}>
         {(user) => (
           <UserContext value={user}>
-            <Workspace />
+            <Provider store={store}>
+              <Workspace />
+            </Provider>
           </UserContext>
         )}
       </QueryScreen>

@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { act, render, screen, waitFor } from '@testing-library/react-native/pure';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { getMockContext as mockGetRouteContext } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { signIn, signOut } from '@/hooks/useSession';
 import { queryClient } from '@/lib/queryClient';
@@ -11,7 +13,7 @@ import { services } from '@/lib/services';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('@/routes', () => ({
-  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('app'),
+  routeContext: mockGetRouteContext('app'),
 }));
 // Snapshot listeners need XMLHttpRequest, which this environment lacks. The initial reads use fetch.
 jest.mock('@/hooks/useLiveUpdates');

@@ -23,6 +23,13 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  getLastNotificationResponse: () => null,
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
+
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
   getCalendars: () => [{ timeZone: 'America/Chicago' }],
