@@ -6,17 +6,21 @@ import { writeServiceWorker } from './serviceWorker';
 /** Expo refuses a public folder outside the project, and dev/ is a project of its own. */
 export const sharePublicFolder = () => cpSync('public', 'dev/public', { recursive: true });
 
-/** `project` is "." for the production entry, or "dev" for the one that hands stand-ins in. */
+const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+
+/** `project` is "." for the production entry, or "dev" for the entry that injects stand-ins. */
 export async function exportApp(
   project: '.' | 'dev',
   platforms: string[],
-  folder: string,
+  outputDirectory: string,
   flags: string[] = [],
 ) {
-  const chosen = platforms.flatMap((platform) => ['--platform', platform]);
-  await run('expo', ['export', ...chosen, '--output-dir', path.resolve(folder), ...flags], {
+  const isWeb = platforms.includes('web');
+  const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
+  await run('expo', ['export', ...platformFlags, '--output-dir', path.resolve(outputDirectory), ...flags], {
     cwd: project,
-    env: { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' },
+    // Tree shaking is experimental, so it is enabled only for the build that the browser tests execute.
+    env: isWeb ? TREE_SHAKING : {},
   });
-  if (platforms.includes('web')) await writeServiceWorker(folder);
+  if (isWeb) await writeServiceWorker(outputDirectory);
 }

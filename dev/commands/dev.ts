@@ -2,23 +2,19 @@ import path from 'node:path';
 import { setInterval } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { sharePublicFolder } from '../build/exportApp';
-import { startDesk } from '../desk/startDesk';
 import { addSampleData } from '../sample/addSampleData';
-import { bundleForEmulator, warmFunctions } from '../stack/devFunctions';
-import { startEmulators } from '../stack/emulators';
 import { checkPrerequisites } from '../stack/prerequisites';
 import { startServer } from '../stack/processes';
 import { stackFor, type Stack } from '../stack/stack';
+import { startBackend } from '../stack/startProduct';
 import { runJobOf } from '../standIns/calendar';
 import { connectWorld } from '../world/world';
 import { command, keep } from './command';
 
-async function startBackend(stack: Stack) {
-  await keep(bundleForEmulator(stack));
-  await keep(startDesk(stack));
-  await keep(startEmulators(stack, { functions: true, keepData: true }));
+async function startSeededBackend(stack: Stack) {
+  await startBackend(stack, { keepData: true });
   const world = connectWorld(stack);
-  await Promise.all([warmFunctions(stack), addSampleData(world)]);
+  await addSampleData(world);
   await world.close();
 }
 
@@ -49,7 +45,7 @@ command(async (args) => {
   await checkPrerequisites(stack);
 
   console.log('Starting Leasemoor. The first run takes about two minutes.');
-  await Promise.all([startBackend(stack), startMetro(stack, Boolean(host))]);
+  await Promise.all([startSeededBackend(stack), startMetro(stack, Boolean(host))]);
   console.log(`
   App    ${stack.appUrl}${host ? `   (Expo Go: exp://${host}:${stack.ports.app})` : ''}
   Desk   ${stack.deskUrl}   (test logins, mail, the date)

@@ -4,45 +4,61 @@ import { startEmulators } from '../stack/emulators';
 import { checkPrerequisites, chromiumPath } from '../stack/prerequisites';
 import { Problem, run } from '../stack/processes';
 import { stackFor } from '../stack/stack';
-import { startProduct } from '../stack/startProduct';
+import { buildDevWeb, startBackend, startProduct } from '../stack/startProduct';
 import { command, keep, stopAll } from './command';
 
 const stack = stackFor('test');
+let releaseBuild: Promise<void> | undefined;
 
-async function withEmptyStack(work: () => Promise<void>) {
+const buildReleaseOnce = () => (releaseBuild ??= buildRelease());
+
+async function runOnEmptyStack(runSuite: () => Promise<void>) {
   await checkPrerequisites(stack);
   rmSync(stack.dataDir, { recursive: true, force: true });
-  await work();
+  await runSuite();
   await stopAll();
 }
 
-const vitest = (project: string, args: string[]) => run('vitest', ['run', '--project', project, ...args]);
+const runVitest = (project: string, args: string[]) => run('vitest', ['run', '--project', project, ...args]);
 
-const inBrowser = (project: string) => (args: string[]) =>
-  withEmptyStack(async () => {
+const runPlaywright = (project: string, args: string[]) =>
+  runOnEmptyStack(async () => {
     chromiumPath();
     await startProduct(stack);
     await run('playwright', ['test', `--project=${project}`, ...args]);
   });
 
 const SUITES: Partial<Record<string, (args: string[]) => Promise<void>>> = {
-  unit: (args) => vitest('unit', args),
-  native: (args) => run('jest', ['--config', 'test/native/jest.config.cjs', ...args]),
+  unit: (args) => runVitest('unit', args),
   server: (args) =>
-    withEmptyStack(async () => {
+    runOnEmptyStack(async () => {
       await keep(startEmulators(stack, {}));
-      await vitest('server', args);
+      await runVitest('server', args);
     }),
-  release: (args) => withEmptyStack(() => buildRelease().then(() => vitest('release', args))),
-  e2e: inBrowser('e2e'),
-  shots: inBrowser('shots'),
+  native: (args) =>
+    runOnEmptyStack(async () => {
+      await startBackend(stack);
+      await run('tsx', ['test/native/writeRouteCases.ts']);
+      // Query cache and toast timers outlive the tests.
+      await run('jest', ['--config', 'test/native/jest.config.cjs', '--forceExit', ...args]);
+    }),
+  release: (args) => runOnEmptyStack(() => buildReleaseOnce().then(() => runVitest('release', args))),
+  e2e: (args) => runPlaywright('e2e', args),
+  shots: (args) => runPlaywright('shots', args),
 };
 
-command(async ([only, ...args]) => {
-  for (const name of only ? [only] : ['unit', 'server', 'native', 'release', 'e2e']) {
-    const suite = SUITES[name];
-    if (!suite)
-      throw new Problem(`There is no suite "${name}". Choose from ${Object.keys(SUITES).join(', ')}.`);
-    await suite(args);
+async function runSuites(names: string[], args: string[] = []) {
+  for (const name of names) {
+    const runSuite = SUITES[name];
+    if (!runSuite)
+      throw new Problem(`Unknown suite "${name}". Expected one of: ${Object.keys(SUITES).join(', ')}.`);
+    await runSuite(args);
   }
+}
+
+command(async ([suiteName, ...args]) => {
+  if (suiteName) return runSuites([suiteName], args);
+  // Metro is mostly single-threaded, so the builds run beside the suites that need none.
+  await Promise.all([buildReleaseOnce(), buildDevWeb(), runSuites(['unit', 'server', 'native', 'release'])]);
+  await runSuites(['e2e']);
 });

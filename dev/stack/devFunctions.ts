@@ -7,7 +7,7 @@ import type { Stop } from './listen';
 import type { Stack } from './stack';
 
 /** Bundles a functions entry for the emulator, and again whenever its source changes. */
-export async function bundleForEmulator(stack: Stack, entry = 'dev/functionsEntry.ts'): Promise<Stop> {
+export async function bundleForEmulator(stack: Stack): Promise<Stop> {
   const folder = functionsDirOf(stack);
   rmSync(folder, { recursive: true, force: true });
   mkdirSync(folder, { recursive: true });
@@ -20,7 +20,7 @@ export async function bundleForEmulator(stack: Stack, entry = 'dev/functionsEntr
   writeFileSync(path.join(folder, 'package.json'), JSON.stringify(manifest));
 
   const bundler = await context({
-    ...functionsBundle(entry, path.join(folder, 'lib')),
+    ...functionsBundle('dev/functionsEntry.ts', path.join(folder, 'lib')),
     define: { STACK: JSON.stringify(stack) },
     // The CLI's discovery step does not pass the environment on.
     banner: { js: `process.env.METADATA_SERVER_DETECTION = 'none';` },

@@ -7,17 +7,26 @@ import { startEmulators } from './emulators';
 import { listen } from './listen';
 import type { Stack } from './stack';
 
-const WEB_FOLDER = 'dev/.build/web';
+const WEB_DIRECTORY = 'dev/.build/web';
 
-/** The whole product for a browser to use: emulators, stand-ins, and the dev entry built as a release is. */
-export async function startProduct(stack: Stack) {
+let webBuild: Promise<void> | undefined;
+
+/** Exports the dev entry with the release's optimizations. Repeated calls share one build. */
+export function buildDevWeb() {
   sharePublicFolder();
+  return (webBuild ??= exportApp('dev', ['web'], WEB_DIRECTORY));
+}
+
+/** Starts the stand-ins and the emulators, which run the dev functions entry. */
+export async function startBackend(stack: Stack, { keepData = false } = {}) {
   await keep(bundleForEmulator(stack));
   await keep(startDesk(stack));
-  await Promise.all([
-    keep(startEmulators(stack, { functions: true })),
-    exportApp('dev', ['web'], WEB_FOLDER),
-  ]);
-  await keep(listen(webApp(WEB_FOLDER, {}), stack.host, stack.ports.app));
+  await keep(startEmulators(stack, { functions: true, keepData }));
   await warmFunctions(stack);
+}
+
+/** Starts the backend and serves the web build. */
+export async function startProduct(stack: Stack) {
+  await Promise.all([startBackend(stack), buildDevWeb()]);
+  await keep(listen(webApp(WEB_DIRECTORY, {}), stack.host, stack.ports.app));
 }

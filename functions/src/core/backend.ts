@@ -37,7 +37,7 @@ export function createBackend(app: App, services: Services) {
     }
   }
 
-  const retryDeliveries = () => deliverDue(deliveries, newContext());
+  const retryDeliveries = () => delivering((context) => deliverDue(deliveries, context));
 
   return {
     newContext,
