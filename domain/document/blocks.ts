@@ -9,7 +9,7 @@ import {
 } from './document';
 
 export type Block =
-  | { kind: 'title'; text: string }
+  | { kind: 'title' | 'subtitle'; text: string }
   | { kind: 'heading'; id: string; text: string; emphasis: Emphasis; closing: boolean }
   /** `marker` is a list item's "(a)" or "•", to hang in the margin; otherwise it is empty. */
   | { kind: 'paragraph'; marker: string; text: string; emphasis: Emphasis }
@@ -44,7 +44,8 @@ export function blocksOf(document: LeaseDocument): Block[] {
   const signing: Block[] = signatures.length ? [{ kind: 'signatures', signatures }] : [];
   return [
     ...(title ? [{ kind: 'title', text: title } as const] : []),
-    ...paragraphs(opening),
+    // A generated lease has Key terms, and its opening is one line that names the asset.
+    ...(keyTerms.length && opening ? [{ kind: 'subtitle', text: opening } as const] : paragraphs(opening)),
     ...headed('key-terms', 'Key terms', table(keyTerms)),
     ...sections.filter((section) => !section.closing).flatMap(sectionBlocks),
     ...(disclaimer ? [{ kind: 'disclaimer', text: disclaimer } as const] : []),

@@ -40,6 +40,12 @@ export function PaperBlock({ block, serif }: { block: Block; serif: Serif }) {
           <View style={[styles.flourish, { backgroundColor: colors.gold }]} />
         </Stack>
       );
+    case 'subtitle':
+      return (
+        <Text selectable tone="secondary" align="center" style={[styles.plain, serif.regular]}>
+          {block.text}
+        </Text>
+      );
     case 'heading':
       return (
         <Heading grow style={[block.emphasis === 'large' ? styles.large : styles.heading, serif.bold]}>

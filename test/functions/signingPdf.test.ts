@@ -117,6 +117,10 @@ describe('a lease as a PDF', () => {
     expect((await unsigned({ property })).size).toEqual([595, 842]);
   });
 
+  it('prints a standard apartment lease on at most 10 pages', async () => {
+    expect((await unsigned({})).pages.length).toBeLessThanOrEqual(10);
+  });
+
   it('loses no word, and has an aircraft’s truth-in-leasing clause directly above the signatures', async () => {
     const { version, pages } = await unsigned({ property: { assetType: 'aircraft', identifier: 'N512LM' } });
     const bare = (text) => text.normalize('NFKC').replace(/\s/g, '');
@@ -131,6 +135,7 @@ describe('a lease as a PDF', () => {
       title: expect.stringMatching(/truth.in.leasing/i),
       emphasis: 'large',
     });
+    expect(pages.at(-1)).toContain('Truth in leasing');
     expect(bare(pages.at(-1))).toContain(bare(paragraphs.at(-1).text + document.signatures[0].label));
   });
 });

@@ -11,16 +11,24 @@ export function Table({ columns, rows, totals = [] }: PdfTable) {
       </Text>
     ));
   return (
-    <View style={styles.table}>
-      <View fixed minPresenceAhead={24} style={[styles.row, styles.head]}>
-        {cellsOf(columns.map(({ label }) => label))}
-      </View>
-      {[...rows, ...totals].map((row, index) => (
-        <View key={index} wrap={false} style={[styles.row, index < rows.length ? styles.body : styles.total]}>
-          {cellsOf(row)}
+    <>
+      {/* Moves the table to the next page unless the heading row and a data row both fit. */}
+      <View minPresenceAhead={60} />
+      <View style={styles.table}>
+        <View fixed wrap={false} style={[styles.row, styles.head]}>
+          {cellsOf(columns.map(({ label }) => label))}
         </View>
-      ))}
-    </View>
+        {[...rows, ...totals].map((row, index) => (
+          <View
+            key={index}
+            wrap={false}
+            style={[styles.row, index < rows.length ? styles.body : styles.total]}
+          >
+            {cellsOf(row)}
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -11,10 +11,13 @@ for (const { family, regular, bold } of [SANS, SERIF, SCRIPT, ...FALLBACKS]) {
   Font.register({ family, fonts: [{ src: regular }, ...(bold ? [{ src: bold, fontWeight: 700 }] : [])] });
 }
 
-// A hyphen added to a name, an address or a hash would change it, so only overlong words break, and bare.
+/** The text up to a nearby hyphen, "@" or "/"; without one, the next 12 characters. */
+const WORD_SEGMENT = /.{1,19}?[-@/]|.{1,12}\p{M}*/gu;
+
+// An inserted hyphen would alter a name, address or hash, so only long words break, with `hyphen: null`.
 Font.registerHyphenationCallback((word) =>
   word.length > LONGEST_UNBROKEN_WORD
-    ? Array.from(word.matchAll(/.{1,12}\p{M}*/gu), ([string]) => ({ string, hyphen: null }))
+    ? Array.from(word.matchAll(WORD_SEGMENT), ([string]) => ({ string, hyphen: null }))
     : [word],
 );
 

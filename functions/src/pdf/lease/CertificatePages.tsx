@@ -6,7 +6,7 @@ import type { Certificate } from './certificate';
 import { MarkInk } from './MarkInk';
 
 export function CertificatePages({ certificate, fonts }: { certificate: Certificate; fonts: Fonts }) {
-  const { code, verifyUrl, summary, signers, trail } = certificate;
+  const { code, verifyUrl, summary, signers, trail, consent } = certificate;
   return (
     <>
       <Title title="Certificate of completion" />
@@ -33,6 +33,11 @@ export function CertificatePages({ certificate, fonts }: { certificate: Certific
       {trail.map((part, index) => (
         <Part key={index} {...part} />
       ))}
+      <View wrap={false}>
+        {consent.map((part, index) => (
+          <Part key={index} {...part} />
+        ))}
+      </View>
     </>
   );
 }

@@ -7,9 +7,12 @@ import { SignatureRow, type PrintedLine } from './SignatureRow';
 /** Text that must stay whole would be cut off if it outgrew a page, so past this many characters it may break. */
 const LONGEST_UNBROKEN = 1200;
 
+const MAX_SIGNATURE_PAGE_CHARACTERS = 1400;
+
 function LeaseBlock({ block }: { block: Block }) {
   switch (block.kind) {
     case 'title':
+    case 'subtitle':
     case 'disclaimer':
       return <Text style={styles[block.kind]}>{block.text}</Text>;
     case 'heading':
@@ -44,18 +47,27 @@ function LeaseBlock({ block }: { block: Block }) {
   }
 }
 
-/** The lease and its signatures. Its last words stay on their page, so nobody signs a page with no text. */
+/** The index of the first block that must share a page with the signatures: the closing section, if it fits. */
+function findSignaturePageStart(blocks: Block[]) {
+  const closingIndex = blocks.findIndex((block) => block.kind === 'heading' && block.closing);
+  const fitsOnOnePage = (index: number) =>
+    index >= 0 && JSON.stringify(blocks.slice(index)).length <= MAX_SIGNATURE_PAGE_CHARACTERS;
+  return [closingIndex, blocks.length - 1].find(fitsOnOnePage) ?? blocks.length;
+}
+
+/** The lease text, followed by its signature lines. */
 export function LeaseText({ blocks, lines, fonts }: { blocks: Block[]; lines: PrintedLine[]; fonts: Fonts }) {
-  const text = blocks.filter(({ kind }) => kind !== 'signatures');
-  const drawn = text.map((block, index) => <LeaseBlock key={index} block={block} />);
+  const textBlocks = blocks.filter(({ kind }) => kind !== 'signatures');
+  const elements = textBlocks.map((block, index) => <LeaseBlock key={index} block={block} />);
+  const signaturePageStart = findSignaturePageStart(textBlocks);
   const [firstRow, ...laterRows] = Array.from({ length: Math.ceil(lines.length / 2) }, (_, row) => (
     <SignatureRow key={row} lines={lines.slice(2 * row, 2 * row + 2)} fonts={fonts} />
   ));
   return (
     <View style={{ fontFamily: fonts.serif }}>
-      {drawn.slice(0, -1)}
-      <View wrap={JSON.stringify(text.slice(-1)).length > LONGEST_UNBROKEN}>
-        {drawn.at(-1)}
+      {elements.slice(0, signaturePageStart)}
+      <View wrap={false}>
+        {elements.slice(signaturePageStart)}
         {firstRow}
       </View>
       {laterRows}
@@ -66,12 +78,13 @@ export function LeaseText({ blocks, lines, fonts }: { blocks: Block[]; lines: Pr
 const styles = StyleSheet.create({
   title: {
     marginTop: 6,
-    marginBottom: 16,
+    marginBottom: 6,
     fontSize: 20,
     fontWeight: 700,
     textAlign: 'center',
     color: INK.navy,
   },
+  subtitle: { marginBottom: 10, fontSize: 11, textAlign: 'center', color: INK.muted },
   heading: { marginTop: 10, marginBottom: 4, fontSize: 12, fontWeight: 700, color: INK.navy },
   paragraph: { flexDirection: 'row', marginBottom: 6 },
   plain: { fontSize: 11, lineHeight: 1.42 },

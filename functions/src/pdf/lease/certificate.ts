@@ -28,7 +28,7 @@ function evidenceOf({ email, inApp, ip, signature }: Signer, signedAt: string): 
   ];
 }
 
-function trailOf({ request, events, sealed }: Completion): PdfPart[] {
+function buildAuditTrail({ events, sealed }: Completion): PdfPart[] {
   const protection = sealed
     ? 'This PDF is digitally sealed, so a PDF reader can show whether it has been changed.'
     : 'This PDF carries no digital seal; the Verify page can confirm that a copy is unchanged.';
@@ -48,6 +48,11 @@ function trailOf({ request, events, sealed }: Completion): PdfPart[] {
       kind: 'note',
       text: `Each event holds the hash of the one before it, starting from the document’s. ${protection}\nLast hash: ${events.at(-1)?.hash}`,
     },
+  ];
+}
+
+function buildConsentRecord({ request }: Completion): PdfPart[] {
+  return [
     { kind: 'heading', text: 'What each signer agreed to' },
     ...request.consent.disclosures.map(
       ({ title, text }) => ({ kind: 'note', text: `${title}. ${text}` }) as const,
@@ -56,8 +61,8 @@ function trailOf({ request, events, sealed }: Completion): PdfPart[] {
   ];
 }
 
-/** What the certificate of completion says. */
-export function certificateOf(completion: Completion, blocks: readonly SignatureBlock[]) {
+/** The content of the certificate of completion. */
+export function buildCertificate(completion: Completion, blocks: readonly SignatureBlock[]) {
   const { request, signers, verifyUrl } = completion;
   const local = (instant: Instant | null) =>
     instant ? formatInstant(instant, request.timeZone, request.locale) : '';
@@ -78,7 +83,8 @@ export function certificateOf(completion: Completion, blocks: readonly Signature
       mark: signer.signature?.mark,
       evidence: evidenceOf(signer, local(signer.signedAt)),
     })),
-    trail: trailOf(completion),
+    trail: buildAuditTrail(completion),
+    consent: buildConsentRecord(completion),
   };
 }
-export type Certificate = ReturnType<typeof certificateOf>;
+export type Certificate = ReturnType<typeof buildCertificate>;

@@ -7,7 +7,7 @@ import { formatInstant } from '@/domain/values/dates';
 import { Frame } from '../Frame';
 import { render } from '../render';
 import type { Paper } from '../sheet';
-import { certificateOf, type Completion } from './certificate';
+import { buildCertificate, type Completion } from './certificate';
 import { CertificatePages } from './CertificatePages';
 import { LeaseText } from './LeaseText';
 
@@ -35,7 +35,7 @@ export function renderLease({ title, paper, version, completion }: PrintedLease)
     title,
     blocks: blocksOf(document),
     lines: lines.map((line) => ({ ...line, dated: datedOf(line, completion) })),
-    certificate: completion && certificateOf(completion, document.signatures),
+    certificate: completion && buildCertificate(completion, document.signatures),
   };
   return render(content, (printed, fonts) => {
     const frame = { paper, footer, fonts, header: printed.title };
