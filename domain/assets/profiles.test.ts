@@ -138,3 +138,11 @@ it.each([
     title,
   );
 });
+
+it.each([
+  ['2030-01-31', false],
+  ['2030-02-01', true],
+])('an English office lease from 2027-02-01 to %s needs a deed: %s', (endDate, needsDeed) => {
+  const itemIds = checklistOf(sampleAnswers('office', 'GB-ENG', { endDate })).map(({ id }) => id);
+  expect(itemIds.includes('gb-eng-deed')).toBe(needsDeed);
+});

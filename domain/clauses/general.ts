@@ -20,8 +20,8 @@ const notices: Clause = {
   paragraphs(draft) {
     const { Lessee, Lease } = draft;
     return [
-      `A notice under this ${Lease} must be in writing and delivered by hand, by mail or by courier to the address below, or to a new address given by notice. It takes effect on delivery, or three days after mailing if that is sooner. Where the law sets a form, method or time for a notice, that must be followed.`,
-      `The parties may use e-mail or in-app messages for everyday matters such as repairs and visits, but not for a notice of default${isGoods(draft) ? ' or termination' : ', termination or eviction'}.${guarantors(draft).length ? ` Notice to Guarantor may be sent in care of ${Lessee}, with a copy by e-mail, until Guarantor gives an address.` : ''}`,
+      `A notice under this ${Lease} must be in writing and delivered by hand, by mail or by courier to the address below, or to a new address given by notice. It takes effect on delivery, or three days after mailing if that is sooner. Where the law sets a form, method or time for a notice, that must be followed.${isDwelling(draft) ? ' While Tenant is not living at the Premises, Landlord will also send each notice by e-mail.' : ''}`,
+      `The parties may use e-mail or in-app messages for everyday matters such as repairs and scheduling, but not for a notice of default${isGoods(draft) ? ' or termination' : ', termination or eviction'}.${guarantors(draft).length ? ` Notice to Guarantor may be sent in care of ${Lessee}, with a copy by e-mail, until Guarantor gives an address.` : ''}`,
     ];
   },
   rows: (draft) => [

@@ -1,8 +1,9 @@
 import { placeAsksAbout } from '../drafting/localRules';
 import { guarantors, lessorName, tenants } from '../drafting/questions/parties';
+import { priceOf } from '../rent/schedule';
 import { sumOf } from '../values/money';
-import { capitalized, plural } from '../values/text';
-import { row, type Draft } from './clause';
+import { capitalized, listOf, plural } from '../values/text';
+import { present, row, type Draft } from './clause';
 import {
   firstPeriod,
   lateFeeInWords,
@@ -26,8 +27,26 @@ function lateFeeSummary(draft: Draft) {
   return lateFeeValue ? `${lateFeeInWords(draft)}, if ${draft.Rent} is ${when}` : 'None';
 }
 
-/** The table that opens every lease. Its figures come from the terms that the ledger bills. */
-export function commonKeyTerms(draft: Draft) {
+/** The sum of the charges due on `startDate`. Returns null when the first rent is the only one. */
+function formatTotalDueAtStart(draft: Draft) {
+  const { terms, money, Rent } = draft;
+  const period = firstPeriod(draft);
+  if (!period) return null;
+  const otherCharges =
+    sumOf(terms.extras, ({ amount }) => priceOf({ rentAmount: amount, rentSteps: [] }, period).amount) +
+    sumOf(terms.signingCharges, ({ amount }) => amount);
+  if (otherCharges + terms.deposit === 0) return null;
+  const total = priceOf(terms, period).amount + otherCharges + terms.deposit;
+  const components = present([
+    terms.frequency === 'once' ? Rent : `first ${Rent} payment`,
+    otherCharges && 'other charges',
+    terms.deposit && 'deposit',
+  ]);
+  return `${money(total)} (${listOf(components)}), less anything already paid or held`;
+}
+
+/** The Key terms rows that every lease has. All figures come from `draft.terms`, which the ledger bills. */
+export function getCommonKeyTerms(draft: Draft) {
   const { terms, money, date, Lessor, Lessee, Asset, Rent } = draft;
   const first = firstPeriod(draft);
   const total = terms.rentAmount + sumOf(terms.extras, ({ amount }) => amount);
@@ -50,6 +69,7 @@ export function commonKeyTerms(draft: Draft) {
       terms.deposit ? money(terms.deposit) : 'None',
     ),
     ...terms.signingCharges.map(({ label, amount }) => row(label, `${money(amount)}, once, nonrefundable`)),
+    row('Total due at the start', formatTotalDueAtStart(draft)),
     row('Late fee', lateFeeSummary(draft)),
     row('Returned payment fee', terms.returnedPaymentFee > 0 && money(terms.returnedPaymentFee)),
   ];

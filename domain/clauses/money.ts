@@ -1,4 +1,5 @@
-import { isDwelling } from '../assets/family';
+import { isDwelling, isGoods } from '../assets/family';
+import { inUnitedStates } from '../drafting/localRules';
 import { agentAddress, lessorAddress } from '../drafting/questions/parties';
 import { daysFromTo, periodsOf } from '../rent/periods';
 import { plural } from '../values/text';
@@ -58,13 +59,22 @@ const otherCharges: Clause = {
   ],
 };
 
+/** Outside the United States, checks are uncommon and "$" is ambiguous, so the currency is named. */
+function describePaymentMethods(draft: Draft) {
+  const { terms, Lessor, Lessee } = draft;
+  const otherMethods = `online if ${Lessor} offers it, or in any other way the parties agree`;
+  return inUnitedStates(draft)
+    ? `${Lessee} may pay by check delivered to ${agentAddress(draft) || lessorAddress(draft)}, ${otherMethods}.`
+    : `All amounts are in ${terms.currency}. ${Lessee} may pay by transfer to the bank account that ${Lessor} names in writing, ${otherMethods}.`;
+}
+
 const payments: Clause = {
   id: 'payments',
   title: 'How payments are made and applied',
   paragraphs(draft) {
     const { terms, Lessor, Lessee, Lease, Rent } = draft;
     return [
-      `${Lessee} may pay by check delivered to ${agentAddress(draft) || lessorAddress(draft)}, online if ${Lessor} offers it, or in any other way the parties agree. ${isDwelling(draft) ? `${Lessor} will not insist on electronic payment or add a fee for it, and will give a receipt for cash and for any other payment on request.` : `Payments are due without demand or setoff, except as this ${Lease} or the law allows.`}`,
+      `${describePaymentMethods(draft)} ${isDwelling(draft) ? `${Lessor} will not insist on electronic payment or add a fee for it, and will give a receipt for cash and for any other payment on request.` : `Payments are due without demand or setoff, except as this ${Lease} or the law allows.`}`,
       `A payment goes to the charge for which it is made. If none is named, it goes to the charges owed on the day it is received, in this order: ${Rent}, oldest first; ${terms.deposit ? 'then the deposit; ' : ''}then other charges${terms.lateFeeValue ? '; then late fees' : ''}. Any excess is a credit toward the next charge. Accepting part of what is owed does not waive the rest.`,
     ];
   },
@@ -113,15 +123,22 @@ export const moneyClauses = (...particular: Clause[]) => [
   latePayments,
 ];
 
+/** The ledger transfers a renewed lease's deposit to its renewal. */
+export const DEPOSIT_CARRYOVER = 'On a renewal, the deposit already held counts toward it.';
+
 /** The deposit for anything but a dwelling. */
 export const securityDeposit: Clause = {
   id: 'deposit',
   title: 'Security deposit',
-  paragraphs: ({ terms, money, Lessor, Lessee, Asset, Lease, Rent }) =>
-    terms.deposit
-      ? [
-          `${Lessee} will pay a security deposit of ${money(terms.deposit)} by the Start Date. ${Lessor} holds it as security for ${Lessee}’s obligations, without interest unless the law requires it. It is not an advance payment of ${Rent}, and it does not limit what ${Lessee} may owe.`,
-          `Within 30 days after this ${Lease} has ended and ${Lessee} has returned the ${Asset}, ${Lessor} will refund the deposit, less unpaid amounts and the reasonable cost of repairing damage beyond normal wear and tear, with a written statement of each deduction.`,
-        ]
-      : [`No security deposit is required under this ${Lease}.`],
+  paragraphs(draft) {
+    const { terms, money, Lessor, Lessee, Asset, Lease, Rent } = draft;
+    if (!terms.deposit) return [`No security deposit is required under this ${Lease}.`];
+    const refundEvent = isGoods(draft)
+      ? `the ${Asset} has been returned, bought by ${Lessee} or settled as a total loss`
+      : `${Lessee} has returned the ${Asset}`;
+    return [
+      `${Lessee} will pay a security deposit of ${money(terms.deposit)} by the Start Date. ${Lessor} holds it as security for ${Lessee}’s obligations, without interest unless the law requires it. It is not an advance payment of ${Rent}, and it does not limit what ${Lessee} may owe. ${DEPOSIT_CARRYOVER}`,
+      `Within 30 days after this ${Lease} has ended and ${refundEvent}, ${Lessor} will refund the deposit, less unpaid amounts and the reasonable cost of repairing damage for which ${Lessee} is responsible, beyond normal wear and tear, with a written statement of each deduction.`,
+    ];
+  },
 };

@@ -17,7 +17,7 @@ export const parties: Clause = {
     const { Lessor, Lessee, Asset, Lease } = draft;
     const several = tenants(draft).length > 1;
     return [
-      `This ${Lease} is between ${lessorName(draft)} (“${Lessor}”) and ${namesOf(tenants(draft))} (${several ? 'together, ' : ''}“${Lessee}”). It takes effect when the last party signs it. The Key terms above are part of it, and they control if another part gives a different amount or date for the same thing, until changed in a way that it allows.`,
+      `This ${Lease} is between ${lessorName(draft)} (“${Lessor}”) and ${namesOf(tenants(draft))} (${several ? 'together, ' : ''}“${Lessee}”). It takes effect when the last party signs it. The Key terms above are part of it. Unless later changed as this ${Lease} allows, they control over any different amount or date given elsewhere for the same thing.`,
       several &&
         `Everyone who signs as ${Lessee} is jointly and severally liable: each can be held to all of ${Lessee}’s obligations, not only to a share.`,
       agentName(draft)

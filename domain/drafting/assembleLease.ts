@@ -1,7 +1,7 @@
 import { isDwelling } from '../assets/family';
 import { profileOf } from '../assets/profiles';
 import { present, type Clause, type Draft } from '../clauses/clause';
-import { commonKeyTerms } from '../clauses/keyTerms';
+import { getCommonKeyTerms } from '../clauses/keyTerms';
 import {
   DISCLAIMER,
   paragraphsOf,
@@ -70,7 +70,8 @@ function disclaimerOf(draft: Draft, { clauses, byAi }: SpecialWording) {
   ]).join(' ');
 }
 
-const keyTerms = (draft: Draft) => present([...commonKeyTerms(draft), ...profileOf(draft).keyTerms(draft)]);
+const keyTerms = (draft: Draft) =>
+  present([...getCommonKeyTerms(draft), ...profileOf(draft).keyTerms(draft)]);
 
 export const keyTermsOf = (answers: Answers) => keyTerms(draftOf(answers));
 

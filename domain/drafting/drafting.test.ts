@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { sampleAnswers } from '@/dev/scenarios/answers';
 import { addSection, changeSection } from '../document/editSections';
 import { readableText } from '../document/readableText';
+import { inviteesFrom } from '../signing/invitees';
 import type { AnswerValues } from './answers';
 import { assembleLease } from './assembleLease';
 import { problemsOf } from './questionsFor';
@@ -23,6 +24,10 @@ describe('the lease says what the ledger bills', () => {
       'The first payment is $1,200.00, for March 9, 2027 through April 8, 2027',
     ],
     [{ endDate: '2027-10-10' }, 'The last is $387.10, for October 1, 2027 through October 10, 2027'],
+    [
+      { startDate: '2027-04-16', extras: [{ label: 'Parking', amount: 50_00 }] },
+      'Total due at the start: $1,825.00',
+    ],
     [{ graceDays: 5 }, 'payment on the 6th avoids the fee, and the fee is charged on the 7th'],
     [{ frequency: 'once' }, '$1,200.00 for the Term (the “Rent”), due on February 1, 2027'],
     [{ lateFeeKind: 'none', deposit: null }, 'There is no late fee'],
@@ -79,6 +84,17 @@ it('says whether AI worded the special terms', () => {
   );
 });
 
+it.each([
+  ['Jordan Ellis, Manager', 'Jordan Ellis'],
+  ['Jordan Ellis, Jr., President', 'Jordan Ellis, Jr.'],
+  ['Ana Ruiz-Lee (CEO)', 'Ana Ruiz-Lee'],
+  ['', 'Acme LLC'],
+])('invites the signer of a company “signed by %s” as %s', (signer, expectedName) => {
+  const tenants = [{ name: 'Acme LLC', email: 'office@example.test', signer }];
+  const [invitee] = inviteesFrom(partiesOf(sampleAnswers('office', 'US-TX', { tenants })));
+  expect(invitee).toMatchObject({ name: expectedName, party: 'Acme LLC' });
+});
+
 describe('edited prose', () => {
   const [generated, terms] = [assembleLease(apartment()), termsOf(apartment())];
   const straysIn = (text: string) =>
@@ -92,11 +108,13 @@ describe('edited prose', () => {
     'This lease ends on 30th June 2027.',
     'The term starts 3/1/2027.',
     'Rent is due on the 5th.',
+    'The rent is Thirteen Hundred Twenty-Five Dollars.',
   ])('is flagged for “%s”', (text) => expect(straysIn(text)).toHaveLength(1));
 
   it.each([
     'Rent of $1200 and the deposit of $1,200.00 go to the same account.',
     'A lost key costs $25.',
+    'The rent is twelve hundred dollars ($1,200).',
     'The term starts 2/1/2027.',
     'Landlord will paint by March 5, 2027.',
     'Rent may be left at 900 Market Street.',

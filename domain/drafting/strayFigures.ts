@@ -1,3 +1,4 @@
+import { normalizeNumbers } from '../copilot/text/numbers';
 import { headingOf, type LeaseDocument, type Section } from '../document/document';
 import type { LeaseTerms } from '../leases/terms';
 import { formatDate } from '../values/dates';
@@ -24,6 +25,12 @@ const SECTION_TOPICS: Record<string, Topic> = { rent: 'rent', deposit: 'deposit'
 
 const sentencesOf = (text: string) => text.replace(/([.!?]) +(?=[A-Z])/g, '$1\n').split('\n');
 
+const SPELLED_AMOUNT = /\b(?:hundred|thousand|[a-z]+ (?:dollars|euros))\b/i;
+
+/** Rewrites "fifteen hundred dollars" as "$1500". A sentence without a spelled amount is returned unchanged. */
+const normalizeSpelledAmounts = (sentence: string) =>
+  SPELLED_AMOUNT.test(sentence) ? normalizeNumbers(sentence.toLowerCase().replaceAll('-', ' ')) : sentence;
+
 function topicNearest(sentence: string, position: number) {
   const mentions = (Object.keys(TOPICS) as Topic[]).flatMap((topic) =>
     [...sentence.matchAll(TOPICS[topic])].map(({ index }) => ({
@@ -34,8 +41,8 @@ function topicNearest(sentence: string, position: number) {
   return mentions.sort((a, b) => a.distance - b.distance)[0]?.topic;
 }
 
-function straysIn(section: Section, original: string, terms: LeaseTerms, locale: string): string[] {
-  const sumIn = (written: string) => {
+function findMismatches(section: Section, original: string, terms: LeaseTerms, locale: string): string[] {
+  const parseAmount = (written: string) => {
     const reading = readAmount(written.replace(/[a-z]/gi, ''), terms.currency, locale);
     return reading.ok ? reading.value : null;
   };
@@ -46,35 +53,40 @@ function straysIn(section: Section, original: string, terms: LeaseTerms, locale:
     deposit: [terms.deposit],
     'late fee': [terms.lateFeeType === 'flat' ? terms.lateFeeValue : terms.lateFeeCap],
   };
-  const originalSums = (original.match(AMOUNT) ?? []).map(sumIn);
+  const originalAmounts = (original.match(AMOUNT) ?? []).map(parseAmount);
   const agreedDays = [
     terms.startDate,
     terms.endDate,
     ...(original.match(WRITTEN_DATE) ?? []).flatMap(readingsOf),
   ];
-  const termInWords = `the term ${terms.endDate ? `runs from ${formatDate(terms.startDate, locale)} through ${formatDate(terms.endDate, locale)}` : `starts on ${formatDate(terms.startDate, locale)}`}`;
-  const inWords = (topic: Topic) => {
+  const termDescription = `the term ${terms.endDate ? `runs from ${formatDate(terms.startDate, locale)} through ${formatDate(terms.endDate, locale)}` : `starts on ${formatDate(terms.startDate, locale)}`}`;
+  const describeAgreedAmount = (topic: Topic) => {
     const [sum] = agreed[topic];
     if (topic === 'late fee' && terms.lateFeeType === 'percent')
       return `the late fee is ${terms.lateFeeValue}%`;
     return sum ? `the ${topic} is ${formatMoney(sum, terms.currency, locale)}` : `there is no ${topic}`;
   };
 
-  const straySums = (sentence: string) =>
+  const findAmountMismatches = (sentence: string) =>
     [...sentence.matchAll(AMOUNT)].flatMap(({ 0: written, index }) => {
-      const [sum, topic] = [sumIn(written), topicNearest(sentence, index) ?? SECTION_TOPICS[section.id]];
-      const isStray =
-        topic && sum !== null && isMoney(written) && ![...agreed[topic], ...originalSums].includes(sum);
-      return isStray ? [`${formatMoney(sum, terms.currency, locale)}, but ${inWords(topic)}`] : [];
+      const [sum, topic] = [
+        parseAmount(written),
+        topicNearest(sentence, index) ?? SECTION_TOPICS[section.id],
+      ];
+      const isMismatch =
+        topic && sum !== null && isMoney(written) && ![...agreed[topic], ...originalAmounts].includes(sum);
+      return isMismatch
+        ? [`${formatMoney(sum, terms.currency, locale)}, but ${describeAgreedAmount(topic)}`]
+        : [];
     });
-  const strayDates = (sentence: string) =>
+  const findDateMismatches = (sentence: string) =>
     (['term', 'rent'].includes(section.id) || ABOUT_THE_TERM.test(sentence)
       ? (sentence.match(WRITTEN_DATE) ?? [])
       : []
     )
       .filter((written) => !readingsOf(written).some((day) => agreedDays.includes(day)))
-      .map((written) => `${written}, but ${termInWords}`);
-  const strayDueDays = (sentence: string) =>
+      .map((written) => `${written}, but ${termDescription}`);
+  const findDueDayMismatches = (sentence: string) =>
     [...sentence.matchAll(DUE_DAY)]
       .filter(({ 1: day, index }) => topicNearest(sentence, index) === 'rent' && Number(day) !== terms.dueDay)
       .map(([written]) => `“${written}”, but rent is not billed on that day`);
@@ -82,7 +94,11 @@ function straysIn(section: Section, original: string, terms: LeaseTerms, locale:
   const unchanged = new Set(sentencesOf(original));
   return sentencesOf(section.text)
     .filter((sentence) => !unchanged.has(sentence))
-    .flatMap((sentence) => [...straySums(sentence), ...strayDates(sentence), ...strayDueDays(sentence)]);
+    .flatMap((sentence) => [
+      ...findAmountMismatches(normalizeSpelledAmounts(sentence)),
+      ...findDateMismatches(sentence),
+      ...findDueDayMismatches(sentence),
+    ]);
 }
 
 /** Where the manager's own words give a rent, deposit, late fee or date other than the one that is billed. */
@@ -97,9 +113,9 @@ export function strayFigures(
     .filter(({ id }) => !id.startsWith('official-'))
     .flatMap((section) => {
       const original = fromLibrary.find(({ id }) => id === section.id)?.text ?? '';
-      return [...new Set(straysIn(section, original, terms, locale))].map((stray) => ({
+      return [...new Set(findMismatches(section, original, terms, locale))].map((mismatch) => ({
         sectionId: section.id,
-        message: `“${headingOf(section)}” says ${stray}.`,
+        message: `“${headingOf(section)}” says ${mismatch}.`,
       }));
     });
 }

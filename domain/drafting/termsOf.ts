@@ -5,7 +5,7 @@ import type { LeaseTerms } from '../leases/terms';
 import type { Answers, AnswerValues } from './answers';
 import { deposit } from './questions/deposit';
 import { extras, lateFeeTermsOf, returnedPaymentFee, signingCharges } from './questions/fees';
-import { guarantors, lessorEmail, lessorName, lessorPhone, tenants } from './questions/parties';
+import { guarantors, lessorEmail, lessorName, lessorPhone, lessorSigner, tenants } from './questions/parties';
 import { rentTermsOf } from './questions/rent';
 import { continuesAfterEnd } from './questions/term';
 
@@ -30,11 +30,30 @@ export function termsOf(answers: Answers): LeaseTerms {
 
 const contactOf = ({ name, email, phone }: Omit<Party, 'role'>) => ({ name, email, phone });
 
+const NAME_SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
+
+/** Takes the name from a "Signed by" answer: "Jordan Ellis, Jr., Manager" gives "Jordan Ellis, Jr.". */
+function parseRepresentative(signedBy: string): Pick<Party, 'representative'> {
+  const [name = '', suffix = ''] = signedBy.split(/\s*[,(]\s*|\s[-–—]\s/);
+  if (!name) return {};
+  return { representative: NAME_SUFFIX.test(suffix) ? `${name}, ${suffix}` : name };
+}
+
 /** In the order in which they sign. */
 export const partiesOf = (answers: Answers): Party[] => [
-  ...tenants(answers).map((tenant): Party => ({ role: 'tenant', ...contactOf(tenant) })),
+  ...tenants(answers).map((tenant): Party => ({
+    role: 'tenant',
+    ...contactOf(tenant),
+    ...parseRepresentative(tenant.signer),
+  })),
   ...guarantors(answers).map((guarantor): Party => ({ role: 'guarantor', ...guarantor })),
-  { role: 'lessor', name: lessorName(answers), email: lessorEmail(answers), phone: lessorPhone(answers) },
+  {
+    role: 'lessor',
+    name: lessorName(answers),
+    email: lessorEmail(answers),
+    phone: lessorPhone(answers),
+    ...parseRepresentative(lessorSigner(answers)),
+  },
 ];
 
 /** The answers that give these terms, for a lease that did not come from the wizard. */

@@ -25,10 +25,10 @@ function restored(document: LeaseDocument, drafting: Drafting, sectionId: string
   ]);
 }
 
-function edited(document: LeaseDocument, drafting: Drafting, edit: SectionEdit) {
+function editDocument(document: LeaseDocument, drafting: Drafting, edit: SectionEdit) {
   switch (edit.kind) {
     case 'add':
-      return addSection(document, edit, edit.afterId);
+      return addSection(document, edit, edit.afterId ?? undefined);
     case 'change':
       return changeSection(document, edit.sectionId, edit);
     case 'remove':
@@ -41,7 +41,7 @@ function edited(document: LeaseDocument, drafting: Drafting, edit: SectionEdit) 
 /** The next version after one edit, with a note of which sections are now the manager's own. */
 export function applyEdit({ body, drafting }: Drafted, edit: SectionEdit): Composed {
   const before = parseDocument(body);
-  const document = edited(before, drafting, edit);
+  const document = editDocument(before, drafting, edit);
   const target =
     edit.kind === 'add'
       ? document.sections.find(({ id }) => !findIn(before, id))

@@ -148,5 +148,7 @@ test('a redline shows whole figures, and additions and removals in place', () =>
   expect(parts[0]?.runs.filter(({ change }) => change !== 'same').map(({ text }) => text.trim())).toEqual([
     '$1,200.00',
     '$1,250.00',
+    '$2,400.00',
+    '$2,450.00',
   ]);
 });

@@ -20,6 +20,8 @@ export const partySchema = v.object({
   /** Empty only on a lease that was signed elsewhere. */
   email: v.union([v.literal(''), emailSchema]),
   phone: phoneSchema,
+  /** The person who signs for a company or an owner. */
+  representative: v.optional(v.string()),
 });
 export type Party = v.InferOutput<typeof partySchema>;
 

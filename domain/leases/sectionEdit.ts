@@ -12,7 +12,7 @@ export const wordingSchema = v.object({
 
 export const sectionEditSchema = v.variant('kind', [
   v.object({ kind: v.literal('change'), sectionId, ...wordingSchema.entries }),
-  v.object({ kind: v.literal('add'), afterId: v.optional(sectionId), ...wordingSchema.entries }),
+  v.object({ kind: v.literal('add'), afterId: v.nullish(sectionId), ...wordingSchema.entries }),
   v.object({ kind: v.literal('remove'), sectionId }),
   /** Brings back the standard wording of a section that was changed or removed. */
   v.object({ kind: v.literal('restore'), sectionId }),

@@ -18,5 +18,5 @@ export const inviteesFrom = (parties: readonly Party[]): Invitee[] =>
   SIGNING_ROLES.flatMap((role) =>
     parties
       .filter((party) => party.role === role)
-      .map(({ name, email }) => ({ name, email, role, party: name })),
+      .map(({ name, email, representative }) => ({ name: representative ?? name, email, role, party: name })),
   );

@@ -23,7 +23,7 @@ function sharedExpenses(draft: Draft) {
       'or',
     ),
     `Costs that vary with occupancy are calculated, in every year alike, as if the Property were at least 95% occupied, but Landlord may never collect more than it spent.${cap ? ` Operating Expenses other than taxes, insurance, utilities and snow removal may not, for Tenant, rise by more than ${draft.count(cap)}% over the year before.` : ''}`,
-    `With each payment of Base Rent, Tenant will pay Landlord’s reasonable estimate of that period’s part. ${estimate ? `The estimate starts at ${draft.money(estimate)}` : 'No estimate is payable at first'}, and Landlord may revise that on 30 days’ notice. Within 120 days after each year, Landlord will deliver an itemized statement, and any shortfall or overpayment will be settled within 30 days after it.`,
+    `With each payment of Base Rent, Tenant will pay Landlord’s reasonable estimate of that period’s part. ${estimate ? `The estimate starts at ${draft.money(estimate)}, and Landlord may revise it` : 'There is none at the start, and Landlord may set or revise one'} on 30 days’ notice. Within 120 days after each year, Landlord will deliver an itemized statement, and any shortfall or overpayment will be settled within 30 days after it.`,
     'Within 180 days after a statement, Tenant may audit the records behind it. Landlord will refund any overcharge and, if it exceeds 5%, the reasonable cost of the audit.',
   ];
 }

@@ -5,7 +5,7 @@ import { term } from '../../clauses/term';
 import { task } from '../../drafting/advice';
 import { address, premisesAddress, unitLabel } from '../../drafting/questions/asset';
 import { liabilityLimit, permittedUse } from '../../drafting/questions/rules';
-import { startDate } from '../../drafting/questions/term';
+import { lastsOver, startDate } from '../../drafting/questions/term';
 import { yearlyRentOf } from '../../drafting/tenancyOf';
 import { addDays } from '../../values/dates';
 import { share } from '../../values/money';
@@ -22,6 +22,8 @@ import { operatingExpenses, services, tenantsShare } from './expenseClauses';
 import { OPERATING_CLAUSES, use } from './operatingClauses';
 import * as asked from './questions';
 import { areaInWords, delivery, premises, renewalOption } from './spaceClauses';
+
+const MAX_MONTHS_WITHOUT_DEED = 36;
 
 /** A commercial lease's clauses, with room for one trade's own charges and rules. */
 export const commercialClauses = (charges: Clause[] = [], rules: Clause[] = []) => [
@@ -73,6 +75,14 @@ export const office = {
   extras: (answers) => [{ label: 'Estimated operating expenses', amount: asked.expenseEstimate(answers) }],
   checklist: (answers) => [
     ...californiaChecklist(answers),
+    answers.jurisdiction === 'GB-ENG' &&
+      lastsOver(MAX_MONTHS_WITHOUT_DEED, answers) &&
+      task(
+        'gb-eng-deed',
+        'Sign as a deed too',
+        'In England a lease of more than three years must be made by deed, signed before a witness who is physically present. Signing here does not make it one.',
+        'Law of Property Act 1925, ss. 52 and 54',
+      ),
     task(
       'signing-authority',
       'Legal names and authority',

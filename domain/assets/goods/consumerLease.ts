@@ -5,7 +5,7 @@ import type { LeaseTerms } from '../../leases/terms';
 import { priceOf, rentSchedule } from '../../rent/schedule';
 import { sumOf } from '../../values/money';
 import { listOf, plural } from '../../values/text';
-import { buyoutInWords, earlyEndInWords } from './endingClauses';
+import { buyoutInWords, describeEarlyTermination } from './endingClauses';
 import { isConsumerLease, officialFees, rentalTax, returnFee } from './questions';
 
 export const REGULATION_M = '15 U.S.C. § 1667a; 12 CFR 1013.4';
@@ -71,7 +71,7 @@ function otherRows(draft: Draft) {
   return [
     row(
       'Early termination',
-      `${earlyEndInWords(draft)} For termination after a default, see ${section('default')}.`,
+      `${describeEarlyTermination(draft)} For termination after a default, see ${section('default')}.`,
     ),
     row('Purchase option', buyoutInWords(draft)),
     row('Official fees and taxes', `${money(taxes + officialFees(draft))} over the Term (an estimate)`),

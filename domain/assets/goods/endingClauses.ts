@@ -7,15 +7,15 @@ export const riskOfLoss = (value: string, partial?: string): Clause => ({
   title: 'Loss and damage',
   paragraphs: ({ Lessor, Lessee, Asset, Lease, Rent }) => [
     `${Lessee} bears the risk of loss of or damage to the ${Asset} while ${Lessee} has it, except for normal wear and tear and for harm caused by ${Lessor} or by a defect that existed at delivery. ${Lessee} will report any accident, theft or serious damage to ${Lessor} within 24 hours, and to the insurer and the authorities as they require. Where ${Lessee} bears the risk, ${Lessee} will pay whatever part of the repair insurance does not, including the deductible.`,
-    `If the ${Asset} is destroyed, damaged beyond economic repair, or stolen and not recovered within 30 days, this ${Lease} and the ${Rent} end as of the day of the loss. If ${Lessee} bore the risk, it will within 60 days pay ${Lessor} the ${value}, less the insurance proceeds that ${Lessor} receives.`,
+    `If the ${Asset} is destroyed, damaged beyond economic repair, or stolen and not recovered within 30 days, this ${Lease} ends as of the day of the loss, and ${Rent} paid for later days is refunded. If ${Lessee} bore the risk, ${Lessee} will within 60 days pay ${Lessor} the ${value}, less the insurance proceeds that ${Lessor} receives. Proceeds that arrive after that payment belong to ${Lessee}.`,
     partial,
   ],
 });
 
-export function earlyEndInWords(draft: Draft) {
+export function describeEarlyTermination(draft: Draft) {
   const { Lessee, Asset, Lease, Rent } = draft;
   if (!asked.cancellable(draft))
-    return `${Lessee} has no right to terminate this ${Lease} before its end date, except as it or the law provides.`;
+    return `${Lessee} may not terminate before the end date, except as this ${Lease} or the law provides.`;
   const fee = asked.cancellationFee(draft);
   const charge = fee
     ? `an early termination charge of ${draft.money(fee)} or the ${Rent} for the rest of the Term, whichever is less`
@@ -32,7 +32,7 @@ const earlyTermination: Clause = {
   id: 'leaving-early',
   title: 'Early termination',
   when: ({ terms }) => terms.endDate !== null,
-  paragraphs: (draft) => [earlyEndInWords(draft)],
+  paragraphs: (draft) => [describeEarlyTermination(draft)],
 };
 
 const purchaseOption: Clause = {

@@ -23,7 +23,7 @@ const title: Clause = {
     const { Lessor, Lessee, Asset, Lease } = draft;
     const lien = asked.lienholder(draft);
     return [
-      `Title to the ${Asset} remains with ${Lessor}, and ${Lessee} gets only the right to possess and use it. ${lien ? `It is subject to a lien held by ${sentence(lien)} ${Lessor} confirms that the lienholder permits this ${Lease}, and will keep that debt current.` : `${Lessor} confirms that it is free of liens.`} While ${Lessee} is not in default, no one claiming through ${Lessor} will disturb that use.`,
+      `Title to the ${Asset} remains with ${Lessor}, and ${Lessee} gets only the right to possess and use it, which ${Lessor} confirms having the authority to grant. ${lien ? `The ${Asset} is subject to a lien held by ${sentence(lien)} ${Lessor} confirms that the lienholder permits this ${Lease}, and will keep that debt current.` : `The ${Asset} is free of liens.`} While ${Lessee} is not in default, no one claiming through ${Lessor} will disturb that use.`,
       `${Lessee} will not sell or pledge the ${Asset}, and will promptly clear any lien that arises through ${Lessee}. ${Lessee} will pay the sales, use and rental taxes on this ${Lease}, and all fees and fines that arise from its use of the ${Asset}. ${Lessor} pays the taxes on its own income.`,
     ];
   },

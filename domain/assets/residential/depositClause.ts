@@ -1,4 +1,5 @@
 import { lettered, present, sentence, type Clause, type Draft } from '../../clauses/clause';
+import { DEPOSIT_CARRYOVER } from '../../clauses/money';
 import { depositBank } from '../../drafting/questions/deposit';
 import { plural } from '../../values/text';
 
@@ -44,12 +45,12 @@ export const dwellingDeposit: Clause = {
     if (!terms.deposit) return [`No security deposit is required under this ${Lease}.`];
     if (rules?.depositCap.lastRentOnly) {
       return [
-        `Tenant will pay a rent deposit of ${money(terms.deposit)} by the Start Date. It may be applied only to the Rent for the last period of the tenancy. It is not a security deposit for damage.`,
+        `Tenant will pay a rent deposit of ${money(terms.deposit)} by the Start Date. It may be applied only to the Rent for the last period of the tenancy. It is not a security deposit for damage. ${DEPOSIT_CARRYOVER}`,
         holding(draft),
       ];
     }
     return [
-      `Tenant will pay a security deposit of ${money(terms.deposit)} by the Start Date. It remains Tenant’s money, held as security, and no part of it is nonrefundable. Tenant may not use it as Rent, even for the last period.`,
+      `Tenant will pay a security deposit of ${money(terms.deposit)} by the Start Date. It remains Tenant’s money, held as security, and no part of it is nonrefundable. Tenant may not use it as Rent, even for the last period. ${DEPOSIT_CARRYOVER}`,
       holding(draft),
       'When the tenancy ends, Landlord may keep only what the law allows and is reasonably needed for:',
       ...lettered([

@@ -39,7 +39,7 @@ const leavingEarly: Clause = {
   paragraphs: (draft) => [
     `If Tenant moves out ${draft.terms.endDate ? 'before the end date' : 'without giving notice'} and has no legal right to do so, Tenant owes Rent as it falls due until the tenancy could have been ended or a new tenant’s lease begins, whichever is first. Landlord will make reasonable efforts to find a new tenant.`,
     inUnitedStates(draft) &&
-      'A Tenant who enters military service, or receives orders for a permanent change of station or a deployment of 90 days or more, may terminate without penalty by giving written notice and a copy of the orders, as the Servicemembers Civil Relief Act (50 U.S.C. § 3955) provides.',
+      'A Tenant who enters military service, or receives orders for a permanent change of station or a deployment of 90 days or more, may terminate without penalty by giving written notice and a copy of the orders, as the Servicemembers Civil Relief Act (50 U.S.C. § 3955) provides. Landlord will refund Rent paid for any later time within 30 days after the termination takes effect.',
     'Tenant also keeps every other legal right to leave early, including any given to victims of domestic violence, sexual assault or stalking.',
   ],
 };

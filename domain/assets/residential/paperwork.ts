@@ -86,7 +86,7 @@ const leadItems = (answers: Answers) => [
     ),
 ];
 
-export function dwellingChecklist(answers: Answers) {
+export function getDwellingChecklist(answers: Answers) {
   const rules = localRules(answers);
   const form = rules?.officialForm;
   return [
@@ -112,6 +112,13 @@ export function dwellingChecklist(answers: Answers) {
         'Attach the program’s tenancy addendum, and get its approval of the rent.',
       ),
     associationChecklist(answers),
+    answers.jurisdiction === 'GB-ENG' &&
+      task(
+        'gb-eng-right-to-rent',
+        'Right to rent',
+        'Check that every adult who will live there has the right to rent, and keep a dated record.',
+        'Immigration Act 2014, s. 22',
+      ),
     !rules &&
       task(
         'local-rules',

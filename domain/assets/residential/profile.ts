@@ -11,7 +11,7 @@ import { ENDING_CLAUSES } from './endingClauses';
 import { limitFindings } from './limits';
 import { includedUtilities, LIVING_CLAUSES } from './livingClauses';
 import { LOCAL_QUESTIONS } from './localFacts';
-import { dwellingChecklist, dwellingReminders } from './paperwork';
+import { getDwellingChecklist, dwellingReminders } from './paperwork';
 import { DWELLING_QUESTIONS, petRent, pets } from './questions';
 import { dwellingTerm, housingPrograms, officialLease, premises, renewal } from './tenancyClauses';
 import { UPKEEP_CLAUSES } from './upkeepClauses';
@@ -41,7 +41,7 @@ export const home: AssetProfile = {
   ],
   extras: (answers) => [{ label: 'Pet rent', amount: petRent(answers) }],
   findings: (answers) => [...limitFindings(answers), ...associationFindings(answers)],
-  checklist: dwellingChecklist,
+  checklist: getDwellingChecklist,
   reminders: dwellingReminders,
 };
 

@@ -65,7 +65,7 @@ const maintenance: Clause = {
   id: 'maintenance',
   title: 'Maintenance and repairs',
   paragraphs: (draft) => [
-    `Lessee will have the Vehicle serviced on the manufacturer’s schedule, keep the records, act promptly on warning lights and recalls, and keep up its fluids and tire pressures. ${asked.servicer(draft) === 'lessee' ? 'Lessee' : 'Lessor'} pays for routine servicing and for tires, brakes and other parts that wear out. Lessor pays for mechanical failures that no warranty covers, unless misuse, neglect or an accident during the Term caused them.`,
+    `Lessee will have the Vehicle serviced on the manufacturer’s schedule, keep the records, act promptly on warning lights and recalls, and keep up its fluids and tire pressures. ${asked.servicer(draft) === 'lessee' ? 'Lessee' : 'Lessor'} pays for routine servicing and for tires, brakes and other parts that wear out. Lessor pays for mechanical failures that no warranty covers, unless misuse, neglect or an accident during the Term caused them. If such a failure or a safety recall keeps the Vehicle off the road for more than 7 days in a row, Lessor will supply a comparable vehicle or credit the Rent for the further days.`,
   ],
 };
 
@@ -88,7 +88,7 @@ const totalLoss: Clause = {
   title: 'Accidents, damage and total loss',
   paragraphs: () => [
     'Lessee bears the risk of loss of or damage to the Vehicle from delivery until return, except for harm that Lessor causes. Lessee will report an accident or theft to Lessor and the insurer within 24 hours, and to the police as the law requires, and will have damage repaired by a qualified shop with parts of like quality.',
-    'If the Vehicle is destroyed, or is stolen and not recovered within 30 days, this Lease and the Rent end as of the day of the loss. Lessor takes the insurance proceeds, and Lessee owes only the deductible and amounts already due: Lessor waives any gap between the proceeds and what it expected to receive. If the required insurance was not in force, or does not pay because of Lessee’s breach, Lessee owes the Vehicle’s actual cash value just before the loss.',
+    'If the Vehicle is destroyed, damaged beyond economic repair, or stolen and not recovered within 30 days, this Lease ends as of the day of the loss, and Rent paid for later days is refunded. Lessor takes the insurance proceeds, and Lessee owes only the deductible and amounts already due: Lessor waives any gap between the proceeds and what it expected to receive. If the required insurance was not in force, or does not pay because of Lessee’s breach, Lessee owes the Vehicle’s actual cash value just before the loss.',
   ],
 };
 

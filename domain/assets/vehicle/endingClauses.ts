@@ -55,7 +55,7 @@ const military: Clause = {
   title: 'Military service',
   when: inUnitedStates,
   paragraphs: () => [
-    'A Lessee who is called to military service or deployed for 180 days or more, or who receives qualifying orders to move, may terminate this Lease with no early termination charge, as the Servicemembers Civil Relief Act (50 U.S.C. § 3955) provides.',
+    'A Lessee who is called to military service or deployed for 180 days or more, or who receives qualifying orders to move, may terminate this Lease with no early termination charge, as the Servicemembers Civil Relief Act (50 U.S.C. § 3955) provides. Lessor will refund whatever was paid in advance for any later time within 30 days after the termination takes effect.',
   ],
 };
 

@@ -25,6 +25,9 @@ export const invitationMail = defineMail<Invitation>({
       facts: [
         { label: 'Lease', value: title },
         { label: 'Signing as', value: signer.name },
+        ...(signer.party && signer.party !== signer.name
+          ? [{ label: 'On behalf of', value: signer.party }]
+          : []),
         { label: 'Sign by', value: formatInstant(expiresAt, timeZone, locale) },
       ],
       action: { label: 'Review and sign', url: await issueLink(context, signer) },
