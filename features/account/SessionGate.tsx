@@ -1,20 +1,34 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { useLinkingURL } from 'expo-linking';
+import { Redirect, useLocalSearchParams, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
+import { buildSignInHref, parseReturnHref, type SignInParams } from '@/domain/account/returnHref';
 import { useSession } from '@/hooks/useSession';
+import { services } from '@/lib/services';
 import { SignInScreen } from './SignInScreen';
 
-/** Asks for a sign-in in place of the wanted screen, so that the way back to it is never lost. */
+/** The href at first render. The router drops a nested route while its navigator is not mounted. */
+function useRequestedHref() {
+  const routerHref = useUnstableGlobalHref();
+  // Android resolves the launch URL asynchronously, so `routerHref` is empty on a cold start.
+  const launchUrl = useLinkingURL();
+  const { appUrl } = services();
+  const launchHref = launchUrl?.startsWith(`${appUrl}/`) ? launchUrl.slice(appUrl.length) : '/';
+  const [requestedHref] = useState(routerHref || launchHref);
+  return requestedHref;
+}
+
+/** Renders `children` for a signed-in account. Otherwise redirects to Sign-in, keeping the requested href. */
 export function SessionGate({ children }: { children: ReactNode }) {
   const uid = useSession();
-  const wanted = useUnstableGlobalHref();
+  const requestedHref = useRequestedHref();
   const [wasSignedIn, setWasSignedIn] = useState(false);
   if (uid && !wasSignedIn) setWasSignedIn(true);
 
-  if (uid === undefined) return null;
-  if (uid === null) return wasSignedIn ? <Redirect href="/sign-in" /> : <SignInScreen next={wanted} />;
+  if (uid === null) return <Redirect href={buildSignInHref(wasSignedIn ? '/' : requestedHref)} />;
   return <Fragment key={uid}>{children}</Fragment>;
 }
 
 export function SignInRoute() {
-  return useSession() ? <Redirect href="/" /> : <SignInScreen />;
+  const returnHref = parseReturnHref(useLocalSearchParams<SignInParams>());
+  return useSession() ? <Redirect href={returnHref} /> : <SignInScreen next={returnHref} />;
 }
