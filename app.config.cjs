@@ -24,6 +24,7 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: APP_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: NAVY },
       intentFilters: linkHost
         ? [
@@ -37,6 +38,7 @@ module.exports = ({ projectRoot }) => {
         : [],
     },
     web: { output: 'single', favicon: asset('favicon.png'), themeColor: NAVY },
+    extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
     plugins: [
       'expo-router',
       'expo-secure-store',

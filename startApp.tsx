@@ -3,7 +3,6 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { loadWorkspace } from '@/features/workspaceScreen';
-import { keepAppOffline } from '@/lib/offlineApp';
 import { loadFirestore } from '@/lib/records';
 import { provideServices, type AppServices } from '@/lib/services';
 import { restoreSession, sessionUid } from '@/lib/session';
@@ -28,5 +27,4 @@ function App() {
 export function startApp(services: AppServices) {
   provideServices(services);
   registerRootComponent(App);
-  keepAppOffline();
 }

@@ -1,4 +1,5 @@
 import { Stack as RouteStack } from 'expo-router';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 import { TabRootContext } from '@/components/navigation/TabRootContext';
 import { QueryScreen, Row, Stack } from '@/components/ui';
@@ -7,6 +8,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { useSession } from '@/hooks/useSession';
 import { UserContext } from '@/hooks/useUser';
+import { registerServiceWorker } from '@/lib/serviceWorker';
 import { store } from '@/state/store';
 import { RoleSetupScreen } from '../account/RoleSetupScreen';
 import { WorkspaceSync } from '../offline/WorkspaceSync';
@@ -19,6 +21,8 @@ import { WorkspaceSidebar } from './WorkspaceSidebar';
 function Workspace() {
   const tools = useTools();
   usePurchaseRecovery();
+  // Registered only after sign-in, so that signers and applicants do not download the whole app.
+  useEffect(() => registerServiceWorker(), []);
   const { isDesktop } = useScreenSize();
   const sidebarHrefs = isDesktop ? [...tools, ...SUPPORT].map(({ href }) => href) : [];
   const isInSidebar = ({ name, params = {} }: { name: string; params?: object }) =>
