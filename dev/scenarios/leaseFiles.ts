@@ -1,14 +1,20 @@
 import { strToU8, zipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 
-export async function pdfOf(text: string, change?: (pdf: PDFDocument) => void) {
+const PARAGRAPHS_PER_PAGE = 30;
+
+export async function createPdf(text: string, modifyPdf?: (pdf: PDFDocument) => void) {
   const pdf = await PDFDocument.create();
-  pdf.addPage().drawText(text, { x: 60, y: 780, size: 10, lineHeight: 13, maxWidth: 470 });
-  change?.(pdf);
+  const paragraphs = text.split('\n');
+  for (let index = 0; index < paragraphs.length; index += PARAGRAPHS_PER_PAGE) {
+    const pageText = paragraphs.slice(index, index + PARAGRAPHS_PER_PAGE).join('\n');
+    pdf.addPage().drawText(pageText, { x: 60, y: 780, size: 10, lineHeight: 13, maxWidth: 470 });
+  }
+  modifyPdf?.(pdf);
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
-export function docxOf(text: string) {
+export function createDocx(text: string) {
   const paragraphs = text
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
