@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setInterval } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
@@ -20,6 +21,8 @@ async function startSeededBackend(stack: Stack) {
 
 async function startMetro({ host, ports, appUrl, dataDir }: Stack, forPhone: boolean) {
   sharePublicFolder();
+  // Only an export has a precache manifest. Without this file Metro would answer /sw.js with HTML.
+  writeFileSync('dev/public/sw.js', '');
   await keep(
     startServer('expo', ['start', '--port', String(ports.app), ...(forPhone ? [] : ['--localhost'])], {
       cwd: 'dev',
@@ -27,6 +30,8 @@ async function startMetro({ host, ports, appUrl, dataDir }: Stack, forPhone: boo
       env: {
         EXPO_UNSTABLE_HEADLESS: '1',
         CI: 'false',
+        // Lazy bundling would compile the signed-in screens at the first sign-in, behind a blank page.
+        EXPO_NO_METRO_LAZY: '1',
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         NODE_OPTIONS: '--dns-result-order=ipv4first',
       },

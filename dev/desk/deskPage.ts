@@ -19,6 +19,7 @@ export const deskPage = ({ appUrl }: Stack, standIns: StandIn[]) =>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width" />
+        <link rel="icon" href="data:," />
         <title>Leasemoor dev desk</title>
         <style>
           ${STYLE}
