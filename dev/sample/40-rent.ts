@@ -20,16 +20,31 @@ import { LOGINS } from './logins';
 
 const TIME_ZONE = 'America/Chicago';
 
-interface Story {
+const DUPLEX_LEASE_TEXT = `Residential Lease
+
+1. Home
+Morgan Hale leases Unit A of 412 Maple Street, Austin, Texas to Priya Raman for twelve months.
+
+2. Rent
+Rent is $1,450 a month and parking is $60 a month, both due on the 1st. Rent more than 10 days late brings a $50 fee.
+
+3. Security deposit
+The landlord holds $1,450, and returns it with a list of any deductions within 30 days after the tenant moves out.
+
+4. Repairs
+The landlord keeps the home in good repair. The tenant reports damage promptly.`;
+
+interface SampleTenancy {
   unitId: string;
   tenants: string[];
   monthsAgo: number;
   /** Of the months since it began, this one included. */
   monthsPaid: number;
   terms: Partial<LeaseTerms> & Pick<LeaseTerms, 'rentAmount'>;
+  body?: string;
 }
 
-const contact = (name: string, index: number) => ({
+const createContact = (name: string, index: number) => ({
   name,
   email: `${name.split(' ')[0]?.toLowerCase()}@leasemoor.test`,
   phone: `(512) 555-01${name.length + 20 * index + 10}`,
@@ -39,15 +54,16 @@ const addTenancies: SampleStep = async (world, manager) => {
   const now = world.clock.now();
   const today = todayIn(TIME_ZONE, now);
   const thisMonth = dayIn(monthOf(today), 1);
-  const goTo = (date: string) =>
+  const setDate = (date: string) =>
     world.clock.set(earlier(addMs(startOfDayIn(TIME_ZONE, date), 10 * HOUR_MS), now));
 
-  async function tell({ unitId, tenants, monthsAgo, monthsPaid, terms }: Story) {
+  async function addTenancy({ unitId, tenants, monthsAgo, monthsPaid, terms, body }: SampleTenancy) {
     const startDate = addMonths(thisMonth, -monthsAgo);
-    goTo(startDate);
+    setDate(startDate);
     const lease = await activeLease(world, manager, {
       unitId,
-      tenants: tenants.map(contact),
+      body,
+      tenants: tenants.map(createContact),
       terms: {
         startDate,
         deposit: terms.rentAmount,
@@ -57,7 +73,7 @@ const addTenancies: SampleStep = async (world, manager) => {
       },
     });
     for (let month = 0; month < monthsPaid; month++) {
-      goTo(addDays(addMonths(startDate, month), (month + tenants.length) % 3));
+      setDate(addDays(addMonths(startDate, month), (month + tenants.length) % 3));
       const amount = lease.billing.balance;
       await payByHand(
         world,
@@ -66,7 +82,7 @@ const addTenancies: SampleStep = async (world, manager) => {
         tenants.length > 1 ? { amount, method: 'bank' } : { amount, memo: `Check ${1041 + month}` },
       );
     }
-    goTo(today);
+    setDate(today);
     return lease.id;
   }
 
@@ -79,28 +95,29 @@ const addTenancies: SampleStep = async (world, manager) => {
   });
   const [first = '', second = '', third = '', fourth = ''] = cedar.units.map(({ id }) => id);
 
-  await tell({
+  await addTenancy({
     unitId: await unitAt('Maple Duplex', 'Unit A'),
     tenants: [LOGINS.tenant.name],
     monthsAgo: 5,
-    monthsPaid: 5,
+    monthsPaid: 3,
+    body: DUPLEX_LEASE_TEXT,
     terms: { rentAmount: 1450_00, graceDays: 10, extras: [{ label: 'Parking', amount: 60_00 }] },
   });
-  await tell({
+  await addTenancy({
     unitId: await unitAt('Foundry Offices', 'Suite 100'),
     tenants: ['Northlight Studio LLC'],
     monthsAgo: 4,
     monthsPaid: 5,
     terms: { rentAmount: 3800_00 },
   });
-  await tell({
+  await addTenancy({
     unitId: first,
     tenants: ['Mateo Alvarez', 'Hana Kim'],
     monthsAgo: 4,
     monthsPaid: 5,
     terms: { rentAmount: 1250_00, endDate: addDays(addMonths(thisMonth, 2), -1) },
   });
-  await tell({
+  await addTenancy({
     unitId: second,
     tenants: ['Owen Fitzgerald'],
     monthsAgo: 3,
@@ -109,7 +126,7 @@ const addTenancies: SampleStep = async (world, manager) => {
   });
 
   const lastDay = addDays(thisMonth, -1);
-  const left = await tell({
+  const left = await addTenancy({
     unitId: third,
     tenants: ['Leila Haddad'],
     monthsAgo: 2,
@@ -117,7 +134,7 @@ const addTenancies: SampleStep = async (world, manager) => {
     terms: { rentAmount: 1200_00 },
   });
   await manager.call(recordMoveOut, { leaseId: left, lastDay });
-  const settled = await tell({
+  const settled = await addTenancy({
     unitId: fourth,
     tenants: ['Theo Marsh'],
     monthsAgo: 1,
@@ -137,7 +154,7 @@ const addTenancies: SampleStep = async (world, manager) => {
     minimumPerMonth: 0,
     rate: 22_00,
   };
-  const aircraft = await tell({
+  const aircraft = await addTenancy({
     unitId: await unitAt('Skyhawk 172'),
     tenants: ['Hillcrest Flying Club'],
     monthsAgo: 2,

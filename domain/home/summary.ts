@@ -11,6 +11,8 @@ export interface RentFigures {
   overdue: Minor;
   leasesOverdue: number;
   collected: Minor;
+  /** `due` without the balances of leases that have not started. */
+  outstanding: Minor;
 }
 
 /** What Manager Home shows. Its size does not depend on the portfolio's. */
@@ -28,7 +30,10 @@ export interface HomeSummary {
 
 export const ENDING_SOON_DAYS = 60;
 
-/** In whole percent, rounded down, so that it never reads 100% beside a debt. */
-export function collectedShare({ collected, due }: Pick<RentFigures, 'collected' | 'due'>) {
-  return collected > 0 ? Math.floor((100 * collected) / (collected + due)) / 100 : 0;
+/** Returns a ratio from 0 to 1, floored to a whole percent so that it is below 1 while `outstanding` > 0. */
+export function getCollectedRatio({
+  collected,
+  outstanding,
+}: Pick<RentFigures, 'collected' | 'outstanding'>) {
+  return collected > 0 ? Math.floor((100 * collected) / (collected + outstanding)) / 100 : 0;
 }

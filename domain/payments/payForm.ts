@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { amountProblem, formatMoney, type Minor } from '../values/money';
 import { owedToward, TOWARD, type Owing } from './payable';
-import { railProblem } from './rails';
 import { railSchema } from './records';
 
 const fieldsSchema = v.object({
@@ -42,18 +41,16 @@ export function createPayFormSchema(owing: Owing, currency: string) {
     fields.option === 'custom'
       ? validateCustomAmount(owing, currency, getSelectedAmount(owing, fields))
       : null;
-  const getRailError = (fields: PayFields) =>
-    getAmountError(fields) ? null : railProblem(fields.rail, getSelectedAmount(owing, fields), currency);
-  const checkWith = (getError: (fields: PayFields) => string | null) =>
-    v.check(
-      (fields: PayFields) => getError(fields) === null,
-      ({ input }) => getError(input) ?? '',
-    );
 
   return v.pipe(
     fieldsSchema,
-    v.forward(checkWith(getAmountError), ['customAmount']),
-    v.forward(checkWith(getRailError), ['rail']),
+    v.forward(
+      v.check(
+        (fields) => getAmountError(fields) === null,
+        ({ input }) => getAmountError(input) ?? '',
+      ),
+      ['customAmount'],
+    ),
     v.transform(({ option, customAmount, rail }) =>
       option === 'custom'
         ? { toward: 'next' as const, part: customAmount, rail }

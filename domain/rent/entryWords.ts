@@ -39,8 +39,13 @@ export function titleOf(entry: Entry, { date }: Formats): string {
   return `${entry.label}, ${wholeMonth ? date(from, 'monthAndYear') : `${date(from, 'dayAndMonth')} – ${date(to)}`}`;
 }
 
-export const destinationTitle = (entry: Entry | null, formats: Formats) =>
-  entry ? titleOf(entry, formats) : 'Credit toward the next charge';
+/** Titles `entry` in a list that shows no dates. Null is the unallocated part of a payment. */
+export function getDestinationTitle(entry: Entry | null, formats: Formats) {
+  if (!entry) return 'Credit toward the next charge';
+  const title = titleOf(entry, formats);
+  const isLateFee = entry.kind === 'charge' && entry.type === 'late_fee';
+  return isLateFee ? `${title}, ${formats.date(entry.dueDate, 'dayAndMonth')}` : title;
+}
 
 const RENT_PERIODS = {
   monthly: 'a month',

@@ -13,6 +13,12 @@ export const leasesByBalance = defineQuery(leases, {
   sum: ['billing.balance'],
 });
 
+export const balancesByStatus = defineQuery(leases, {
+  where: { managerId: '==', currency: '==', status: '==' },
+  orderBy: ['billing.balance', 'desc'],
+  sum: ['billing.balance'],
+});
+
 export const leasesByOverdue = defineQuery(leases, {
   where: portfolio,
   orderBy: ['billing.overdue', 'desc'],

@@ -1,29 +1,27 @@
-import { Banner } from '@/components/ui';
+import { ListCard, ListRow } from '@/components/ui';
 import { getPayoutPrompt } from '@/domain/payments/operations';
 import { awaitsOwner, PAYOUT_WORDS } from '@/domain/payments/payoutStates';
 import { useRead } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 import { call } from '@/lib/call';
-import { PAYOUT_LOOKS, setupLabel } from './looks';
+import { PAYOUT_LOOKS } from './looks';
 
-/** For one owner, or else for the first whose tenants cannot pay online. */
+/** Prompts for `lessorId`, or without it for the first owner who cannot be paid online. Managers only. */
 export function PayoutPrompt({ lessorId = null }: { lessorId?: string | null }) {
   const user = useUser();
-  const ask = user.role === 'manager' ? () => call(getPayoutPrompt, { lessorId }) : null;
-  const prompt = useRead(['payoutPrompt', lessorId], ask).data;
+  const fetchPrompt = user.role === 'manager' ? () => call(getPayoutPrompt, { lessorId }) : null;
+  const prompt = useRead(['payoutPrompt', lessorId], fetchPrompt).data;
   if (!prompt) return null;
-
   const { state, name } = prompt;
-  const isOwn = prompt.lessorId === user.id;
+  const tenants = prompt.lessorId === user.id ? 'Your tenants' : `Tenants of ${name}`;
   return (
-    <Banner
-      {...PAYOUT_LOOKS[state]}
-      title={isOwn ? 'Collect rent online' : `Collect rent online for ${name}`}
-      message={PAYOUT_WORDS[state].meaning}
-      secondaryAction={{
-        label: awaitsOwner(state) ? setupLabel(state) : 'See payouts',
-        href: `/payouts/${prompt.lessorId}`,
-      }}
-    />
+    <ListCard>
+      <ListRow
+        {...PAYOUT_LOOKS[state]}
+        title={awaitsOwner(state) ? 'Set up payouts' : `Payouts ${PAYOUT_WORDS[state].label.toLowerCase()}`}
+        subtitle={`${tenants} cannot pay online ${state === 'restricted' ? 'right now' : 'yet'}`}
+        href={`/payouts/${prompt.lessorId}`}
+      />
+    </ListCard>
   );
 }

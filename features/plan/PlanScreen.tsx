@@ -18,13 +18,11 @@ function Plans({ entitlement }: { entitlement: Entitlement }) {
   }
   return (
     <Grid gap="lg">
+      <ProOfferCard />
       <Stack gap="lg">
-        <FreeCard />
         {usage}
-      </Stack>
-      <Stack gap="lg">
-        <ProOfferCard />
         <Packs />
+        <FreeCard />
       </Stack>
     </Grid>
   );
@@ -35,6 +33,7 @@ export function PlanScreen() {
   return (
     <Screen
       title="Plan"
+      subtitle={entitlement && `You are on ${entitlement.plan === 'pro' ? 'Pro' : 'Free'}`}
       back="/settings"
       width={entitlement?.subscription ? 'form' : 'content'}
       offlineNote="Purchases need a connection."

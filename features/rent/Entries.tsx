@@ -4,14 +4,13 @@ import type { Lease } from '@/domain/leases/records';
 import { allocate } from '@/domain/rent/allocation';
 import type { Entry } from '@/domain/rent/entries';
 import { entryStatuses } from '@/domain/rent/entryStatus';
-import { ledgers } from '@/domain/rent/records';
 import { statementOf } from '@/domain/rent/statement';
-import { useRecord } from '@/hooks/useRecords';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { useLeaseView } from './useLeaseView';
+import { useLedger } from './useLedger';
 
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 12;
 
 interface Props {
   lease: Lease;
@@ -22,14 +21,15 @@ interface Props {
 
 function EntryList({ lease, entries, paymentsOnly = false, latest }: Props & { entries: Entry[] }) {
   const view = useLeaseView(lease);
-  const [shown, setShown] = useState(latest ?? PAGE_SIZE);
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [visibleCount, setVisibleCount] = useState(latest ?? PAGE_SIZE);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const allocation = useMemo(() => allocate(entries), [entries]);
-  const statusOf = entryStatuses(entries, allocation, view.today);
+  const getStatus = entryStatuses(entries, allocation, view.today);
   const lines = statementOf(entries)
     .filter(({ entry }) => !paymentsOnly || entry.kind === 'payment')
     .reverse();
-  const open = entries.find((entry) => entry.id === openId);
+  const hasSeveralPayers = lease.parties.filter(({ role }) => role !== 'lessor').length > 1;
+  const selectedEntry = entries.find((entry) => entry.id === selectedId);
 
   if (lines.length === 0) {
     const title = paymentsOnly ? 'No payments yet' : 'Nothing posted yet';
@@ -41,26 +41,31 @@ function EntryList({ lease, entries, paymentsOnly = false, latest }: Props & { e
   return (
     <>
       <ListCard label={paymentsOnly ? 'Payments' : 'Entries'}>
-        {lines.slice(0, shown).map((line) => (
+        {lines.slice(0, visibleCount).map((line) => (
           <EntryRow
             key={line.entry.id}
             line={line}
-            status={statusOf(line.entry)}
+            status={getStatus(line.entry)}
             formats={view}
             running={!paymentsOnly}
-            onPress={() => setOpenId(line.entry.id)}
+            showsPayer={hasSeveralPayers}
+            onPress={() => setSelectedId(line.entry.id)}
           />
         ))}
       </ListCard>
-      {!latest && lines.length > shown && (
-        <Button variant="ghost" label="Show earlier entries" onPress={() => setShown(shown + PAGE_SIZE)} />
+      {!latest && lines.length > visibleCount && (
+        <Button
+          variant="ghost"
+          label="Show earlier entries"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
-      {open && (
+      {selectedEntry && (
         <EntrySheet
           {...{ lease, entries, allocation }}
-          entry={open}
-          status={statusOf(open)}
-          onClose={() => setOpenId(null)}
+          entry={selectedEntry}
+          status={getStatus(selectedEntry)}
+          onClose={() => setSelectedId(null)}
         />
       )}
     </>
@@ -69,10 +74,8 @@ function EntryList({ lease, entries, paymentsOnly = false, latest }: Props & { e
 
 /** A lease's entries, newest first. Each opens its details, receipt and corrections. */
 export function Entries(props: Props) {
-  const { id, billing } = props.lease;
-  const ledger = useRecord(ledgers, id, { live: Boolean(billing?.processing) });
   return (
-    <QueryBoundary query={ledger}>
+    <QueryBoundary query={useLedger(props.lease)}>
       {({ entries }) => <EntryList {...props} entries={entries} />}
     </QueryBoundary>
   );

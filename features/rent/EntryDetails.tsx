@@ -3,7 +3,7 @@ import { Card, DetailRows, Divider, Heading, Text } from '@/components/ui';
 import type { Allocation } from '@/domain/rent/allocation';
 import { findEntry } from '@/domain/rent/book';
 import type { Entry } from '@/domain/rent/entries';
-import { destinationTitle, titleOf } from '@/domain/rent/entryWords';
+import { getDestinationTitle, titleOf } from '@/domain/rent/entryWords';
 import type { Formats } from '@/domain/rent/leaseFormats';
 import { destinationsOf } from '@/domain/rent/statement';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
@@ -22,7 +22,7 @@ export function Destinations({ title, parts, formats, children }: DestinationPro
       <Heading level={3}>{title}</Heading>
       <DetailRows
         rows={parts.map(({ entry, amount }) => ({
-          label: destinationTitle(entry, formats),
+          label: getDestinationTitle(entry, formats),
           value: formats.money(amount),
         }))}
       />

@@ -19,7 +19,7 @@ const ICONS = {
   card: 'card-outline',
 } satisfies Record<string, IconName>;
 
-function markOf(entry: Entry): { icon: IconName; tone: Tone } {
+function getIcon(entry: Entry): { icon: IconName; tone: Tone } {
   if (entry.kind === 'charge')
     return { icon: ICONS[entry.type], tone: entry.type === 'late_fee' ? 'warning' : 'info' };
   if (entry.kind === 'payment')
@@ -27,9 +27,10 @@ function markOf(entry: Entry): { icon: IconName; tone: Tone } {
   return { icon: entry.type.startsWith('deposit') ? ICONS.deposit : 'swap-horizontal-outline', tone: 'gold' };
 }
 
-function noteOn(entry: Entry) {
+function getNote(entry: Entry, showsPayer: boolean) {
   if (entry.kind === 'charge') return entry.prorated ? 'Prorated' : '';
-  return entry.kind === 'payment' ? entry.payerName : entry.reason;
+  if (entry.kind === 'adjustment') return entry.reason;
+  return showsPayer ? entry.payerName : '';
 }
 
 interface Props {
@@ -38,19 +39,27 @@ interface Props {
   formats: Formats;
   /** Shows the change to the balance and the running balance, rather than the plain amount. */
   running: boolean;
+  showsPayer: boolean;
   onPress: () => void;
 }
 
-export function EntryRow({ line: { entry, change, balance }, status, formats, running, onPress }: Props) {
+export function EntryRow({
+  line: { entry, change, balance },
+  status,
+  formats,
+  running,
+  showsPayer,
+  onPress,
+}: Props) {
   const { isWide } = useScreenSize();
   const { money, date } = formats;
-  const counts = running && change !== 0;
+  const showsChange = running && change !== 0;
   return (
     <ListRow
-      {...(isWide && markOf(entry))}
+      {...(isWide && getIcon(entry))}
       title={titleOf(entry, formats)}
-      subtitle={[date(entry.date), noteOn(entry)].filter(Boolean).join(isWide ? ' · ' : '\n')}
-      value={money(counts ? change : entry.amount)}
+      subtitle={[date(entry.date), getNote(entry, showsPayer)].filter(Boolean).join(isWide ? ' · ' : '\n')}
+      value={money(showsChange ? change : entry.amount)}
       valueTone={change === 0 ? 'secondary' : change < 0 && !status ? 'success' : undefined}
       caption={running ? `Balance ${money(balance)}` : undefined}
       trailing={status && <Badge {...entryLook(status)} />}

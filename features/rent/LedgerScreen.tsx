@@ -5,6 +5,7 @@ import { partyNames } from '@/domain/rent/entryWords';
 import type { BalanceAdjustment } from '@/domain/rent/manualEntries';
 import { QueuedItems } from '@/features/offline/QueuedItems';
 import { AutopayNote } from '@/features/payments/AutopayNote';
+import { PayoutPrompt } from '@/features/payments/PayoutPrompt';
 import { PayRentButton } from '@/features/payments/PayRentButton';
 import { TenancyPanel } from '@/features/tenancy/TenancyPanel';
 import { queryClient } from '@/lib/queryClient';
@@ -51,6 +52,7 @@ function Ledger({ lease }: { lease: BilledLease }) {
       <Section title="History">
         <Entries lease={lease} />
       </Section>
+      {lease.billing.onlinePayments !== 'off' && <PayoutPrompt lessorId={lease.lessorId} />}
       <TenancyPanel lease={lease} />
       {sheet === 'charge' && <ChargeSheet lease={lease} onClose={() => setSheet(null)} />}
       {sheet && sheet !== 'charge' && (

@@ -6,9 +6,9 @@ import { leasesOfTenant } from '@/domain/tenants/queries';
 import { tenants, type Tenant } from '@/domain/tenants/records';
 import { useOperation } from '@/hooks/useOperation';
 import { usePaged, useRecord } from '@/hooks/useRecords';
-import { LeaseCard } from '../leases/LeaseCard';
 import { AccessBanner } from './AccessBanner';
 import { ContactSheet } from './ContactSheet';
+import { TenantLeaseCard } from './TenantLeaseCard';
 
 const PAGE = { title: 'Tenant', width: 'form', back: '/tenants' } as const;
 
@@ -49,7 +49,7 @@ function TenantDetail({ tenant }: { tenant: Tenant }) {
       <AccessBanner tenant={tenant} />
       <Section title="Leases">
         <PagedRows query={leases} empty={{ icon: 'document-text-outline', title: 'No signed lease yet' }}>
-          {(rows) => rows.map((lease) => <LeaseCard key={lease.id} lease={lease} />)}
+          {(rows) => rows.map((lease) => <TenantLeaseCard key={lease.id} lease={lease} />)}
         </PagedRows>
       </Section>
       {editing && <ContactSheet tenant={tenant} onClose={() => setEditing(false)} />}

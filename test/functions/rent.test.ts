@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { newManager } from '@/dev/scenarios/account';
+import { draftLease } from '@/dev/scenarios/leases';
 import { activeLease, billedLease, payByHand } from '@/dev/scenarios/rent';
+import { signedLease } from '@/dev/scenarios/signing';
 import { leaseVersions } from '@/domain/leases/records';
 import {
   addCharge,
@@ -127,4 +129,18 @@ test('an existing lease is added once, with its text and no back charges, and ho
   const { unitId } = lease;
   expect(await activeLease(world, manager, { ...details, unitId })).toEqual(lease);
   await expectRefusal(activeLease(world, manager, { unitId }), 'unit_taken');
+});
+
+test('a renewal inherits the online payment mode of the lease it renews', async () => {
+  const { manager, lease, leaseId } = await mayLease();
+  await manager.call(setOnlinePayments, { leaseId, mode: 'full' });
+  const draft = await draftLease(world, manager, {
+    unitId: lease.unitId,
+    renewsLeaseId: leaseId,
+    terms: { startDate: '2028-05-01' },
+  });
+
+  const renewal = await signedLease(world, manager, draft.lease);
+
+  expect(renewal.billing.onlinePayments).toBe('full');
 });

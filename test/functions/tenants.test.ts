@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { newManager, uniqueEmail } from '@/dev/scenarios/account';
 import { makePro } from '@/dev/scenarios/plan';
-import { activeLease } from '@/dev/scenarios/rent';
+import { activeLease, payByHand } from '@/dev/scenarios/rent';
 import { joinedTenant } from '@/dev/scenarios/tenants';
 import { setUpTenant } from '@/domain/account/operations';
 import { users } from '@/domain/account/records';
@@ -118,4 +118,15 @@ test('a manager can accept another’s invitation but not their own, and gains n
   expect(await world.store.get(users, colleague.uid)).toMatchObject({ role: 'manager' });
   expect(await membersOf(lease)).toEqual([colleague.uid]);
   expect(await membersOf(namesake.lease)).toEqual([]);
+});
+
+test('a tenant added without an address gets receipts at the account they joined with', async () => {
+  const { lease, tenantId } = await leaseTo(person(''));
+  const { code } = await manager.call(createInviteCode, { tenantId });
+  const tenant = await world.signIn(uniqueEmail('ada'));
+  await tenant.call(setUpTenant, { name: 'Ada Lindqvist', country: 'US', code });
+
+  await payByHand(world, manager, lease, { amount: 100_00 });
+
+  expect(await world.mailbox.all(tenant.email, /^Receipt/)).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import { sampleLease } from '@/dev/scenarios/sampleRecords';
 import { tenantsByName } from '@/domain/tenants/queries';
 import { chooseFromMenu } from '../support/fields';
 import type { ScreenCase } from '../support/screens';
@@ -22,5 +23,12 @@ export default [
   },
   { name: 'tenant-home', as: 'tenant', path: '/', shows: 'Request maintenance' },
   { name: 'tenant-documents', as: 'tenant', path: '/my-lease', shows: 'Starts' },
+  {
+    name: 'tenant-lease',
+    as: 'tenant',
+    path: async (world, manager) => `/my-lease/${(await sampleLease(world, manager, 'Priya')).id}`,
+    shows: 'reports damage promptly',
+  },
+  { name: 'tenant-none', as: 'newcomer', path: '/renting', shows: 'No lease here yet' },
   { name: 'tenant-join', as: 'tenant', path: '/welcome', shows: 'Invite code' },
 ] satisfies ScreenCase[];

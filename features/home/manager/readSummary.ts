@@ -3,7 +3,7 @@ import { ENDING_SOON_DAYS, type HomeSummary, type RentFigures } from '@/domain/h
 import { leasesByActivity } from '@/domain/leases/queries';
 import { managedRequests } from '@/domain/maintenance/queries';
 import { leasesWith, portfolioSize } from '@/domain/properties/queries';
-import { leasesByEnd } from '@/domain/rent/queries';
+import { ABOVE_ZERO, balancesByStatus, leasesByEnd } from '@/domain/rent/queries';
 import { addDays, type CalendarDate } from '@/domain/values/dates';
 import { readRows, readTotals } from '@/lib/records';
 import { readCurrencies } from '../../rent/useCurrencies';
@@ -17,10 +17,11 @@ export const leasesEndingSoon = (managerId: string, today: CalendarDate) =>
 
 async function readRent(managerId: string, currency: string, today: CalendarDate): Promise<RentFigures> {
   const queries = buildPortfolioQueries({ managerId, currency }, today);
-  const [due, overdue, received] = await Promise.all([
+  const [due, overdue, received, notStarted] = await Promise.all([
     readTotals(queries.due),
     readTotals(queries.overdue),
     readTotals(queries.collected),
+    readTotals(balancesByStatus({ managerId, currency, status: 'signed' }, ABOVE_ZERO)),
   ]);
   return {
     currency,
@@ -29,6 +30,7 @@ async function readRent(managerId: string, currency: string, today: CalendarDate
     overdue: overdue['billing.overdue'],
     leasesOverdue: overdue.count,
     collected: received.income,
+    outstanding: due['billing.balance'] - notStarted['billing.balance'],
   };
 }
 

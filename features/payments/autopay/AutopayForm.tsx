@@ -67,7 +67,13 @@ export function AutopayForm({ lease, rails, ownerName, earlier }: Payable & { ea
       <Card>
         <Timeline events={howItWorks(date(next.dueDate))} />
       </Card>
-      <ChoiceField control={form.control} name="rail" label="Pay with" options={rails.map(railOption)} />
+      <ChoiceField
+        control={form.control}
+        name="rail"
+        label="Pay with"
+        options={rails.map(railOption)}
+        onChange={() => form.setValue('agreed', false)}
+      />
       <AgreementFields form={form} lease={lease} ownerName={ownerName} />
       <SecureNote ownerName={ownerName} />
     </Screen>

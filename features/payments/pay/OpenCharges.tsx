@@ -1,6 +1,6 @@
 import { Card, DetailRows, Divider, QueryBoundary, Skeleton } from '@/components/ui';
 import type { BilledLease } from '@/domain/rent/closing';
-import { titleOf } from '@/domain/rent/entryWords';
+import { getDestinationTitle } from '@/domain/rent/entryWords';
 import { ledgers } from '@/domain/rent/records';
 import { standingOf } from '@/domain/rent/standing';
 import { sumOf } from '@/domain/values/money';
@@ -23,12 +23,10 @@ export function OpenCharges({ lease }: { lease: BilledLease }) {
           <Card label="What you owe">
             <DetailRows
               rows={[
-                ...open
-                  .slice(0, MAX_ROW_COUNT)
-                  .map(({ entry, unpaid }) => ({
-                    label: titleOf(entry, formats),
-                    value: formats.money(unpaid),
-                  })),
+                ...open.slice(0, MAX_ROW_COUNT).map(({ entry, unpaid }) => ({
+                  label: getDestinationTitle(entry, formats),
+                  value: formats.money(unpaid),
+                })),
                 overflow.length > 0 && {
                   label: plural(overflow.length, 'more charge'),
                   value: formats.money(sumOf(overflow, ({ unpaid }) => unpaid)),

@@ -87,7 +87,7 @@ export function PaymentOutcome({ lease, attempt }: { lease: BilledLease; attempt
             { label: 'Date', value: payment && formats.date(payment.date) },
             { label: 'Method', value: payment?.memo },
             {
-              label: balance < 0 ? 'In credit' : 'Balance',
+              label: balance < 0 ? 'Credit now' : 'Balance now',
               value: formats.money(Math.abs(balance)),
               strong: true,
             },

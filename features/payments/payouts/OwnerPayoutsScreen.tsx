@@ -51,6 +51,14 @@ export function OwnerPayouts({ owner }: { owner: Lessor }) {
                     subtitle={debit ? `Card or bank transfer (${DEBITS[debit].name})` : 'Card'}
                   />
                 )}
+                {state === 'ready' && (
+                  <ListRow
+                    icon="person-add-outline"
+                    title="Invite your tenants"
+                    subtitle="They pay from an account of their own"
+                    href="/tenants"
+                  />
+                )}
                 <ListRow
                   icon="open-outline"
                   title="Open Stripe"

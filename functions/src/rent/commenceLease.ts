@@ -1,6 +1,7 @@
 import { leases, type Lease } from '@/domain/leases/records';
 import { rulesFor } from '@/domain/places/residentialRules';
 import { continuesByLaw } from '@/domain/places/timeLimits';
+import { rearrange } from '@/domain/rent/book';
 import type { BilledLease } from '@/domain/rent/closing';
 import { openSignedLedger } from '@/domain/rent/opening';
 import { depositToCarry, endForRenewal, takeOver } from '@/domain/tenancy/renewal';
@@ -21,7 +22,8 @@ export async function commenceLease(tx: Transaction, signed: Lease, now: Instant
   tx.set(leases, lease);
   if (!predecessor) return saveBook(tx, book);
 
-  const books = takeOver(predecessor, book);
+  const { onlinePayments } = predecessor.arrangement;
+  const books = takeOver(predecessor, rearrange(book, { onlinePayments }));
   saveBook(tx, books.predecessor);
   return saveBook(tx, books.renewal);
 }

@@ -2,7 +2,7 @@ import type { Lease } from '@/domain/leases/records';
 import { placeOf } from '@/domain/places/place';
 import { adjustmentsOf, standingAmounts } from '@/domain/rent/cancellations';
 import type { PaymentEntry } from '@/domain/rent/entries';
-import { destinationTitle, METHOD_WORDS, partyNames, titleOf } from '@/domain/rent/entryWords';
+import { getDestinationTitle, METHOD_WORDS, partyNames, titleOf } from '@/domain/rent/entryWords';
 import { formatsOf } from '@/domain/rent/leaseFormats';
 import type { Ledger } from '@/domain/rent/records';
 import { standingOf } from '@/domain/rent/standing';
@@ -28,7 +28,7 @@ function receiptOf(lease: Lease, { entries }: Ledger, payment: PaymentEntry) {
   ];
   const applied: Line[] = [
     ...destinationsOf(standing, payment.id).map(({ entry, amount }): Line => [
-      destinationTitle(entry, formats),
+      getDestinationTitle(entry, formats),
       money(amount),
     ]),
     ...adjustmentsOf(payment, entries)
