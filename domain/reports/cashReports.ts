@@ -1,17 +1,22 @@
 import type { Income } from '../rent/records';
 import type { CalendarDate } from '../values/dates';
-import { sumOf, type Minor } from '../values/money';
+import { share, sumOf, type Minor } from '../values/money';
 import { CATEGORIES, INCOME_PARTS, type ExpenseCategory } from './categories';
 import { column, figure, type Report, type ReportTable } from './report';
 
 const CASH_BASIS =
   'Cash basis, by date received or paid. Deposits and bank payments still processing are not income. Refunds and reversals are netted out.';
 
-export function incomeByMonth(months: { month: CalendarDate; income: Minor; spent: Minor }[]): Report {
+export function buildMonthlyReport(months: { month: CalendarDate; income: Minor; spent: Minor }[]): Report {
   const income = sumOf(months, (month) => month.income);
   const spent = sumOf(months, (month) => month.spent);
   return {
-    figures: [figure('Income', income), figure('Expenses', spent), figure('Net', income - spent)],
+    figures: [
+      figure('Income', income),
+      figure('Expenses', spent),
+      figure('Net', income - spent),
+      figure('Net per month', share(income - spent, 1, months.length)),
+    ],
     tables: [
       {
         title: 'By month',

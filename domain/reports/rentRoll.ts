@@ -47,33 +47,33 @@ export function rentRollSummary({
 const COLUMNS = [
   column('Unit', 'text'),
   column('Status', 'status'),
-  column('Monthly rent'),
-  column('Overdue'),
-  column('Deposit held'),
   column('Tenant', 'text'),
   column('Start', 'date'),
   column('End', 'date'),
+  column('Monthly rent'),
+  column('Overdue'),
+  column('Deposit held'),
   column('Market rent'),
   column('Days vacant', 'count'),
 ];
 const STATUS_WORDS: Partial<Record<Lease['status'], string>> = { active: 'Occupied', signed: 'Upcoming' };
 const VACANT: Cell[] = ['Vacant', null, null, null, null, null, null];
 
-const leaseCells = (lease: Lease): Cell[] => [
+const getLeaseCells = (lease: Lease): Cell[] => [
   STATUS_WORDS[lease.status] ?? 'Ended',
-  lease.billing?.monthlyRent || null,
-  lease.billing?.overdue ?? 0,
-  lease.billing?.depositHeld ?? 0,
   listOf(lease.parties.filter(({ role }) => role === 'tenant').map(({ name }) => name)),
   lease.startDate,
   lastDayOf(lease) ?? lease.billing?.endsOn ?? null,
+  lease.billing?.monthlyRent || null,
+  lease.billing?.overdue ?? 0,
+  lease.billing?.depositHeld ?? 0,
 ];
 
-function daysVacant(leases: Lease[], { from, to }: DateRange) {
-  const daysWithin = (start: string, end: string) =>
+function countVacantDays(leases: Lease[], { from, to }: DateRange) {
+  const countDaysInRange = (start: string, end: string) =>
     Math.max(0, daysFromTo(later(start, from), earlier(end, to)));
-  const occupied = sumOf(leases, (lease) => daysWithin(lease.startDate, lastDayOf(lease) ?? to));
-  return Math.max(0, daysWithin(from, to) - occupied);
+  const occupied = sumOf(leases, (lease) => countDaysInRange(lease.startDate, lastDayOf(lease) ?? to));
+  return Math.max(0, countDaysInRange(from, to) - occupied);
 }
 
 interface Holdings {
@@ -82,31 +82,42 @@ interface Holdings {
   leases: Lease[];
 }
 
-/** A row for each unit as it stands today, then one for each of its other leases. */
-export function rentRollTable(
+/** Returns a row with each unit's current state, followed by a row for each of its inactive leases. */
+export function buildRentRollTable(
   { properties, units, leases }: Holdings,
   range: DateRange,
   now: Instant,
 ): ReportTable {
   const { compare } = new Intl.Collator('en', { numeric: true });
-  const unitsOf = groupedBy(
+  const getUnits = groupedBy(
     [...units].sort((a, b) => compare(a.label, b.label)),
     (unit) => unit.propertyId,
   );
-  const leasesOf = groupedBy(
+  const getLeases = groupedBy(
     [...leases].sort((a, b) => compare(b.startDate, a.startDate)),
     (lease) => lease.unitId,
   );
 
   const rows = properties.flatMap((property) => {
-    const soFar = { from: range.from, to: earlier(range.to, todayIn(property.timeZone, now)) };
-    return unitsOf(property.id).flatMap((unit) => {
+    const createdDate = todayIn(property.timeZone, property.createdAt);
+    const today = todayIn(property.timeZone, now);
+    return getUnits(property.id).flatMap((unit) => {
       const title = unitTitle(property, unit);
-      const all = leasesOf(unit.id);
-      const current = all.find(({ status }) => status === 'active');
+      const unitLeases = getLeases(unit.id);
+      const current = unitLeases.find(({ status }) => status === 'active');
+      // Occupancy is unknown before both the property's creation and the unit's first lease.
+      const firstKnownDate = earlier(createdDate, unitLeases.at(-1)?.startDate ?? createdDate);
+      const knownRange = { from: later(range.from, firstKnownDate), to: earlier(range.to, today) };
       return [
-        [title, ...(current ? leaseCells(current) : VACANT), unit.marketRent, daysVacant(all, soFar)],
-        ...all.filter((lease) => lease !== current).map((lease) => [title, ...leaseCells(lease), null, null]),
+        [
+          title,
+          ...(current ? getLeaseCells(current) : VACANT),
+          unit.marketRent,
+          countVacantDays(unitLeases, knownRange),
+        ],
+        ...unitLeases
+          .filter((lease) => lease !== current)
+          .map((lease) => [title, ...getLeaseCells(lease), null, null]),
       ];
     });
   });

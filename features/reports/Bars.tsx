@@ -11,19 +11,19 @@ interface Props {
 }
 
 const AXIS_WIDTH = 40;
-const STEPS = 4;
-const WIDEST_BAR = 44;
-const LEAST_LABEL_WIDTH = 32;
+const STEP_COUNT = 4;
+const MAX_BAR_WIDTH = 44;
+const MIN_LABEL_WIDTH = 32;
 
-/** The round number that spans `size` in about four steps. */
-function stepFor(size: number) {
-  const rough = (size || 100) / STEPS;
-  const power = 10 ** Math.floor(Math.log10(rough));
-  return power * ([1, 2, 2.5, 5].find((multiple) => multiple * power >= rough) ?? 10);
+/** Returns a round axis step that covers `valueRange` in at most `STEP_COUNT` steps. */
+function getAxisStep(valueRange: number) {
+  const exactStep = (valueRange || 100) / STEP_COUNT;
+  const power = 10 ** Math.floor(Math.log10(exactStep));
+  return power * ([1, 2, 2.5, 5].find((multiple) => multiple * power >= exactStep) ?? 10);
 }
 
 // Hermes has no compact number notation.
-function compact(value: number) {
+function formatCompact(value: number) {
   const [divisor, suffix] =
     Math.abs(value) >= 1e6 ? [1e6, 'M'] : Math.abs(value) >= 1e3 ? [1e3, 'k'] : [1, ''];
   return `${Number((value / divisor).toFixed(2))}${suffix}`;
@@ -32,26 +32,29 @@ function compact(value: number) {
 export default function Bars({ width, height, groups }: Props) {
   const { colors, fonts } = useTheme();
   const values = groups.flatMap(({ bars }) => bars.map(({ value }) => value));
-  const [lowest, highest] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const step = stepFor(highest - lowest);
-  const [stepsBelow, stepsAbove] = [Math.ceil(-lowest / step), Math.max(1, Math.ceil(highest / step))];
+  const [minValue, maxValue] = [Math.min(0, ...values), Math.max(0, ...values)];
+  const step = getAxisStep(maxValue - minValue);
+  const [stepsBelow, stepsAbove] = [Math.ceil(-minValue / step), Math.max(1, Math.ceil(maxValue / step))];
 
-  const slot = (width - AXIS_WIDTH) / groups.length;
+  const groupWidth = (width - AXIS_WIDTH) / groups.length;
   const barsInGroup = values.length / groups.length;
-  const barWidth = Math.min(WIDEST_BAR, (slot * 0.7) / barsInGroup);
-  const gap = slot - barWidth * barsInGroup;
-  const labelEvery = Math.ceil(LEAST_LABEL_WIDTH / slot);
+  const barWidth = Math.min(MAX_BAR_WIDTH, (groupWidth * 0.7) / barsInGroup);
+  const gap = groupWidth - barWidth * barsInGroup;
+  const labelInterval = Math.ceil(MIN_LABEL_WIDTH / groupWidth);
+  const barData = groups.flatMap(({ bars }) =>
+    bars.map(({ value, color }, index) => ({
+      value,
+      frontColor: color,
+      spacing: index === bars.length - 1 ? gap : 0,
+    })),
+  );
+  // BarChart applies `initialSpacing` in two nested containers, so an empty bar provides the offset instead.
+  const leadingSpacer = { value: 0, barWidth: gap / 2, spacing: 0 };
 
   return (
     <View>
       <BarChart
-        data={groups.flatMap(({ bars }) =>
-          bars.map(({ value, color }, at) => ({
-            value,
-            frontColor: color,
-            spacing: at === bars.length - 1 ? gap : 0,
-          })),
-        )}
+        data={[leadingSpacer, ...barData]}
         width={width - AXIS_WIDTH}
         stepHeight={height / (stepsAbove + stepsBelow)}
         stepValue={step}
@@ -59,14 +62,14 @@ export default function Bars({ width, height, groups }: Props) {
         noOfSections={stepsAbove}
         noOfSectionsBelowXAxis={stepsBelow}
         barWidth={barWidth}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
         yAxisLabelWidth={AXIS_WIDTH}
         yAxisThickness={0}
         yAxisTextStyle={[typeScale.caption, fonts.medium, { color: colors.secondary }]}
-        formatYLabel={(label) => compact(Number(label))}
+        formatYLabel={(label) => formatCompact(Number(label))}
         xAxisColor={colors.inputBorder}
         xAxisLabelsHeight={0}
         rulesColor={colors.track}
@@ -74,16 +77,16 @@ export default function Bars({ width, height, groups }: Props) {
         disablePress
         disableScroll
       />
-      <Row gap="none" style={{ marginLeft: AXIS_WIDTH - (slot * (labelEvery - 1)) / 2 }}>
+      <Row gap="none" style={{ marginLeft: AXIS_WIDTH - (groupWidth * (labelInterval - 1)) / 2 }}>
         {groups
-          .filter((_, at) => at % labelEvery === 0)
-          .map(({ label }, at) => (
+          .filter((_, index) => index % labelInterval === 0)
+          .map(({ label }, index) => (
             <Text
-              key={at}
+              key={index}
               variant="caption"
               tone="secondary"
               align="center"
-              style={{ width: slot * labelEvery, flexShrink: 0 }}
+              style={{ width: groupWidth * labelInterval, flexShrink: 0 }}
             >
               {label}
             </Text>

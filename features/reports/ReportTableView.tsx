@@ -1,9 +1,8 @@
-import { Badge, Card, DetailRows, Divider, Section, Table } from '@/components/ui';
-import type { Tone } from '@/constants/colors';
+import { Card, DetailRows, Divider, Section, Table } from '@/components/ui';
 import { cellText, isNumeric, type Cell, type Column, type ReportTable } from '@/domain/reports/report';
 import { useFormat } from '@/hooks/useFormat';
+import { UnitStatusBadge } from './UnitStatusBadge';
 
-const STATUS_TONES: Record<string, Tone> = { Occupied: 'success', Vacant: 'warning', Upcoming: 'info' };
 const WIDTHS = { text: 140, status: 108, date: 112, month: 64, count: 72 };
 /** An amount must not wrap, so its column is as wide as the longest. */
 const widthForAmounts = (texts: string[]) => 26 + 7.4 * Math.max(8, ...texts.map((text) => text.length));
@@ -44,7 +43,7 @@ export function ReportTableView({ table, currency }: { table: ReportTable; curre
               : WIDTHS[column.type],
           cell(row: Cell[]) {
             const text = textOf(row, column);
-            return column.type === 'status' ? <Badge label={text} tone={STATUS_TONES[text]} /> : text;
+            return column.type === 'status' ? <UnitStatusBadge status={text} /> : text;
           },
         }))}
       />

@@ -43,7 +43,7 @@ test('a new expense changes the operating statement @reports', async ({ page, wo
   await page.getByRole('radio', { name: 'Statement' }).click();
   await expect(page.getByLabel('Result lines')).toContainText('Net operating income$0.00');
 
-  await page.getByRole('link', { name: 'Add expense' }).click();
+  await clickButton(page, 'Add expense');
   await pickOption(page, 'Property', 'Maple Duplex');
   await fillField(page, 'Amount', '$1,250.5');
   await pickOption(page, 'Category', 'Repairs');

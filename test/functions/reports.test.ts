@@ -116,6 +116,12 @@ describe('runReport', () => {
 });
 
 describe('listRentRoll', () => {
+  it('does not count days before the property was added as vacant', async () => {
+    world.clock.set(NOW);
+    const { table } = await manager.call(listRentRoll, { ...FILTER, lessorId, afterPropertyId: null });
+    expect(table.rows[0]?.at(-1)).toBe(1);
+  });
+
   it('counts the days that each unit was vacant up to today', async () => {
     world.clock.set(NOW);
     const { table } = await manager.call(listRentRoll, {
@@ -152,6 +158,15 @@ describe('exportReport', () => {
     expect(await exportCsv('income', 'transactions')).toContain(
       `2027-01-02,Château Duplex,Rent,1000,Ada Lindqvist,"'=1+1",3`,
     );
+  });
+
+  it('writes the rent roll as a landscape PDF', async () => {
+    world.clock.set(NOW);
+    const file = await manager.call(exportReport, { ...FILTER, kind: 'rentRoll', format: 'pdf' });
+    expect(await readPdf(file)).toMatchObject({
+      size: [792, 612],
+      text: expect.stringContaining('Château Duplex'),
+    });
   });
 
   it('writes a PDF with the same figures as the report', async () => {

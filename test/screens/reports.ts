@@ -29,7 +29,7 @@ export default [
     open: clickButton('Export'),
     shows: 'Export PDF',
   },
-  { name: 'expenses-list', as: 'manager', path: '/expenses', shows: /Maple Duplex · Water heater/ },
+  { name: 'expenses-list', as: 'manager', path: '/expenses', shows: 'Maple Duplex' },
   { name: 'expenses-new', as: 'manager', path: '/expenses/new', shows: 'Date paid' },
   {
     name: 'expenses-edit',

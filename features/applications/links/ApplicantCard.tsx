@@ -18,8 +18,8 @@ export function ApplicantCard({ application }: { application: Application }) {
       </Text>
       <StatusBadge application={application} />
       <Divider />
-      {(form ? [...income, ...findings] : [{ label: 'Link sent to', value: email }]).map(
-        ({ label, value }) => (
+      {form ? (
+        [...income, ...findings].map(({ label, value }) => (
           <Stack key={label} gap="none">
             <Text variant="small" tone="secondary">
               {label}
@@ -28,7 +28,11 @@ export function ApplicantCard({ application }: { application: Application }) {
               {value}
             </Text>
           </Stack>
-        ),
+        ))
+      ) : (
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {email}
+        </Text>
       )}
     </Card>
   );

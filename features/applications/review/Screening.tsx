@@ -53,7 +53,7 @@ function NextStep({ application, onRecord }: { application: Application; onRecor
             tone="gold"
             icon="shield-checkmark-outline"
             title="Screening is authorized"
-            message="It is part of Pro. You can also decide without it."
+            message="Screening is a Pro feature. You can also decide without it."
             action={name !== null && { label: 'Order screening', onPress: () => setOrdering(true) }}
             secondaryAction={{ label: 'Record a report', onPress: onRecord }}
           />

@@ -49,7 +49,7 @@ export function Standing({ application }: { application: Application }) {
         <Banner
           icon="time-outline"
           title="Not submitted yet"
-          message="Their answers appear here once they submit."
+          message={`Their link went to ${email}. Their answers appear here once they submit.`}
           action={resend}
         />
       )}

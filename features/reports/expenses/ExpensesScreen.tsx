@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ListCard, ListRow } from '@/components/ui';
+import { Card, IconBadge, Row, Stack, Text } from '@/components/ui';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { properties } from '@/domain/properties/records';
 import { CATEGORIES } from '@/domain/reports/categories';
@@ -14,17 +14,29 @@ function ExpenseRow({ expense }: { expense: Expense }) {
   const format = useFormat();
   const property = useRecord(properties, expense.propertyId).data;
   return (
-    <ListCard>
-      <ListRow
-        icon={CATEGORY_ICONS[expense.category]}
-        tone="gold"
-        title={CATEGORIES[expense.category].label}
-        subtitle={[property?.name, expense.note].filter(Boolean).join(' · ')}
-        value={format.money(expense.amount, expense.currency)}
-        caption={format.date(expense.date)}
-        href={`/expenses/${expense.id}`}
-      />
-    </ListCard>
+    <Card href={`/expenses/${expense.id}`}>
+      <Row gap="md" align="start">
+        <IconBadge icon={CATEGORY_ICONS[expense.category]} tone="gold" />
+        <Stack grow gap="none">
+          <Row align="start">
+            <Text grow weight="semibold">
+              {CATEGORIES[expense.category].label}
+            </Text>
+            <Text weight="semibold" numeric>
+              {format.money(expense.amount, expense.currency)}
+            </Text>
+          </Row>
+          <Text variant="small" tone="secondary" numberOfLines={1}>
+            {[format.date(expense.date), property?.name].filter(Boolean).join(' · ')}
+          </Text>
+          {expense.note ? (
+            <Text variant="small" tone="secondary" numberOfLines={1}>
+              {expense.note}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+    </Card>
   );
 }
 

@@ -7,14 +7,14 @@ import {
   leasesOfProperties,
   unitsOfProperties,
 } from '@/domain/reports/queries';
-import { rentRollTable } from '@/domain/reports/rentRoll';
+import { buildRentRollTable } from '@/domain/reports/rentRoll';
 import type { Scope } from './scope';
 
 /** The most values that Firestore takes in an `in` filter. */
 export const MOST_NAMED_PROPERTIES = 30;
 
 export async function loadRentRoll({ store, where, range, now }: Scope, properties: Property[]) {
-  if (properties.length === 0) return rentRollTable({ properties, units: [], leases: [] }, range, now);
+  if (properties.length === 0) return buildRentRollTable({ properties, units: [], leases: [] }, range, now);
 
   const propertyId = properties.length <= MOST_NAMED_PROPERTIES ? properties.map(({ id }) => id) : undefined;
   const theirs = { ...where, propertyId };
@@ -31,5 +31,5 @@ export async function loadRentRoll({ store, where, range, now }: Scope, properti
   const leases = [...new Map(found.flat().map((lease) => [lease.id, lease])).values()].filter(
     ({ currency }) => currency === where.currency,
   );
-  return rentRollTable({ properties, units, leases }, range, now);
+  return buildRentRollTable({ properties, units, leases }, range, now);
 }

@@ -1,5 +1,5 @@
 import { ABOVE_ZERO, arrearsByAge, incomeReceived, leasesByDeposit } from '@/domain/rent/queries';
-import { incomeByMonth, operatingStatement } from '@/domain/reports/cashReports';
+import { buildMonthlyReport, operatingStatement } from '@/domain/reports/cashReports';
 import { EXPENSE_CATEGORIES } from '@/domain/reports/categories';
 import { expensesPaid, rentUnderLease } from '@/domain/reports/queries';
 import { monthsOf } from '@/domain/reports/range';
@@ -15,7 +15,7 @@ async function income({ store, where, range }: Scope) {
     ]);
     return { month: month.from, income: received.income, spent: paid.amount };
   });
-  return incomeByMonth(await Promise.all(months));
+  return buildMonthlyReport(await Promise.all(months));
 }
 
 async function operating({ store, where, range }: Scope) {

@@ -2,12 +2,12 @@ import { cellText, isNumeric, type Cell, type Column, type Report } from '@/doma
 import type { PdfPart } from '../pdf/sheet';
 
 const WEIGHTS: Record<Column['type'], number> = {
-  text: 2,
+  text: 2.5,
   money: 1.15,
-  date: 1.15,
+  date: 1.1,
   month: 1,
-  count: 0.8,
-  status: 1,
+  count: 0.65,
+  status: 0.9,
 };
 
 export function reportParts({ figures, tables, note }: Report, currency: string, locale: string): PdfPart[] {
