@@ -8,7 +8,7 @@ import { templateFrom } from '../templates/templateFrom';
 import { applyEdit } from './applyEdit';
 import { beforeSending } from './beforeSending';
 import { compose, withAnswers } from './compose';
-import { redline } from './redline';
+import { buildRedline } from './redline';
 import { termsOf } from '../drafting/termsOf';
 
 const stored = ({ document, drafting }) => ({
@@ -138,7 +138,7 @@ test('a redline shows whole figures, and additions and removals in place', () =>
     title: 'Shed',
     text: 'Included.',
   });
-  const parts = redline(parseDocument(first.body), parseDocument(last.body));
+  const parts = buildRedline(parseDocument(first.body), parseDocument(last.body));
   expect(parts.map(({ id, change }) => `${id} ${change}`)).toEqual([
     ':terms changed',
     'deposit changed',

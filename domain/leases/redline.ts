@@ -53,13 +53,20 @@ function runsBetween(before: string, after: string): Run[] {
   return runs.filter(({ text }) => text);
 }
 
+function omitSharedKeyTerms(document: LeaseDocument, other: LeaseDocument): LeaseDocument {
+  const isShared = (row: Row) =>
+    other.keyTerms.some(({ label, value }) => label === row.label && value === row.value);
+  return { ...document, keyTerms: document.keyTerms.filter((row) => !isShared(row)) };
+}
+
 /** The parts that differ between two versions, in reading order. Whole words change, so a figure is never split. */
-export function redline(from: LeaseDocument, to: LeaseDocument): RedlinePart[] {
-  const [before, after] = [partsOf(from), partsOf(to)];
+export function buildRedline(from: LeaseDocument, to: LeaseDocument): RedlinePart[] {
+  const before = partsOf(omitSharedKeyTerms(from, to));
+  const after = partsOf(omitSharedKeyTerms(to, from));
   const all = [...after];
   before.forEach((part, index) => {
-    const place = (id?: string) => all.findIndex((other) => other.id === id);
-    if (place(part.id) < 0) all.splice(place(before[index - 1]?.id) + 1, 0, part);
+    const findIndex = (id?: string) => all.findIndex((other) => other.id === id);
+    if (findIndex(part.id) < 0) all.splice(findIndex(before[index - 1]?.id) + 1, 0, part);
   });
 
   return all.flatMap(({ id, heading }): RedlinePart[] => {

@@ -1,8 +1,10 @@
 import { AppError } from '../errors/AppError';
-import type { Lease } from '../leases/records';
+import type { Lease, LeaseStatus } from '../leases/records';
 import { tenantNames } from '../leases/tenantNames';
 import { lastDayOf } from '../rent/lastDay';
 import { formatDate } from '../values/dates';
+
+export const OCCUPYING_STATUSES: LeaseStatus[] = ['out_for_signature', 'signed', 'active', 'ended'];
 
 export type Tenure = Pick<
   Lease,
@@ -16,21 +18,24 @@ const startsBeforeEndOf = (lease: Tenure, other: Tenure) =>
 const renews = (lease: Tenure, other: Tenure) =>
   lease.renewsLeaseId === other.id && lease.startDate > other.startDate;
 
-function datesOf(lease: Tenure) {
+/** The parameters of the `unit_taken` error for the overlapping `lease`. */
+export function describeOverlap(lease: Tenure) {
   const lastDay = lastDayOf(lease);
   const until = lastDay ? `to ${formatDate(lastDay)}` : 'until you record a move-out';
-  return `from ${formatDate(lease.startDate)} ${until}`;
+  return { tenants: tenantNames(lease), dates: `from ${formatDate(lease.startDate)} ${until}` };
 }
 
-/** Refuses a lease that shares a day with any of the others that hold its unit. */
-export function requireNoOverlap(lease: Tenure, others: readonly Tenure[]) {
-  const clash = others.find(
+/** The first of `others` that shares a day with `lease`. */
+export const findOverlap = (lease: Tenure, others: readonly Tenure[]) =>
+  others.find(
     (other) =>
       other.id !== lease.id &&
       !renews(lease, other) &&
       startsBeforeEndOf(lease, other) &&
       startsBeforeEndOf(other, lease),
   );
-  if (!clash) return;
-  throw new AppError('unit_taken', { tenants: tenantNames(clash), dates: datesOf(clash) });
+
+export function requireNoOverlap(lease: Tenure, others: readonly Tenure[]) {
+  const overlapping = findOverlap(lease, others);
+  if (overlapping) throw new AppError('unit_taken', describeOverlap(overlapping));
 }

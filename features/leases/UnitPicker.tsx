@@ -1,11 +1,36 @@
 import { router, type Href } from 'expo-router';
-import { SelectInput } from '@/components/forms';
+import { ChoiceInput, SelectInput } from '@/components/forms';
 import { Button, EmptyState, QueryBoundary } from '@/components/ui';
 import { ASSET_WORDS } from '@/domain/assets/words';
 import { fullPlaceName } from '@/domain/places/place';
+import type { Property, Unit } from '@/domain/properties/records';
 import { capitalized } from '@/domain/values/text';
 import { PropertyInput } from '../properties/PropertyField';
 import { useUnitChoice } from './useUnitChoice';
+
+const MAX_INLINE_UNITS = 6;
+
+function UnitInput({
+  property,
+  units,
+  selectedId,
+}: {
+  property: Property;
+  units: Unit[];
+  selectedId?: string;
+}) {
+  const inputProps = {
+    label: capitalized(ASSET_WORDS[property.assetType].unit ?? 'unit'),
+    options: units.map(({ id, label }) => ({ value: id, label: label || property.name })),
+    value: selectedId,
+    onChange: (unitId: string) => router.setParams({ unitId }),
+  };
+  return units.length > MAX_INLINE_UNITS ? (
+    <SelectInput {...inputProps} />
+  ) : (
+    <ChoiceInput {...inputProps} layout="pills" />
+  );
+}
 
 /** `addHref` opens the property form, and brings the new property back here. */
 export function UnitPicker({ addHref }: { addHref: Href }) {
@@ -30,12 +55,7 @@ export function UnitPicker({ addHref }: { addHref: Href }) {
             />
             {!property && <Button compact variant="secondary" {...add} />}
             {property && units.length > 1 && (
-              <SelectInput
-                label={capitalized(ASSET_WORDS[property.assetType].unit ?? 'unit')}
-                options={units.map(({ id, label }) => ({ value: id, label }))}
-                value={leased?.unit.id}
-                onChange={(unitId) => router.setParams({ unitId })}
-              />
+              <UnitInput property={property} units={units} selectedId={leased?.unit.id} />
             )}
           </>
         ) : (

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ActionMenu, Button, Card, confirm, Row, Stack, Text } from '@/components/ui';
+import { ActionMenu, Button, Card, confirm, IconBadge, Row, Stack, Text } from '@/components/ui';
 import { ASSET_WORDS } from '@/domain/assets/words';
 import { placeOf } from '@/domain/places/place';
 import { templates, type Template } from '@/domain/templates/records';
 import { plural } from '@/domain/values/text';
 import { deleteOwn, updateOwn } from '@/lib/records';
+import { ASSET_ICONS } from '../properties/assetIcons';
 import { TemplateNameSheet } from './TemplateNameSheet';
 
 export function TemplateCard({
@@ -33,6 +34,7 @@ export function TemplateCard({
   return (
     <Card grow label={name}>
       <Row gap="md" align="start" grow>
+        <IconBadge icon={ASSET_ICONS[assetType]} tone="gold" />
         <Stack gap="none" grow>
           <Text variant="subheading">{name}</Text>
           <Text variant="small" tone="secondary">

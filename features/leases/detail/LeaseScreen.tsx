@@ -17,7 +17,7 @@ import { useLeaseText } from '../useLeaseText';
 import { LeaseFigures } from './LeaseFigures';
 import { LeaseLinks } from './LeaseLinks';
 import { Parties } from './Parties';
-import { Standing } from './Standing';
+import { StatusBanner } from './StatusBanner';
 import { useDiscard } from './useDiscard';
 import { VersionHistory } from './VersionHistory';
 
@@ -32,6 +32,13 @@ function LeaseDetail({ lease, onRefresh }: { lease: Lease; onRefresh: () => unkn
       subtitle={tenantNames(lease)}
       back="/leases"
       onRefresh={onRefresh}
+      actions={[
+        lease.latestVersionId !== null && {
+          label: 'Read',
+          icon: 'document-text-outline',
+          href: `/leases/${lease.id}/document`,
+        },
+      ]}
       menu={[
         isRenewable(lease) && {
           label: 'Renew',
@@ -43,7 +50,7 @@ function LeaseDetail({ lease, onRefresh }: { lease: Lease; onRefresh: () => unkn
         lease.status === 'draft' && discard,
       ]}
     >
-      <Standing lease={lease} hasUnsent={hasUnsent} />
+      <StatusBanner lease={lease} hasUnsent={hasUnsent} />
       <LeaseFigures lease={lease} />
       {isEditable(lease) && <SigningPanel lease={lease} />}
       {hasUnsent && <BeforeYouSend lease={lease} />}

@@ -6,10 +6,14 @@ import { capitalized } from '@/domain/values/text';
 export function Parties({ lease }: { lease: Lease }) {
   const { lessee, lessor } = ASSET_WORDS[lease.assetType];
   const roles = { tenant: lessee, guarantor: 'guarantor', lessor };
+  // Tenants who have records are listed by `LeaseTenants`.
+  const hasTenantRecords = lease.tenantIds.length > 0;
+  const parties = lease.parties.filter(({ role }) => role !== 'tenant' || !hasTenantRecords);
+  if (parties.length === 0) return null;
   return (
-    <Section title="Parties">
+    <Section title={hasTenantRecords ? 'Other parties' : 'Parties'}>
       <ListCard>
-        {lease.parties.map(({ role, name, email }, index) => (
+        {parties.map(({ role, name, email }, index) => (
           <ListRow
             key={index}
             leading={<Avatar name={name} />}

@@ -9,6 +9,7 @@ import { saveFile } from '@/lib/files';
 import { Contents } from '../../document/Contents';
 import { Paper } from '../../document/Paper';
 import { usePaper } from '../../document/usePaper';
+import { SignedPdfButton } from '../../signing/SignedPdfButton';
 import { useSignatories } from '../../signing/useSigners';
 import { useSaveTemplate } from '../../templates/useSaveTemplate';
 import { useLeaseText, type LeaseText } from '../useLeaseText';
@@ -26,7 +27,9 @@ function Document(text: LeaseText) {
   const { isWide } = useScreenSize();
   const path = `/leases/${lease.id}` as const;
   const isLatest = version.id === lease.latestVersionId;
+  const isSignedVersion = version.id === lease.signedVersionId && !lease.signedElsewhere;
   const editable = isLatest && isEditable(lease);
+  const canSend = editable && (lease.status === 'draft' || !version.frozen);
 
   return (
     <Screen
@@ -43,7 +46,7 @@ function Document(text: LeaseText) {
           href: `${path}/compare?to=${version.number}`,
         },
         saveTemplate,
-        {
+        !isSignedVersion && {
           label: 'Download unsigned PDF',
           icon: 'download-outline',
           needsConnection: true,
@@ -53,9 +56,9 @@ function Document(text: LeaseText) {
       footer={
         <Row justify="between">
           <Contents paper={paper} jumpTo={jumpTo} />
-          {editable && (lease.status === 'draft' || !version.frozen) ? (
-            <Button grow={!isWide} label="Send for signature" href={`${path}/send`} />
-          ) : (
+          {canSend && <Button grow={!isWide} label="Send for signature" href={`${path}/send`} />}
+          {isSignedVersion && <SignedPdfButton leaseId={lease.id} />}
+          {!canSend && !isSignedVersion && (
             <Text variant="small" tone="secondary">
               Version {version.number} of {lease.latestVersionNumber}
             </Text>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Banner, Button, goBack, IconButton, Row, Screen } from '@/components/ui';
 import { Contents } from '../../document/Contents';
 import { Paper } from '../../document/Paper';
@@ -18,7 +18,13 @@ function Editor(editable: Editable) {
   const section = sections.find(({ id }) => id === openId);
   const path = `/leases/${lease.id}` as const;
 
-  const pencil = useCallback(
+  // The title and Key terms come from the answers, so the editor starts at the first section.
+  const editablePaper = useMemo(() => {
+    const firstId = paper.document.sections[0]?.id;
+    const start = paper.blocks.findIndex((block) => block.kind === 'heading' && block.id === firstId);
+    return { ...paper, blocks: paper.blocks.slice(Math.max(start, 0)) };
+  }, [paper]);
+  const renderEditButton = useCallback(
     (id: string) => {
       const title = sections.find((each) => each.id === id)?.title;
       return title ? (
@@ -57,10 +63,10 @@ function Editor(editable: Editable) {
       )}
       <Banner
         tone="neutral"
-        message="Each saved edit is a new version. Names, dates and amounts come from your answers, so that what is signed is what is billed."
+        message="Tap a pencil to reword a section. Names, dates and amounts come from your answers."
         secondaryAction={{ label: 'Change answers', href: `${path}/answers` }}
       />
-      <Paper paper={paper} besideHeading={pencil} />
+      <Paper paper={editablePaper} besideHeading={renderEditButton} />
       <RemovedSections {...editable} />
       {(section || openId === NEW_SECTION) && (
         <SectionSheet

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Badge, Card, EmptyState, Heading, Row, Text } from '@/components/ui';
 import { parseDocument } from '@/domain/document/parseDocument';
-import { redline, type Run } from '@/domain/leases/redline';
+import { buildRedline, type Run } from '@/domain/leases/redline';
 import { capitalized, plural } from '@/domain/values/text';
 import { useSerif } from '@/hooks/useDocumentFonts';
 import { useTheme } from '@/hooks/useTheme';
@@ -18,16 +18,21 @@ function Marked({ text, change }: Run) {
     backgroundColor: tones[TONES[change]].tint,
     textDecorationLine: change === 'added' ? 'underline' : 'line-through',
   } as const;
+  const markedText = text.trimStart();
+  const leadingSpace = text.slice(0, text.length - markedText.length);
   return (
-    <Text tone={TONES[change]} style={[PROSE, regular, mark]}>
-      {text}
-    </Text>
+    <>
+      {leadingSpace}
+      <Text tone={TONES[change]} style={[PROSE, regular, mark]}>
+        {markedText}
+      </Text>
+    </>
   );
 }
 
 export function Redline({ from, to }: { from: string; to: string }) {
   const { regular } = useSerif();
-  const parts = useMemo(() => redline(parseDocument(from), parseDocument(to)), [from, to]);
+  const parts = useMemo(() => buildRedline(parseDocument(from), parseDocument(to)), [from, to]);
   if (parts.length === 0)
     return (
       <EmptyState

@@ -56,6 +56,7 @@ function ChangeAnswers({ lease, version, drafting }: Editable) {
   return (
     <Wizard
       wizard={wizard}
+      lease={lease}
       title="Change answers"
       subtitle={lease.title}
       above={{ summary: unsaved }}

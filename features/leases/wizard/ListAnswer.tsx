@@ -10,14 +10,16 @@ type Item = Record<string, Cell>;
 interface Props extends AnswerProps {
   question: Extract<Question, { kind: 'list' }>;
   problems: Problem[];
+  /** The path of the cell that takes focus when validation fails. */
+  focusPath?: string;
 }
 
-export function ListAnswer({ question, value, onChange, problems, focusRef, currency }: Props) {
+export function ListAnswer({ question, value, onChange, problems, focusPath, focusRef, currency }: Props) {
   const { key, label, hint, fields, itemName, maxItems, blankItem, required } = question;
   const items = Array.isArray(value) ? (value as Item[]) : [];
-  const errorAt = (wanted: string) => problems.find(({ path }) => path === wanted)?.message;
+  const findError = (path: string) => problems.find((problem) => problem.path === path)?.message;
 
-  async function remove(item: Item, name: string) {
+  async function removeItem(item: Item, name: string) {
     const isBlank = fields.every((field) => item[field.key] === blankItem[field.key]);
     if (isBlank || (await confirm({ title: `Remove ${name}?`, confirmLabel: 'Remove', destructive: true }))) {
       onChange(items.filter((other) => other !== item));
@@ -25,7 +27,7 @@ export function ListAnswer({ question, value, onChange, problems, focusRef, curr
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={errorAt(key)} optional={!required}>
+    <FieldFrame label={label} hint={hint} error={findError(key)} optional={!required}>
       <Stack>
         {items.map((item, index) => {
           const name = `${itemName} ${index + 1}`;
@@ -36,17 +38,21 @@ export function ListAnswer({ question, value, onChange, problems, focusRef, curr
                   <Text weight="bold" tone="gold" grow>
                     {capitalized(name)}
                   </Text>
-                  <IconButton icon="close" label={`Remove ${name}`} onPress={() => void remove(item, name)} />
+                  <IconButton
+                    icon="close"
+                    label={`Remove ${name}`}
+                    onPress={() => void removeItem(item, name)}
+                  />
                 </Row>
               )}
-              {fields.map((field, position) => (
+              {fields.map((field) => (
                 <AnswerInput
                   key={field.key}
                   question={field}
                   currency={currency}
                   value={item[field.key]}
-                  error={errorAt(`${key}.${index}.${field.key}`)}
-                  focusRef={index === items.length - 1 && position === 0 ? focusRef : undefined}
+                  error={findError(`${key}.${index}.${field.key}`)}
+                  focusRef={`${key}.${index}.${field.key}` === focusPath ? focusRef : undefined}
                   onChange={(cell) =>
                     onChange(
                       items.map((other) => (other === item ? { ...item, [field.key]: cell as Cell } : other)),

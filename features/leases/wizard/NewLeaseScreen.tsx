@@ -15,6 +15,7 @@ import { TemplatePicker } from '../../templates/TemplatePicker';
 import { UnitPicker } from '../UnitPicker';
 import { useUnitChoice } from '../useUnitChoice';
 import { CreateDraft } from './CreateDraft';
+import { PropertyChoices } from './PropertyChoices';
 import { RenewalScreen } from './RenewalScreen';
 import { Unfinished, unfinishedKey } from './Unfinished';
 import { useOnceFresh } from './useOnceFresh';
@@ -44,6 +45,7 @@ function NewLease({ draftKey, leased, template, remembered, pickers }: Props) {
   return (
     <Wizard
       wizard={wizard}
+      lease={{ unitId: unit.id }}
       title="New lease"
       subtitle={title}
       above={{ asset: pickers }}
@@ -62,10 +64,11 @@ function ChooseAndAnswer({ templateId }: { templateId?: string }) {
   const draftKey = unfinishedKey(leased?.unit.id, assetType, currency, template?.id);
   const fresh = useOnceFresh(draftKey, [choices, wanted, remembered]);
 
+  const addHref = { pathname: '/properties/new', params: { then: 'lease', templateId } };
   const pickers = (
     <>
       <AllowanceNote meter="generations" />
-      <UnitPicker addHref={{ pathname: '/properties/new', params: { then: 'lease', templateId } }} />
+      <UnitPicker addHref={addHref} />
       {assetType && <TemplatePicker assetType={assetType} chosen={wanted.data} />}
     </>
   );
@@ -81,10 +84,12 @@ function ChooseAndAnswer({ templateId }: { templateId?: string }) {
       />
     );
   }
+  const needsProperty = choices.data?.hasProperties && !choices.data.property;
   return (
     <WizardFrame title="New lease" page="asset">
-      {pickers}
-      {leased ? <Skeleton /> : <Unfinished />}
+      {!leased && <Unfinished />}
+      {needsProperty ? <PropertyChoices addHref={addHref} /> : pickers}
+      {leased && <Skeleton />}
     </WizardFrame>
   );
 }

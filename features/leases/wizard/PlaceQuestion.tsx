@@ -1,6 +1,6 @@
 import { SelectInput } from '@/components/forms';
 import { Banner } from '@/components/ui';
-import { isDwelling } from '@/domain/assets/family';
+import { isDwelling, isGoods } from '@/domain/assets/family';
 import { localRules } from '@/domain/drafting/localRules';
 import { placeOf, regionsOf } from '@/domain/places/place';
 import { countryOf } from '@/domain/places/placeCode';
@@ -16,7 +16,11 @@ export function PlaceQuestion({ wizard: { answers, change } }: { wizard: WizardS
     <>
       <SelectInput
         label="Governing law"
-        hint="The country and currency come from the property."
+        hint={
+          isGoods(answers)
+            ? 'The country and currency come from the property.'
+            : 'Choose where the premises are. That place’s law applies, whatever a lease says.'
+        }
         options={[
           ...regions,
           { value: country.code, label: regions.length ? `${country.name}, elsewhere` : country.name },

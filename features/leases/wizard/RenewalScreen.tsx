@@ -54,6 +54,7 @@ function Renewal({ lease, leased, signed }: NonNullable<Awaited<ReturnType<typeo
   return (
     <Wizard
       wizard={wizard}
+      lease={{ unitId: lease.unitId, renewsLeaseId: lease.id }}
       title="Renew lease"
       subtitle={lease.title}
       above={{

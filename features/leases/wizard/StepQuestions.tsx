@@ -29,20 +29,28 @@ function QuestionField({ wizard, question, value, problems }: FieldProps) {
         : { [key]: changed },
     );
   const shared = { value, onChange, focusRef };
-  if (question.kind === 'list')
+  const visibleProblems = wizard.attempted ? problems : [];
+  if (question.kind === 'list') {
     return (
-      <ListAnswer {...shared} question={question} problems={problems} currency={wizard.answers.currency} />
+      <ListAnswer
+        {...shared}
+        question={question}
+        problems={visibleProblems}
+        focusPath={problems.find(({ path }) => path.startsWith(`${key}.`))?.path}
+        currency={wizard.answers.currency}
+      />
     );
-  const error = problems.find(({ path }) => path === key)?.message;
+  }
+  const error = visibleProblems.find(({ path }) => path === key)?.message;
   return <AnswerInput {...shared} question={question} error={error} currency={wizard.answers.currency} />;
 }
 
 /** One step's questions, each with the local rule that binds it and whatever its answer has set off. */
 export function StepQuestions({ wizard, step }: { wizard: WizardState; step: Step }) {
-  const { answers, attempted } = wizard;
+  const { answers } = wizard;
   const { values } = withDefaults(answers, step);
   const questions = questionsFor(answers, step);
-  const problems = attempted ? problemsOf(answers, step) : [];
+  const problems = problemsOf(answers, step);
   const findings = findingsOf(answers).filter((finding) => finding.step === step);
   const notes = limitNotesOf(answers);
   const notesOn = (belongs: (key: string) => boolean) =>

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { Button, ButtonRow, confirm, goBack } from '@/components/ui';
 import { STEPS } from '@/domain/drafting/question';
+import { FirstPayment } from './FirstPayment';
+import { OverlapWarning, type LeaseIdentity } from './OverlapWarning';
 import { PlaceQuestion } from './PlaceQuestion';
 import { StepQuestions } from './StepQuestions';
 import { Summary } from './Summary';
+import { useHardwareBack } from './useHardwareBack';
 import type { Page, WizardState } from './useWizard';
 import { WizardFrame } from './WizardFrame';
 
@@ -11,6 +14,7 @@ const PAGES: Page[] = [...STEPS, 'summary'];
 
 interface Props {
   wizard: WizardState;
+  lease: LeaseIdentity;
   title: string;
   subtitle: string;
   /** Shown above a page's own content. */
@@ -19,18 +23,21 @@ interface Props {
   finish: ReactNode;
 }
 
-export function Wizard({ wizard, above, finish, ...titles }: Props) {
+export function Wizard({ wizard, lease, above, finish, ...titles }: Props) {
   const { page, reviewed, goTo, advanceTo } = wizard;
   const [previous, next] = [-1, 1].map((offset) => PAGES[PAGES.indexOf(page) + offset]);
 
-  async function discard() {
+  // After the summary has been reached, steps are opened in any order, so Back closes the wizard.
+  useHardwareBack(previous && !reviewed ? () => goTo(previous) : undefined);
+
+  async function discardAnswers() {
     if (!(await confirm({ title: 'Discard these answers?', confirmLabel: 'Discard', destructive: true })))
       return;
     wizard.forget();
     goBack('/leases');
   }
 
-  const steering = next && (
+  const stepButtons = next && (
     <ButtonRow>
       {previous && <Button variant="secondary" label="Previous" onPress={() => goTo(previous)} />}
       {reviewed && next !== 'summary' && (
@@ -48,14 +55,17 @@ export function Wizard({ wizard, above, finish, ...titles }: Props) {
           label: 'Discard answers',
           icon: 'trash-outline',
           destructive: true,
-          onPress: discard,
+          onPress: discardAnswers,
         },
       ]}
-      footer={steering ?? finish}
+      footer={stepButtons ?? finish}
     >
       {above?.[page]}
       {page === 'jurisdiction' && <PlaceQuestion wizard={wizard} />}
+      {page === 'summary' && <OverlapWarning wizard={wizard} lease={lease} />}
       {page === 'summary' ? <Summary wizard={wizard} /> : <StepQuestions wizard={wizard} step={page} />}
+      {page === 'term' && <OverlapWarning wizard={wizard} lease={lease} />}
+      {page === 'rent' && <FirstPayment answers={wizard.answers} />}
     </WizardFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Banner, Button, ButtonRow, ListCard, QueryBoundary, Section } from '@/components/ui';
 import type { SignatureRequest, Signer } from '@/domain/signing/records';
-import { nextToSign, statusAt } from '@/domain/signing/signing';
+import { statusAt } from '@/domain/signing/signing';
 import { useFormat } from '@/hooks/useFormat';
 import { now } from '@/lib/services';
 import { SignedPdfButton } from '../SignedPdfButton';
@@ -47,15 +47,6 @@ export function RequestProgress({ request }: { request: SignatureRequest }) {
             <ButtonRow>
               {request.status === 'pending' && (
                 <Button variant="secondary" label="Void" needsConnection onPress={() => setSheet('void')} />
-              )}
-              {pending && nextToSign(signers)?.inApp && (
-                <Button
-                  variant="gold"
-                  icon="create-outline"
-                  label="Sign now"
-                  needsConnection
-                  href={`/leases/${request.leaseId}/sign`}
-                />
               )}
               {status === 'completed' && <SignedPdfButton leaseId={request.leaseId} />}
             </ButtonRow>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useLeaveGuard } from '@/components/forms';
-import { Banner, Button, confirm, ListCard, ListRow, Screen } from '@/components/ui';
+import { Banner, Button, confirm, ListCard, ListRow, Screen, Text } from '@/components/ui';
 import { parseDocument } from '@/domain/document/parseDocument';
 import { messageOf } from '@/domain/errors/AppError';
 import type { Lease, LeaseVersion } from '@/domain/leases/records';
@@ -27,7 +27,7 @@ const confirmReplacing = ({ number }: LeaseVersion) =>
 
 export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersion }) {
   const { requestId } = useRequestId();
-  const { ready } = useReadiness(lease);
+  const { ready, data: checklist } = useReadiness(lease);
   const sending = useOperation(sendForSignature);
   const blocks = useMemo(() => parseDocument(version.body).signatures, [version.body]);
   const [changed, setChanged] = useState<Invitee[] | null>(null);
@@ -46,6 +46,11 @@ export function SendForm({ lease, version }: { lease: Lease; version: LeaseVersi
   const footer = (
     <>
       {sending.error && <Banner tone="danger" message={messageOf(sending.error)} />}
+      {checklist && !ready && (
+        <Text variant="small" tone="secondary" align="center">
+          Finish “Before you send” first.
+        </Text>
+      )}
       <Button
         label={`Send version ${version.number}`}
         icon="paper-plane-outline"

@@ -35,7 +35,9 @@ export function SignerList({ invitees, blocks, onChange }: Props) {
     },
     { label: 'Remove', icon: 'trash-outline', destructive: true, onPress: () => onChange(without(at)) },
   ];
-  const reachOf = ({ email }: Invitee) =>
+  const describeCapacity = ({ name, party, role }: Invitee) =>
+    party && party !== name ? `For ${party}` : roleLabel(blocks, role);
+  const describeContact = ({ email }: Invitee) =>
     email === user.email ? 'You, in the app' : email || 'No address yet';
 
   return (
@@ -50,7 +52,7 @@ export function SignerList({ invitees, blocks, onChange }: Props) {
             key={at}
             leading={<Avatar name={invitee.name} />}
             title={`${at + 1}. ${invitee.name}`}
-            subtitle={`${roleLabel(blocks, invitee.role)} · ${reachOf(invitee)}`}
+            subtitle={`${describeCapacity(invitee)} · ${describeContact(invitee)}`}
             onPress={() => setEditing(at)}
             action={<ActionMenu label={`Actions for ${invitee.name}`} items={menuOf(invitee, at)} />}
           />

@@ -1,5 +1,5 @@
 import type { Lease } from '@/domain/leases/records';
-import { requireNoOverlap } from '@/domain/signing/overlap';
+import { OCCUPYING_STATUSES, requireNoOverlap } from '@/domain/signing/overlap';
 import { leasesHoldingUnit } from '@/domain/signing/queries';
 import { lastDayOf } from '@/domain/rent/lastDay';
 import type { Transaction } from '../core/transaction';
@@ -8,7 +8,9 @@ import type { Transaction } from '../core/transaction';
 const NEIGHBORS = 10;
 
 export async function requireUnitFree(tx: Transaction, lease: Lease) {
-  const status = ['out_for_signature', 'signed', 'active', 'ended'] as const;
-  const earlier = leasesHoldingUnit({ unitId: lease.unitId, status }, { to: lastDayOf(lease) ?? undefined });
+  const earlier = leasesHoldingUnit(
+    { unitId: lease.unitId, status: OCCUPYING_STATUSES },
+    { to: lastDayOf(lease) ?? undefined },
+  );
   requireNoOverlap(lease, await tx.list(earlier, { limit: NEIGHBORS }));
 }

@@ -3,19 +3,28 @@ import { Banner, type Action } from '@/components/ui';
 import { renewalsOf } from '@/domain/leases/queries';
 import { LEASE_STATUSES, type Lease, type LeaseStatus } from '@/domain/leases/records';
 import { isSigned } from '@/domain/leases/status';
+import type { Signer } from '@/domain/signing/records';
 import { daysBetween, todayIn } from '@/domain/values/dates';
 import { plural } from '@/domain/values/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useRows } from '@/hooks/useRecords';
 import { now } from '@/lib/services';
+import { useNextSigner } from '../../signing/useSigners';
 import { STATUS_LOOKS } from '../LeaseStatusBadge';
 import { currentEnd } from '../leaseWords';
 
 const ENDING_SOON_DAYS = 60;
 const NOT_VOIDED = LEASE_STATUSES.filter((status) => status !== 'voided');
 
-/** Where a lease stands, and the one thing to do next. */
-export function Standing({ lease, hasUnsent }: { lease: Lease; hasUnsent: boolean }) {
+function describeTurn(nextSigner: Signer | undefined) {
+  if (!nextSigner) return 'Each signer gets a link in turn.';
+  if (nextSigner.inApp) return 'It is your turn to sign.';
+  if (nextSigner.delivery === 'refused') return `The link did not reach ${nextSigner.name}.`;
+  return `Waiting for ${nextSigner.name} to sign.`;
+}
+
+/** The lease's status and its next action. */
+export function StatusBanner({ lease, hasUnsent }: { lease: Lease; hasUnsent: boolean }) {
   const { id, managerId, status, latestVersionNumber: latest } = lease;
   const { date } = useFormat();
   const [renewal] =
@@ -27,6 +36,10 @@ export function Standing({ lease, hasUnsent }: { lease: Lease; hasUnsent: boolea
   const endsSoon = daysLeft <= ENDING_SOON_DAYS && !lease.renewedByLeaseId && !lease.billing?.movingOut;
 
   const send: Action = { label: 'Send for signature', href: `/leases/${id}/send` };
+  const nextSigner = useNextSigner(lease);
+  const signNow: Action | undefined = nextSigner?.inApp
+    ? { label: 'Sign now', icon: 'create-outline', needsConnection: true, href: `/leases/${id}/sign` }
+    : undefined;
   const openRenewal =
     renewal && ({ label: 'Open the renewal', href: `/leases/${renewal.id}` } satisfies Action);
   const banners: Record<LeaseStatus, ComponentProps<typeof Banner>> = {
@@ -40,8 +53,9 @@ export function Standing({ lease, hasUnsent }: { lease: Lease; hasUnsent: boolea
       icon: 'paper-plane-outline',
       message: hasUnsent
         ? `Draft v${latest} is not sent. The version that you sent is still the one being signed.`
-        : 'Each signer gets a link in turn.',
-      action: hasUnsent && { ...send, label: `Send v${latest} instead` },
+        : describeTurn(nextSigner),
+      action: signNow,
+      secondaryAction: hasUnsent && { ...send, label: `Send v${latest} instead` },
     },
     signed: {
       icon: 'ribbon-outline',
