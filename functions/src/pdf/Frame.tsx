@@ -12,13 +12,20 @@ interface FrameProps extends Pick<PdfSheet, 'paper' | 'landscape' | 'footer'> {
   children: ReactNode;
 }
 
+const PAPER_POINTS = { LETTER: { short: 612, long: 792 }, A4: { short: 595.28, long: 841.89 } };
+
+const getSideMargin = (landscape?: boolean) => (landscape ? 40 : 60);
+
+export const getContentWidth = ({ paper, landscape }: Pick<PdfSheet, 'paper' | 'landscape'>) =>
+  PAPER_POINTS[paper][landscape ? 'long' : 'short'] - 2 * getSideMargin(landscape);
+
 /** Branded pages that content flows through. */
 export function Frame({ paper, landscape, header, footer, fonts, children }: FrameProps) {
   return (
     <Page
       size={paper}
       orientation={landscape ? 'landscape' : 'portrait'}
-      style={[styles.page, { fontFamily: fonts.sans, paddingHorizontal: landscape ? 40 : 60 }]}
+      style={[styles.page, { fontFamily: fonts.sans, paddingHorizontal: getSideMargin(landscape) }]}
       layout={({ children: content, pageNumber, totalPages }) => (
         <>
           <View style={styles.header}>
