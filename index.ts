@@ -1,3 +1,4 @@
+import { expoPush } from '@/lib/expoPush';
 import { connectFirebase } from '@/lib/firebase/connectFirebase';
 import { startApp } from './startApp';
 
@@ -13,4 +14,5 @@ startApp({
   clock: { now: () => new Date().toISOString() },
   media: null,
   billing: null,
+  push: expoPush,
 });

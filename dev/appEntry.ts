@@ -7,6 +7,7 @@ import { startApp } from '@/startApp';
 import { addressesOf, portsFrom } from './stack/addresses';
 import { deskBilling } from './standIns/appStoreClient';
 import { deskClock } from './standIns/deskClock';
+import { simulatedPush } from './standIns/devicePush';
 import { deskMediaStore } from './standIns/mediaClient';
 
 const servedFrom = new URL(Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`);
@@ -28,4 +29,5 @@ startApp({
   clock: deskClock(deskUrl),
   media: deskMediaStore(`${deskUrl}/media`),
   billing: deskBilling(deskUrl),
+  push: simulatedPush,
 });

@@ -2,6 +2,7 @@ import type { Clock } from '@/domain/values/dates';
 import type { Billing } from './billing';
 import type { FirebaseConnection } from './firebase/connectFirebase';
 import type { MediaStore } from './media';
+import type { DevicePush } from './push';
 
 /** What the app needs from outside. A null service is one that this build does without. */
 export interface AppServices {
@@ -11,6 +12,7 @@ export interface AppServices {
   clock: Clock;
   media: MediaStore | null;
   billing: Billing | null;
+  push: DevicePush | null;
 }
 
 let provided: AppServices | undefined;

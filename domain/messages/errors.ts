@@ -8,4 +8,6 @@ export const messagesErrors = {
   too_many_photos: ({ room }) => `There was room for only ${room} more, so the rest were left out.`,
   photo_lost: 'Its photo is no longer on this device.',
   outbox_full: 'Too many items are waiting to be sent. Connect to the internet, then try again.',
+  manager_left:
+    'The manager of this lease has left Leasemoor. Use the address or phone number in your lease.',
 } satisfies ErrorWords;

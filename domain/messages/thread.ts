@@ -85,3 +85,6 @@ export const counterpartIn = (thread: Thread, userId: string) =>
   userId === thread.managerId
     ? thread.tenantNames
     : (thread.participants.find(({ id }) => id === thread.managerId)?.name ?? 'Your manager');
+
+/** True once the manager has deleted their account, which is the only event that stops billing. */
+export const hasManagerLeft = ({ billing }: Lease) => Boolean(billing?.stoppedOn);

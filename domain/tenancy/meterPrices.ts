@@ -4,7 +4,7 @@ import { ratesOf, type Book } from '../rent/book';
 import { formatsOf } from '../rent/leaseFormats';
 import { daysFromTo } from '../rent/periods';
 import { priceOf } from '../rent/schedule';
-import { addDays, addMonths, earlier, type CalendarDate } from '../values/dates';
+import { addDays, addMonths, earlier, later, type CalendarDate } from '../values/dates';
 import { percentOf, share, sumOf, type Minor } from '../values/money';
 import { plural } from '../values/text';
 import type { MeterReading } from './records';
@@ -51,25 +51,37 @@ function tallyMileage(book: Book, meter: Meter<'mileage'>, figure: Figure, count
 
 function tallyHours(book: Book, meter: Meter<'hours'>, figure: Figure, readings: MeterReading[]): Tally {
   const { money, number } = formatsOf(book.lease);
-  const { lastDay } = book.arrangement;
+  const { lastDay, billFrom, openedOn } = book.arrangement;
   // A reading on the first day of a lease month closes the month before it.
-  const monthOf = ({ date }: Figure) =>
+  const getMonthIndex = ({ date }: Figure) =>
     wholeMonthsBetween(book.lease.startDate, earlier(addDays(date, -1), lastDay ?? date));
-  const opening = readings.filter((reading) => monthOf(reading) < monthOf(figure)).at(-1);
-  const months = monthOf(figure) - (opening ? monthOf(opening) : -1);
-  const from = opening?.value ?? meter.startReading;
-  const used = figure.value - from;
-  const minimum = meter.minimumPerMonth * months;
-  const included = meter.includedPerMonth * months;
-  const billable = Math.max(0, Math.max(used, minimum) - included);
-  const total = share(meter.rate, billable, 1);
+  // The meter of a lease added mid-term starts on the day it was added, so earlier months carry no minimum.
+  const meterStartDate = later(book.lease.startDate, earlier(billFrom, openedOn));
+  const firstMonthIndex = wholeMonthsBetween(book.lease.startDate, meterStartDate);
+  const previousReading = readings.filter((reading) => getMonthIndex(reading) < getMonthIndex(figure)).at(-1);
+  const monthCount = Math.max(
+    1,
+    getMonthIndex(figure) - (previousReading ? getMonthIndex(previousReading) : firstMonthIndex - 1),
+  );
+  const startValue = previousReading?.value ?? meter.startReading;
+  const usedHours = figure.value - startValue;
+  const minimum = meter.minimumPerMonth * monthCount;
+  const included = meter.includedPerMonth * monthCount;
+  const billableHours = Math.max(0, Math.max(usedHours, minimum) - included);
+  const total = share(meter.rate, billableHours, 1);
   const steps = [
-    `${number(figure.value)} − ${number(from)} = ${number(used)} hours`,
-    ...(minimum > used ? [`Minimum of ${number(minimum)} hours for ${plural(months, 'month')}`] : []),
-    ...(included > 0 ? [`${number(included)} hours included for ${plural(months, 'month')}`] : []),
-    `${number(billable)} hours × ${money(meter.rate)} = ${money(total)}`,
+    `${number(figure.value)} − ${number(startValue)} = ${number(usedHours)} hours`,
+    ...(minimum > usedHours
+      ? [`Minimum of ${number(minimum)} hours for ${plural(monthCount, 'month')}`]
+      : []),
+    ...(included > 0 ? [`${number(included)} hours included for ${plural(monthCount, 'month')}`] : []),
+    `${number(billableHours)} hours × ${money(meter.rate)} = ${money(total)}`,
   ];
-  return { total, steps, counted: readings.filter((reading) => monthOf(reading) === monthOf(figure)) };
+  return {
+    total,
+    steps,
+    counted: readings.filter((reading) => getMonthIndex(reading) === getMonthIndex(figure)),
+  };
 }
 
 function tallySales(book: Book, meter: Meter<'sales'>, figure: Figure, readings: MeterReading[]): Tally {

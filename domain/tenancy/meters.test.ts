@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { signed, type Tenancy } from '@/test/support/tenancy';
+import { broughtIn, signed, type Tenancy } from '@/test/support/tenancy';
 import type { MeteredCharge } from '../leases/terms';
 import { addReading, removeReading } from './meters';
 
@@ -54,6 +54,21 @@ test('hours are billed by the month, with its minimum charged once and its inclu
   expect(read(aircraft, '2027-03-31', 120).amount).toBe(3000_00);
   const digger = metering({ ...hours, includedPerMonth: 160, minimumPerMonth: 0 });
   expect(read(digger, '2027-01-31', 262.6).amount).toBe(375_00);
+});
+
+test('a lease added mid-term owes no minimum hours for the months before it was added', () => {
+  const meter = {
+    kind: 'hours',
+    label: 'Hourly rent',
+    startReading: 100,
+    includedPerMonth: 0,
+    minimumPerMonth: 10,
+    rate: 150_00,
+  } as const;
+  const aircraft = broughtIn({ startDate: '2027-01-01', metered: [meter] }, '2027-06-01', {
+    billFrom: '2027-07-01',
+  });
+  expect(read(aircraft, '2027-06-30', 104).amount).toBe(1500_00);
 });
 
 test('one hour meter drives every hourly charge', () => {

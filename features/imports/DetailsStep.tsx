@@ -71,7 +71,7 @@ export function DetailsStep({ fileName, omissions, form, onBack, onNext }: Props
               name="propertyName"
               kind="name"
               label="Property name"
-              hint="For the rows that name none."
+              hint="For the rows that name none. Without it they are left out."
             />
           )}
           <SelectField control={control} name="assetType" label="Asset type" options={ASSET_TYPE_OPTIONS} />

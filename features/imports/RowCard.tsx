@@ -28,11 +28,14 @@ function EntryTerms({ entry: { property, unit, lease } }: { entry: RollEntry }) 
       </Text>
     );
   }
-  const { startDate, endDate, rentAmount, deposit, openingBalance } = lease;
+  const { startDate, endDate, rentAmount, frequency, dueDay, deposit, openingBalance } = lease;
+  const lateFee =
+    lease.lateFeeType === 'flat' ? formatAmount(lease.lateFeeValue) : `${format.number(lease.lateFeeValue)}%`;
   return (
     <Stack gap="none">
       <Text weight="semibold" numeric>
         {rentWords(formatAmount(rentAmount), lease)}
+        {frequency === 'monthly' && `, due on day ${dueDay}`}
       </Text>
       <Text variant="small" tone="secondary" numeric>
         {endDate ? `${format.date(startDate)} to ${format.date(endDate)}` : `From ${format.date(startDate)}`}
@@ -40,6 +43,7 @@ function EntryTerms({ entry: { property, unit, lease } }: { entry: RollEntry }) 
       <Text variant="small" tone="secondary" numeric>
         {joinParts(
           deposit > 0 ? `${formatAmount(deposit)} deposit` : 'No deposit',
+          lease.lateFeeValue > 0 && `${lateFee} late fee`,
           openingBalance > 0 && `${formatAmount(openingBalance)} owed`,
           openingBalance < 0 && `${formatAmount(-openingBalance)} paid ahead`,
         )}

@@ -16,12 +16,14 @@ import { leases } from '@/domain/leases/records';
 import { categoriesFor, CATEGORY_LABELS } from '@/domain/maintenance/categories';
 import { newRequest } from '@/domain/maintenance/progress';
 import { MOST_PHOTOS, problemSchema, URGENCIES } from '@/domain/maintenance/records';
+import { hasManagerLeft } from '@/domain/messages/thread';
 import { requiredLine } from '@/domain/values/text';
 import { useRecord } from '@/hooks/useRecords';
 import { useRequestId } from '@/hooks/useRequestId';
 import { useUser } from '@/hooks/useUser';
 import { now } from '@/lib/services';
 import { useDraft } from '@/state/useDraft';
+import { ManagerLeftNotice } from '../messages/ManagerLeftNotice';
 import { useTenancyChoice } from '../messages/useTenancyChoice';
 import { enqueue, useQueued } from '../offline/queue';
 import { PhotoField } from '../photos/PhotoField';
@@ -43,13 +45,16 @@ export function NewRequestScreen() {
   const user = useUser();
   const { requestId } = useRequestId();
   const { only, none, choices } = useTenancyChoice();
-  const refused = useQueued('maintenance').find(({ id }) => id === params.queued);
+  const refusedItem = useQueued('maintenance').find(({ id }) => id === params.queued);
   const { draft, saveDraft, clearDraft } = useDraft<v.InferInput<typeof formSchema>>(
     `maintenance:${params.queued ?? ''}`,
   );
 
-  const start = { ...BLANK, ...refused?.payload, ...draft };
-  const form = useSchemaForm(formSchema, { ...start, leaseId: params.leaseId || start.leaseId });
+  const initialValues = { ...BLANK, ...refusedItem?.payload, ...draft };
+  const form = useSchemaForm(formSchema, {
+    ...initialValues,
+    leaseId: params.leaseId || initialValues.leaseId,
+  });
   const { control, setValue, subscribe } = form;
   const [leaseId, urgency, photoKeys] = useWatch({ control, name: ['leaseId', 'urgency', 'photoKeys'] });
   const lease = useRecord(leases, leaseId).data ?? only;
@@ -62,19 +67,27 @@ export function NewRequestScreen() {
     if (only && leaseId !== only.id) setValue('leaseId', only.id);
   }, [only, leaseId, setValue]);
 
-  const send = submitWith(form, async ({ leaseId: _, ...problem }) => {
+  const queueRequest = submitWith(form, async ({ leaseId: _, ...problem }) => {
     if (!lease) throw new AppError('offline');
-    const id = refused?.id ?? requestId;
+    if (hasManagerLeft(lease)) throw new AppError('manager_left');
+    const id = refusedItem?.id ?? requestId;
     const payload = newRequest(problem, lease, { id, requesterId: user.id, now: now() });
     await enqueue({ id, kind: 'maintenance', leaseId: lease.id, summary: problem.title, payload, photoKeys });
     clearDraft();
     router.dismissTo(lease.managerId === user.id ? '/maintenance' : `/maintenance?leaseId=${lease.id}`);
   });
 
-  const frame = { title: 'New request', back: '/maintenance', width: 'form' } as const;
+  const screenProps = { title: 'New request', back: '/maintenance', width: 'form' } as const;
+  if (only && hasManagerLeft(only)) {
+    return (
+      <Screen {...screenProps}>
+        <ManagerLeftNotice />
+      </Screen>
+    );
+  }
   if (none) {
     return (
-      <Screen {...frame}>
+      <Screen {...screenProps}>
         <EmptyState
           icon="construct-outline"
           title="No signed lease yet"
@@ -86,10 +99,10 @@ export function NewRequestScreen() {
 
   return (
     <Screen
-      {...frame}
+      {...screenProps}
       subtitle={only?.title}
       offlineNote="Your request will be sent when you reconnect."
-      footer={<FormFooter form={form} label="Send request" needsConnection={false} onPress={send} />}
+      footer={<FormFooter form={form} label="Send request" needsConnection={false} onPress={queueRequest} />}
     >
       {!only && (
         <SelectField
@@ -118,6 +131,13 @@ export function NewRequestScreen() {
           icon: CATEGORY_ICONS[value],
         }))}
       />
+      <ChoiceField control={control} name="urgency" label="Urgency" options={URGENCY_OPTIONS} />
+      {urgency === 'emergency' && (
+        <Banner
+          tone="warning"
+          message="If anyone is in danger, or there is fire or a smell of gas, call the emergency services first."
+        />
+      )}
       <TextField
         control={control}
         name="description"
@@ -133,13 +153,6 @@ export function NewRequestScreen() {
         value={photoKeys}
         onChange={(keys) => setValue('photoKeys', keys)}
       />
-      <ChoiceField control={control} name="urgency" label="Urgency" options={URGENCY_OPTIONS} />
-      {urgency === 'emergency' && (
-        <Banner
-          tone="warning"
-          message="If anyone is in danger, or there is fire or a smell of gas, call the emergency services first."
-        />
-      )}
     </Screen>
   );
 }

@@ -1,18 +1,31 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Banner, EmptyState, QueryScreen, Screen } from '@/components/ui';
 import { leases, type Lease } from '@/domain/leases/records';
-import { threads } from '@/domain/messages/records';
-import { counterpartIn, isTenancy, tenantNamesOf } from '@/domain/messages/thread';
+import { threads, type Thread } from '@/domain/messages/records';
+import { counterpartIn, hasManagerLeft, isTenancy, tenantNamesOf } from '@/domain/messages/thread';
 import { useRecord } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
+import { ManagerLeftNotice } from './ManagerLeftNotice';
 
-function Thread({ lease }: { lease: Lease }) {
+function ThreadBody({ lease, thread }: { lease: Lease; thread: Thread | null | undefined }) {
+  if (!isTenancy(lease))
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="Not signed yet"
+        hint="Messages open once everyone has signed the lease."
+      />
+    );
+  return hasManagerLeft(lease) ? <ManagerLeftNotice /> : <Conversation leaseId={lease.id} thread={thread} />;
+}
+
+function LeaseThread({ lease }: { lease: Lease }) {
   const user = useUser();
-  const manages = lease.managerId === user.id;
+  const isManager = lease.managerId === user.id;
   const { data: thread } = useRecord(threads, lease.id, { live: true });
-  const counterpart = manages ? tenantNamesOf(lease) : thread && counterpartIn(thread, user.id);
+  const counterpart = isManager ? tenantNamesOf(lease) : thread && counterpartIn(thread, user.id);
 
   return (
     <Screen
@@ -22,7 +35,7 @@ function Thread({ lease }: { lease: Lease }) {
       width="form"
       scroll={false}
       actions={[
-        manages && { label: 'Open lease', icon: 'document-text-outline', href: `/leases/${lease.id}` },
+        isManager && { label: 'Open lease', icon: 'document-text-outline', href: `/leases/${lease.id}` },
       ]}
       offlineNote="What you write will be sent when you reconnect."
       top={
@@ -34,17 +47,9 @@ function Thread({ lease }: { lease: Lease }) {
           />
         )
       }
-      footer={isTenancy(lease) && <Composer lease={lease} />}
+      footer={isTenancy(lease) && !hasManagerLeft(lease) && <Composer lease={lease} />}
     >
-      {isTenancy(lease) ? (
-        <Conversation leaseId={lease.id} thread={thread} />
-      ) : (
-        <EmptyState
-          icon="chatbubbles-outline"
-          title="Not signed yet"
-          hint="Messages open once everyone has signed the lease."
-        />
-      )}
+      <ThreadBody lease={lease} thread={thread} />
     </Screen>
   );
 }
@@ -53,7 +58,7 @@ export function ThreadScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryScreen title="Messages" back="/inbox" width="form" query={useRecord(leases, id)}>
-      {(lease) => <Thread key={lease.id} lease={lease} />}
+      {(lease) => <LeaseThread key={lease.id} lease={lease} />}
     </QueryScreen>
   );
 }

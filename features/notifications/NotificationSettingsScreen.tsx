@@ -6,32 +6,35 @@ import { NOTIFICATION_TOPICS, users, type NotificationTopic } from '@/domain/acc
 import { useOnline } from '@/hooks/useOnline';
 import { useUser } from '@/hooks/useUser';
 import { updateOwn } from '@/lib/records';
+import { services } from '@/lib/services';
 import { PushPrompt } from './PushPrompt';
 import { TOPICS } from './topics';
 import { usePushPermission } from './usePush';
 
-function TopicSwitches({ field }: { field: 'mutedEmail' | 'mutedPush' }) {
+function TopicSwitches({ label, field }: { label: string; field: 'mutedEmail' | 'mutedPush' }) {
   const user = useUser();
   const online = useOnline();
-  const save = useMutation({
+  const mutation = useMutation({
     mutationFn: (topics: NotificationTopic[]) => updateOwn(users, user.id, { [field]: topics }),
-    // Quick taps are saved in the order they were made.
+    // Mutations that share a scope run serially, so rapid toggles are saved in order.
     scope: { id: field },
     onError: (error) => toast.error(error),
   });
-  const muted = save.isPending ? save.variables : user[field];
+  const mutedTopics = mutation.isPending ? mutation.variables : user[field];
 
   return (
-    <Card>
+    <Card label={label}>
       {NOTIFICATION_TOPICS.map((topic) => (
         <SwitchInput
           key={topic}
           label={TOPICS[topic].label}
           hint={TOPICS[topic].hint}
           disabled={!online}
-          value={!muted.includes(topic)}
-          onChange={(wanted) =>
-            save.mutate(wanted ? muted.filter((other) => other !== topic) : [...muted, topic])
+          value={!mutedTopics.includes(topic)}
+          onChange={(isEnabled) =>
+            mutation.mutate(
+              isEnabled ? mutedTopics.filter((other) => other !== topic) : [...mutedTopics, topic],
+            )
           }
         />
       ))}
@@ -54,13 +57,13 @@ export function NotificationSettingsScreen() {
         />
       )}
       <Section title="By e-mail" hint="Sign-in links, leases to sign and autopay notices are always sent.">
-        <TopicSwitches field="mutedEmail" />
+        <TopicSwitches label="By e-mail" field="mutedEmail" />
       </Section>
       <Section
         title="On your phone"
-        hint={permission === 'unsupported' ? 'These reach the phone app, not this browser.' : undefined}
+        hint={services().push ? undefined : 'These reach the phone app, not this browser.'}
       >
-        <TopicSwitches field="mutedPush" />
+        <TopicSwitches label="On your phone" field="mutedPush" />
       </Section>
     </Screen>
   );

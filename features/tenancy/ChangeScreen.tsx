@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { FormError, submitWith, useLeaveGuard } from '@/components/forms';
-import { Button, goBack, Screen, toast } from '@/components/ui';
+import { FormFooter, submitWith, useLeaveGuard } from '@/components/forms';
+import { goBack, Screen, toast } from '@/components/ui';
 import type { Lease } from '@/domain/leases/records';
 import { ledgerOf } from '@/features/rent/links';
 
@@ -11,7 +11,7 @@ interface Props<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel: string;
   onSave: (values: Output) => Promise<unknown>;
-  /** The toast with which the screen is left once saved. Without one it stays. */
+  /** The success toast. If set, the screen closes after saving. */
   done?: string;
   children: ReactNode;
 }
@@ -20,18 +20,13 @@ interface Props<Values extends FieldValues, Output> {
 export function ChangeScreen<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { title, lease, form, saveLabel, onSave, done, children } = props;
   const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
-  const save = submitWith(form, async (values) => {
+  const saveChange = submitWith(form, async (values) => {
     await onSave(values);
     if (!done) return;
     toast.success(done);
     leave(() => goBack(ledgerOf(lease.id)));
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={saveLabel} needsConnection onPress={save} />
-    </>
-  );
+  const footer = <FormFooter form={form} label={saveLabel} onPress={saveChange} />;
   return (
     <Screen title={title} subtitle={lease.title} back={ledgerOf(lease.id)} width="form" footer={footer}>
       {children}

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { DateField, useSchemaForm } from '@/components/forms';
-import { Banner, Button, Card, DetailRows, goBack, Heading, toast } from '@/components/ui';
+import { Banner, Button, Card, DetailRows, Divider, goBack, Heading, toast } from '@/components/ui';
 import type { Book } from '@/domain/rent/book';
 import { titleOf } from '@/domain/rent/entryWords';
 import { depositDeadline } from '@/domain/tenancy/depositDeadline';
@@ -20,17 +20,20 @@ const schema = v.object({ lastDay: dateSchema });
 
 function MoveOut({ book }: { book: Book }) {
   const { lease, arrangement, today } = book;
+  const { endDate } = lease;
   const view = useLeaseView(lease);
   const { money, date } = view;
   const { mutateAsync } = useOperation(recordMoveOut);
   const range = lastDays(book);
-  const planned = arrangement.movingOut ? arrangement.lastDay : null;
-  const form = useSchemaForm(schema, { lastDay: planned ?? later(range.min, earlier(today, range.max)) });
+  const plannedLastDay = arrangement.movingOut ? arrangement.lastDay : null;
+  const form = useSchemaForm(schema, {
+    lastDay: plannedLastDay ?? later(range.min, earlier(today, range.max)),
+  });
   const lastDay = useWatch({ control: form.control, name: 'lastDay' });
   const { lastRent, credited, balance, depositHeld } = previewMoveOut(book, lastDay);
   const deadline = depositDeadline(lease, lastDay);
 
-  async function stay() {
+  async function cancelMoveOut() {
     await mutateAsync({ leaseId: lease.id, lastDay: null });
     toast.success('Move-out canceled');
     goBack(ledgerOf(lease.id));
@@ -49,7 +52,7 @@ function MoveOut({ book }: { book: Book }) {
         control={form.control}
         name="lastDay"
         label="Last day"
-        hint={`Rent is charged through this day.${lease.endDate ? ` The term ends on ${date(lease.endDate)}.` : ''}`}
+        hint={`Rent is charged through this day.${endDate ? ` The term ends on ${date(endDate)}.` : ''}`}
         {...range}
       />
       <Card label="On the last day">
@@ -58,11 +61,6 @@ function MoveOut({ book }: { book: Book }) {
           rows={[
             lastRent && { label: titleOf(lastRent, view), value: money(lastRent.amount) },
             credited > 0 && { label: 'Credited for unused days', value: money(credited), tone: 'success' },
-            { label: 'Deposit held', value: money(depositHeld) },
-            depositHeld > 0 && {
-              label: 'Settle it by',
-              value: deadline ? date(deadline.date) : 'Not checked for this place',
-            },
             {
               label: balance < 0 ? 'Tenant is in credit' : 'Tenant owes',
               value: money(Math.abs(balance)),
@@ -70,12 +68,28 @@ function MoveOut({ book }: { book: Book }) {
             },
           ]}
         />
+        <Divider />
+        <DetailRows
+          rows={[
+            { label: 'Deposit held', value: money(depositHeld) },
+            depositHeld > 0 && {
+              label: 'Settle it by',
+              value: deadline ? date(deadline.date) : 'Not checked for this place',
+            },
+          ]}
+        />
       </Card>
-      {lease.endDate && lastDay < lease.endDate ? (
-        <Banner message="This ends the lease early. If it sets a fee for that, add the fee as a charge on the ledger." />
+      {endDate && lastDay < endDate ? (
+        <Banner
+          message="This ends the lease early. If it sets a fee for that, add the fee as a charge on the ledger."
+          secondaryAction={{
+            label: 'Use the end of the term',
+            onPress: () => form.setValue('lastDay', endDate),
+          }}
+        />
       ) : null}
-      {planned ? (
-        <Button variant="secondary" label="Cancel the move-out" needsConnection onPress={stay} />
+      {plannedLastDay ? (
+        <Button variant="secondary" label="Cancel the move-out" needsConnection onPress={cancelMoveOut} />
       ) : null}
     </ChangeScreen>
   );

@@ -12,7 +12,7 @@ import { ChangeScreen } from './ChangeScreen';
 import { DepositCountdown } from './DepositCountdown';
 import { SettlementCard } from './SettlementCard';
 
-function hintsFor(rules: ReturnType<typeof rulesFor>) {
+function getFieldHints(rules: ReturnType<typeof rulesFor>) {
   const interest = rules?.depositInterest;
   const rate = interest?.ratePercent ? ` at ${interest.ratePercent}% a year` : '';
   const when = interest?.required === 'conditional' ? ' in some cases' : '';
@@ -34,21 +34,21 @@ export function SettleDeposit({ book }: { book: Book }) {
   const form = useSchemaForm(settlementFormSchema, { deductions: [], interest: 0 });
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'deductions' });
-  const [typed, interest] = useWatch({ control, name: ['deductions', 'interest'] });
-  const deductions = typed
+  const [enteredDeductions, interest] = useWatch({ control, name: ['deductions', 'interest'] });
+  const deductions = enteredDeductions
     .filter(({ amount }) => amount > 0)
     .map((line) => ({ ...line, label: line.label || 'Deduction' }));
-  const hints = hintsFor(rulesFor(lease));
+  const hints = getFieldHints(rulesFor(lease));
 
-  async function settle(given: Deductions) {
-    const { returned, stillOwed } = draftSettlement(book, given);
+  async function confirmSettlement(values: Deductions) {
+    const { returned, stillOwed } = draftSettlement(book, values);
     const outcome =
       stillOwed > 0
         ? `The tenant will still owe ${money(stillOwed)}.`
         : `Send the tenant ${money(returned)} yourself.`;
-    const message = `${outcome} The statement is e-mailed to them now, and cannot be changed afterwards.`;
+    const message = `${outcome} The statement cannot be changed afterwards, and tenants with an e-mail address get it now.`;
     if (!(await confirm({ title: 'Settle the deposit?', message, confirmLabel: 'Settle' }))) return;
-    await mutateAsync({ ...given, leaseId: lease.id, expectedReturn: returned - stillOwed });
+    await mutateAsync({ ...values, leaseId: lease.id, expectedReturn: returned - stillOwed });
     toast.success('Deposit settled');
   }
 
@@ -58,7 +58,7 @@ export function SettleDeposit({ book }: { book: Book }) {
       lease={lease}
       form={form}
       saveLabel="Settle and send statement"
-      onSave={settle}
+      onSave={confirmSettlement}
     >
       <DepositCountdown lease={lease} lastDay={earlier(arrangement.lastDay ?? today, today)} />
       <Section title="Deductions" hint={hints.deductions}>

@@ -22,3 +22,9 @@ export async function say(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
+
+/** A route handler that lets the server process the request, then fails its response. */
+export async function dropResponse(route) {
+  await route.fetch();
+  await route.fulfill({ status: 503 });
+}

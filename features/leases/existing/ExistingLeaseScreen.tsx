@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import {
   DateField,
-  FormError,
+  FormFooter,
   MoneyField,
   submitWith,
   TextField,
   useLeaveGuard,
   useSchemaForm,
 } from '@/components/forms';
-import { Button, ButtonRow, Screen, Section, Text, toast } from '@/components/ui';
+import { Screen, Section, Text, toast } from '@/components/ui';
 import type { LeasedUnit } from '@/domain/leases/knownFacts';
 import { MAX_BODY_CHARACTERS } from '@/domain/leases/records';
 import { addExistingLease } from '@/domain/rent/operations';
@@ -19,6 +19,7 @@ import { useRequestId } from '@/hooks/useRequestId';
 import { now } from '@/lib/services';
 import { UnitPicker } from '../UnitPicker';
 import { useUnitChoice } from '../useUnitChoice';
+import { ExistingCharges } from './ExistingCharges';
 import { existingDefaults, existingSchema } from './existingForm';
 import { ExistingTenants } from './ExistingTenants';
 import { ExistingTerms } from './ExistingTerms';
@@ -40,16 +41,16 @@ function ExistingLease({ leased, isChosen }: { leased: LeasedUnit; isChosen: boo
   const form = useSchemaForm(existingSchema(today), existingDefaults(leased, today));
   const { control } = form;
   const { requestId } = useRequestId();
-  const add = useOperation(addExistingLease);
+  const addLease = useOperation(addExistingLease);
   const leave = useLeaveGuard(form.formState.isDirty);
 
-  const save = submitWith(
+  const saveLease = submitWith(
     form,
-    async ({ tenants, billFrom, openingBalance, depositHeld, body, ...typed }) => {
+    async ({ tenants, billFrom, openingBalance, depositHeld, body, ...values }) => {
       const monthsRunFromDueDay =
-        typed.frequency === 'monthly' && typed.dueDay > 1 && dayOfMonth(typed.startDate) === typed.dueDay;
-      const terms = { ...typed, currency, deposit: depositHeld, monthsRunFromDueDay };
-      const { leaseId } = await add.mutateAsync({
+        values.frequency === 'monthly' && values.dueDay > 1 && dayOfMonth(values.startDate) === values.dueDay;
+      const terms = { ...values, currency, deposit: depositHeld, monthsRunFromDueDay };
+      const { leaseId } = await addLease.mutateAsync({
         requestId,
         unitId: leased.unit.id,
         tenants,
@@ -69,19 +70,13 @@ function ExistingLease({ leased, isChosen }: { leased: LeasedUnit; isChosen: boo
     form.setValue('lateFeeCap', null);
   }
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <ButtonRow>
-        <Button needsConnection label="Add lease" disabled={!isChosen} onPress={save} />
-      </ButtonRow>
-    </>
-  );
+  const footer = <FormFooter form={form} label="Add lease" disabled={!isChosen} onPress={saveLease} />;
   return (
     <Screen {...PAGE} footer={footer}>
       {introduction}
       <ExistingTenants control={control} leased={leased} />
       <ExistingTerms control={control} leased={leased} onLateFeeType={clearLateFee} />
+      <ExistingCharges control={control} leased={leased} />
       <Section title="Where things stand">
         <DateField
           control={control}
@@ -123,7 +118,7 @@ function ExistingLease({ leased, isChosen }: { leased: LeasedUnit; isChosen: boo
 
 export function ExistingLeaseScreen() {
   const { leased } = useUnitChoice();
-  // The form stays up while another property is being picked, so that nothing typed is lost.
+  // The form stays up while another property is being picked, so that nothing values is lost.
   const [last, setLast] = useState(leased);
   if (leased && leased.unit.id !== last?.unit.id) setLast(leased);
   return last ? (

@@ -1,4 +1,6 @@
 import { leases, leaseVersions, type Lease } from '@/domain/leases/records';
+import { maintenanceRequests } from '@/domain/maintenance/records';
+import { notifications } from '@/domain/notifications/records';
 import { having } from '@/domain/privacy/queries';
 import type { Deletion } from '@/domain/privacy/records';
 import { stopBilling } from '@/domain/rent/book';
@@ -30,7 +32,15 @@ async function stopManaging(tx: Transaction, lease: Lease, now: string) {
   });
 }
 
-async function leaveLease(context: Context, leaseId: string, { requestedAt }: Deletion) {
+/** A member's message and maintenance notifications quote the lease's messages and requests, which are erased. */
+async function eraseQuotingNotifications(context: Context, { id: leaseId, memberIds }: Lease) {
+  const requests = await context.store.list(having(maintenanceRequests, 'leaseId', leaseId));
+  const paths = new Set([`/leases/${leaseId}/messages`, ...requests.map(({ id }) => `/maintenance/${id}`)]);
+  for (const userId of memberIds)
+    await eraseMatching(context, having(notifications, 'userId', userId), ({ path }) => paths.has(path));
+}
+
+async function removeManagerFromLease(context: Context, leaseId: string, { requestedAt }: Deletion) {
   const { store } = context;
   await eraseUnfinishedSignings(context, leaseId);
   const lease = await store.require(leases, leaseId);
@@ -41,6 +51,7 @@ async function leaveLease(context: Context, leaseId: string, { requestedAt }: De
     having(leaseVersions, 'leaseId', leaseId),
     ({ id }) => id !== lease.signedVersionId,
   );
+  await eraseQuotingNotifications(context, lease);
   await eraseMedia(context, (await store.require(ledgers, leaseId)).entries);
   await store.transact(async (tx) => stopManaging(tx, await tx.require(leases, leaseId), requestedAt));
 }
@@ -48,5 +59,5 @@ async function leaveLease(context: Context, leaseId: string, { requestedAt }: De
 /** A lease that was signed here, or that a tenant can open, stays for them with its billing stopped. The rest go. */
 export const leaveAsManager = (context: Context, deletion: Deletion) =>
   forEachMatching(context.store, having(leases, 'managerId', deletion.id), ({ id }) =>
-    leaveLease(context, id, deletion),
+    removeManagerFromLease(context, id, deletion),
   );
