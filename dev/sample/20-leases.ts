@@ -1,5 +1,6 @@
 import { withValues } from '@/domain/drafting/answers';
 import { changeAnswers, editLease } from '@/domain/leases/operations';
+import { lastDayAfter } from '@/domain/leases/termLength';
 import { addMonths, dayIn, monthOf } from '@/domain/values/dates';
 import { allowAi, draftLease } from '../scenarios/leases';
 import { saveTemplate } from '../scenarios/templates';
@@ -7,6 +8,7 @@ import type { SampleStep } from './addSampleData';
 
 const addLeases: SampleStep = async (world, manager) => {
   await allowAi(world, manager);
+  const startDate = addMonths(dayIn(monthOf(world.clock.now()), 1), 1);
   const { lease, version, drafting } = await draftLease(world, manager, {
     property: {
       name: 'Dean Street Brownstone',
@@ -20,7 +22,7 @@ const addLeases: SampleStep = async (world, manager) => {
       { name: 'Theo Lindqvist', email: 'theo@leasemoor.test' },
     ],
     values: {
-      startDate: addMonths(dayIn(monthOf(world.clock.now()), 1), 1),
+      startDate,
       rentAmount: 200_000,
       yearBuilt: 1899,
       buildingUnits: 3,
@@ -39,6 +41,29 @@ const addLeases: SampleStep = async (world, manager) => {
     answers: withValues(drafting.answers, { rentAmount: 205_000 }),
   });
   await saveTemplate(world, lease.id, 'Brooklyn apartment');
+
+  await draftLease(world, manager, {
+    property: {
+      name: 'Mill Square',
+      assetType: 'retail',
+      address: '35 Mill Square, Austin, TX 78703',
+      units: [{ label: 'Suite 12', marketRent: 500_000 }],
+    },
+    tenants: [{ name: 'Larkspur Coffee LLC', email: 'larkspur@leasemoor.test' }],
+    values: { startDate, endDate: lastDayAfter(startDate, 60), tradeName: 'Larkspur Coffee' },
+    ready: false,
+  });
+  await draftLease(world, manager, {
+    property: {
+      name: 'Second Wind',
+      assetType: 'boat',
+      identifier: 'ABC12345L819',
+      units: [{ label: '', marketRent: 380_000 }],
+    },
+    tenants: [{ name: 'Ingrid Solberg', email: 'ingrid@leasemoor.test' }],
+    values: { startDate, endDate: lastDayAfter(startDate, 4) },
+    ready: false,
+  });
 };
 
 export default addLeases;

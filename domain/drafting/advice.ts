@@ -46,6 +46,8 @@ export interface Reminder {
   cite: string;
 }
 
+export const RENEWAL_REMINDER_ID = 'renewal-notice';
+
 type About = Pick<Finding, 'step' | 'key'>;
 
 export const warning = (id: string, { step, key }: About, message: string, cite = ''): Finding => ({

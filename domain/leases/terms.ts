@@ -10,7 +10,15 @@ const wholeNumber = (min: number, max: number) => {
   const problem = `Enter a whole number from ${min} to ${max}.`;
   return v.pipe(v.number(problem), v.integer(problem), v.minValue(min, problem), v.maxValue(max, problem));
 };
-const quantity = v.pipe(v.number(), v.minValue(0), v.maxValue(10_000_000));
+
+const QUANTITY_ERROR = 'Enter a number from 0 to 10,000,000.';
+const quantity = v.pipe(
+  v.number(QUANTITY_ERROR),
+  v.minValue(0, QUANTITY_ERROR),
+  v.maxValue(10_000_000, QUANTITY_ERROR),
+);
+
+const PERCENT_ERROR = 'Enter a share above 0, up to 100%.';
 
 const namedAmounts = v.pipe(
   v.array(v.object({ label: requiredLine(60, 'Say what this is for.'), amount: amountSchema })),
@@ -38,9 +46,9 @@ const meteredChargeSchema = v.variant('kind', [
   }),
   v.object({
     kind: v.literal('sales'),
-    percent: v.pipe(v.number(), v.gtValue(0), v.maxValue(100)),
+    percent: v.pipe(v.number(PERCENT_ERROR), v.gtValue(0, PERCENT_ERROR), v.maxValue(100, PERCENT_ERROR)),
     /** Yearly sales above which the percentage applies. Null is the natural breakpoint. */
-    breakpoint: v.nullable(minorSchema),
+    breakpoint: v.nullable(v.pipe(minorSchema, v.minValue(0, 'Enter an amount of 0 or more.'))),
   }),
 ]);
 export type MeteredCharge = v.InferOutput<typeof meteredChargeSchema>;

@@ -1,5 +1,11 @@
 import { present } from '../../clauses/clause';
-import { officialForm, officialWording, task, type ChecklistItem } from '../../drafting/advice';
+import {
+  officialForm,
+  officialWording,
+  RENEWAL_REMINDER_ID,
+  task,
+  type ChecklistItem,
+} from '../../drafting/advice';
 import type { Answers } from '../../drafting/answers';
 import { localRules } from '../../drafting/localRules';
 import { deposit } from '../../drafting/questions/deposit';
@@ -128,10 +134,14 @@ export function getDwellingChecklist(answers: Answers) {
   ];
 }
 
-export function dwellingReminders(answers: Answers, signedOn: CalendarDate) {
+export function getDwellingReminders(answers: Answers, signedOn: CalendarDate) {
   const rules = localRules(answers);
-  const disclosure = (wanted: string) => disclosuresOf(answers).find(({ id }) => id === wanted);
-  const [lodging, receipt] = [deposit(answers) > 0 && rules?.depositLodging, disclosure('deposit_notice')];
+  const findDisclosure = (disclosureId: string) =>
+    disclosuresOf(answers).find(({ id }) => id === disclosureId);
+  const [lodging, receipt] = [
+    deposit(answers) > 0 && rules?.depositLodging,
+    findDisclosure('deposit_notice'),
+  ];
   const notice = rules && noticeToEnd(rules, monthsInTerm(answers) ?? 0);
   const noticeDay = endDate(answers) && addDays(endDate(answers), -Math.max(31, notice?.days ?? 0));
   return [
@@ -141,7 +151,7 @@ export function dwellingReminders(answers: Answers, signedOn: CalendarDate) {
       dueDate: later(startDate(answers), signedOn),
       title: 'Sign the move-in record',
       detail: 'Walk through with the tenant, test the alarms, and both sign a record of the condition.',
-      cite: disclosure('move_in_checklist')?.cite ?? '',
+      cite: findDisclosure('move_in_checklist')?.cite ?? '',
     },
     // The deposit is payable from signing, so counting from then is never late.
     lodging && {
@@ -159,7 +169,7 @@ export function dwellingReminders(answers: Answers, signedOn: CalendarDate) {
       cite: receipt.cite,
     },
     noticeDay > signedOn && {
-      id: 'renewal-notice',
+      id: RENEWAL_REMINDER_ID,
       dueDate: noticeDay,
       title: 'Offer a renewal or give notice',
       detail: 'Tell the tenant in writing what will happen at the end of the term.',

@@ -11,7 +11,7 @@ import { ENDING_CLAUSES } from './endingClauses';
 import { limitFindings } from './limits';
 import { includedUtilities, LIVING_CLAUSES } from './livingClauses';
 import { LOCAL_QUESTIONS } from './localFacts';
-import { getDwellingChecklist, dwellingReminders } from './paperwork';
+import { getDwellingChecklist, getDwellingReminders } from './paperwork';
 import { DWELLING_QUESTIONS, petRent, pets } from './questions';
 import { dwellingTerm, housingPrograms, officialLease, premises, renewal } from './tenancyClauses';
 import { UPKEEP_CLAUSES } from './upkeepClauses';
@@ -42,7 +42,7 @@ export const home: AssetProfile = {
   extras: (answers) => [{ label: 'Pet rent', amount: petRent(answers) }],
   findings: (answers) => [...limitFindings(answers), ...associationFindings(answers)],
   checklist: getDwellingChecklist,
-  reminders: dwellingReminders,
+  reminders: getDwellingReminders,
 };
 
 export const apartment: AssetProfile = { ...home, title: 'Apartment Lease Agreement' };

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { Banner, type Action } from '@/components/ui';
+import { ASSET_WORDS } from '@/domain/assets/words';
 import { renewalsOf } from '@/domain/leases/queries';
 import { LEASE_STATUSES, type Lease, type LeaseStatus } from '@/domain/leases/records';
 import { isSigned } from '@/domain/leases/status';
@@ -40,6 +41,11 @@ export function StatusBanner({ lease, hasUnsent }: { lease: Lease; hasUnsent: bo
   const signNow: Action | undefined = nextSigner?.inApp
     ? { label: 'Sign now', icon: 'create-outline', needsConnection: true, href: `/leases/${id}/sign` }
     : undefined;
+  const [firstTenantId] = lease.tenantIds;
+  const inviteTenant: Action | undefined =
+    firstTenantId && lease.memberIds.length === 0
+      ? { label: `Invite the ${ASSET_WORDS[lease.assetType].lessee}`, href: `/tenants/${firstTenantId}` }
+      : undefined;
   const openRenewal =
     renewal && ({ label: 'Open the renewal', href: `/leases/${renewal.id}` } satisfies Action);
   const banners: Record<LeaseStatus, ComponentProps<typeof Banner>> = {
@@ -60,7 +66,7 @@ export function StatusBanner({ lease, hasUnsent }: { lease: Lease; hasUnsent: bo
     signed: {
       icon: 'ribbon-outline',
       message: `Starts on ${date(lease.startDate, 'long')}.`,
-      action: openRenewal,
+      action: openRenewal ?? inviteTenant,
     },
     active: {
       ...(endsSoon && {

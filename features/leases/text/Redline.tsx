@@ -55,7 +55,7 @@ export function Redline({ from, to }: { from: string; to: string }) {
           </Row>
           <Text selectable style={[PROSE, regular]}>
             {runs.map((run, index) => (
-              <Marked key={index} {...run} />
+              <Marked key={index} change={run.change} text={run.text.replaceAll('\n', '\n\n')} />
             ))}
           </Text>
         </Card>

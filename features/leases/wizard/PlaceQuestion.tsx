@@ -5,6 +5,7 @@ import { localRules } from '@/domain/drafting/localRules';
 import { placeOf, regionsOf } from '@/domain/places/place';
 import { countryOf } from '@/domain/places/placeCode';
 import { useFormat } from '@/hooks/useFormat';
+import { RuleSources } from './RuleSources';
 import type { WizardState } from './useWizard';
 
 export function PlaceQuestion({ wizard: { answers, change } }: { wizard: WizardState }) {
@@ -45,6 +46,7 @@ export function PlaceQuestion({ wizard: { answers, change } }: { wizard: WizardS
           }
         />
       )}
+      {rules && <RuleSources rules={rules} />}
     </>
   );
 }

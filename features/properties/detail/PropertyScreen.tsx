@@ -34,9 +34,10 @@ function PropertyDetail({ property }: { property: Property }) {
   const Part = PARTS[part];
   const forIt = `?propertyId=${propertyId}`;
 
-  async function remove() {
-    if (!(await confirmDeletion(name, 'Its units and saved calculations go with it. This cannot be undone.')))
-      return;
+  async function removeProperty() {
+    const { unit } = ASSET_WORDS[property.assetType];
+    const message = `Its ${unit ? `${unit}s and ` : ''}saved calculations go with it. This cannot be undone.`;
+    if (!(await confirmDeletion(name, message))) return;
     await deletion.mutateAsync({ propertyId });
     toast.success('Property deleted');
     goBack('/properties');
@@ -58,7 +59,7 @@ function PropertyDetail({ property }: { property: Property }) {
           icon: 'trash-outline',
           destructive: true,
           needsConnection: true,
-          onPress: remove,
+          onPress: removeProperty,
         },
       ]}
     >

@@ -7,15 +7,26 @@ import type { Property, Unit } from '@/domain/properties/records';
 import { capitalized } from '@/domain/values/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useOperation } from '@/hooks/useOperation';
+import { LeaseStatusBadge } from '../../leases/LeaseStatusBadge';
 import { confirmDeletion } from '../confirmDeletion';
 import { vacancyWord } from '../useOccupancy';
 
 interface Props {
   property: Property;
   unit: Unit;
-  /** Its active lease: null if it has none, undefined until that is known. */
+  /** The active lease, or else the upcoming one. Null if there is neither; undefined while loading. */
   lease: Lease | null | undefined;
   onEdit: () => void;
+}
+
+function OccupancyBadge({ property, lease }: Pick<Props, 'property' | 'lease'>) {
+  if (lease === undefined) return null;
+  if (lease === null) return <Badge label={vacancyWord(property)} />;
+  return lease.status === 'active' ? (
+    <Badge label="Leased" tone="success" />
+  ) : (
+    <LeaseStatusBadge lease={lease} />
+  );
 }
 
 export function UnitRow({ property, unit, lease, onEdit }: Props) {
@@ -37,13 +48,7 @@ export function UnitRow({ property, unit, lease, onEdit }: Props) {
       title={name}
       subtitle={lease ? tenantNames(lease) : asking}
       href={lease ? `/leases/${lease.id}` : undefined}
-      trailing={
-        lease ? (
-          <Badge label="Leased" tone="success" />
-        ) : (
-          lease === null && <Badge label={vacancyWord(property)} />
-        )
-      }
+      trailing={<OccupancyBadge property={property} lease={lease} />}
       action={
         <ActionMenu
           label={`Actions for ${name}`}

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { Button, ListCard, PagedRows } from '@/components/ui';
 import { ASSET_WORDS } from '@/domain/assets/words';
-import { leasesWith, unitsOfProperty } from '@/domain/properties/queries';
+import { leasesAtProperty, leasesWith, unitsOfProperty } from '@/domain/properties/queries';
 import type { Property } from '@/domain/properties/records';
 import { labelAfter } from '@/domain/properties/unitLabels';
-import { usePaged } from '@/hooks/useRecords';
+import { usePaged, useRows } from '@/hooks/useRecords';
 import { useRowsAmong } from '@/hooks/useRowsAmong';
 import { UnitRow } from './UnitRow';
 import { UnitSheet, type UnitDraft } from './UnitSheet';
+
+const MAX_UPCOMING_LEASES = 50;
 
 export function Units({ property }: { property: Property }) {
   const { id: propertyId, ownerId, assetType } = property;
@@ -16,6 +18,11 @@ export function Units({ property }: { property: Property }) {
   const { data: active } = useRowsAmong(units.data?.map(({ id }) => id) ?? [], (unitId) =>
     leasesWith({ managerId: ownerId, unitId, status: 'active' }),
   );
+  const { data: upcoming } = useRows(
+    leasesAtProperty({ managerId: ownerId, propertyId, status: ['out_for_signature', 'signed'] }),
+    { limit: MAX_UPCOMING_LEASES },
+  );
+  const leases = active && upcoming && [...active, ...upcoming];
   const word = ASSET_WORDS[assetType].unit;
   const last = units.hasNextPage ? undefined : units.data?.at(-1);
   const suggestion = { label: labelAfter(last?.label ?? ''), marketRent: last?.marketRent ?? null };
@@ -30,7 +37,7 @@ export function Units({ property }: { property: Property }) {
                 key={unit.id}
                 property={property}
                 unit={unit}
-                lease={active && (active.find(({ unitId }) => unitId === unit.id) ?? null)}
+                lease={leases && (leases.find(({ unitId }) => unitId === unit.id) ?? null)}
                 onEdit={() => setEditing(unit)}
               />
             ))}

@@ -1,6 +1,7 @@
+import { RENEWAL_REMINDER_ID } from '@/domain/drafting/advice';
 import { remindersOf } from '@/domain/drafting/reminders';
 import { markReminder } from '@/domain/leases/operations';
-import { remindersToSend } from '@/domain/leases/queries';
+import { remindersByDate, remindersToSend } from '@/domain/leases/queries';
 import { draftings, reminders, type Lease } from '@/domain/leases/records';
 import { addDays, formatDate, startOfDayIn, todayIn, type Instant } from '@/domain/values/dates';
 import { forEachMatching } from '../core/forEachMatching';
@@ -11,8 +12,9 @@ import { notify } from '../notifications/notify';
 
 const DAYS_OF_WARNING = 3;
 
-/** Records what falls due now that this version is signed. */
+/** Creates the reminders of the signed version `versionId`. A renewal removes its predecessor's prompt to renew. */
 export async function scheduleReminders(tx: Transaction, lease: Lease, versionId: string, now: Instant) {
+  if (lease.renewsLeaseId) tx.delete(reminders, derivedId(lease.renewsLeaseId, RENEWAL_REMINDER_ID));
   const drafting = await tx.get(draftings, versionId);
   if (!drafting) return;
   for (const reminder of remindersOf(drafting.answers, todayIn(lease.timeZone, now))) {
@@ -26,6 +28,11 @@ export async function scheduleReminders(tx: Transaction, lease: Lease, versionId
       notifyAt: startOfDayIn(lease.timeZone, addDays(reminder.dueDate, -DAYS_OF_WARNING)),
     });
   }
+}
+
+/** Deletes the reminders of a lease that will not begin. */
+export async function cancelReminders(tx: Transaction, { id: leaseId, managerId }: Lease) {
+  for (const { id } of await tx.list(remindersByDate({ managerId, leaseId }))) tx.delete(reminders, id);
 }
 
 async function sendReminder(tx: Transaction, id: string) {
