@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePaged } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 
-/** The manager's leases, as the options of a select or an option sheet. */
+/** Queries the manager's leases with `status`. `optionProps` fits `SelectInput` and `OptionSheet`. */
 export function useLeaseOptions(status?: LeaseStatus[]) {
   const format = useFormat();
   const [search, onSearch] = useState('');
@@ -19,5 +19,6 @@ export function useLeaseOptions(status?: LeaseStatus[]) {
     label: title,
     hint: [parties[0]?.name, format.date(startDate)].filter(Boolean).join(' · '),
   }));
-  return { options, onSearch, listFooter: <LoadMore query={query} /> };
+  const hasNoLeases = search === '' && !query.isPlaceholderData && query.data?.length === 0;
+  return { hasNoLeases, optionProps: { options, onSearch, listFooter: <LoadMore query={query} /> } };
 }

@@ -1,6 +1,7 @@
 import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, Row, Text } from '@/components/ui';
+import { space } from '@/constants/tokens';
 import type { Cell, Report, ReportKind } from '@/domain/reports/report';
 import { toMajor } from '@/domain/values/money';
 import { useFormat } from '@/hooks/useFormat';
@@ -71,7 +72,7 @@ export function ReportChart({
         accessible
         role="img"
         aria-label={`Bar chart: ${TITLES[kind]}. The figures follow.`}
-        style={{ minHeight: PLOT_HEIGHT + LABELS_HEIGHT, overflow: 'hidden' }}
+        style={{ minHeight: PLOT_HEIGHT + LABELS_HEIGHT, paddingTop: space.sm, overflow: 'hidden' }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Suspense>{width > 0 && <Bars width={width} height={PLOT_HEIGHT} groups={groups} />}</Suspense>

@@ -3,7 +3,7 @@ import { cellText, isNumeric, type Cell, type Column, type ReportTable } from '@
 import { useFormat } from '@/hooks/useFormat';
 import { UnitStatusBadge } from './UnitStatusBadge';
 
-const WIDTHS = { text: 140, status: 108, date: 112, month: 64, count: 72 };
+const WIDTHS = { text: 120, status: 104, date: 76, month: 64, count: 68 };
 /** An amount must not wrap, so its column is as wide as the longest. */
 const widthForAmounts = (texts: string[]) => 26 + 7.4 * Math.max(8, ...texts.map((text) => text.length));
 

@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { OptionSheet } from '@/components/forms';
-import { toast } from '@/components/ui';
+import { EmptyState, Sheet, toast } from '@/components/ui';
 import type { LeaseStatus } from '@/domain/leases/records';
 import { useLeaseOptions } from '../useLeaseOptions';
 
@@ -11,10 +12,30 @@ interface Props {
 }
 
 export function LeaseSheet({ status, onChoose, ...sheet }: Props) {
+  const { hasNoLeases, optionProps } = useLeaseOptions(status);
+
+  function openWizard() {
+    sheet.onClose();
+    router.push('/leases/new');
+  }
+
+  if (hasNoLeases) {
+    return (
+      <Sheet {...sheet}>
+        <EmptyState
+          compact
+          icon="document-text-outline"
+          title={status ? 'You have no drafts' : 'You have no leases yet'}
+          hint="Write one, then come back. This review stays under Past reviews."
+          action={{ label: 'Write a lease', onPress: openWizard }}
+        />
+      </Sheet>
+    );
+  }
   return (
     <OptionSheet
       {...sheet}
-      {...useLeaseOptions(status)}
+      {...optionProps}
       onChange={(leaseId) => void onChoose(leaseId).catch(toast.error)}
     />
   );

@@ -45,7 +45,7 @@ async function copy({ title, text }: Clause) {
 export function Suggestions({ review, lease }: { review: Review; lease: Lease | null | undefined }) {
   const serif = useSerif();
   const [chosenId, setChosenId] = useState<string>();
-  const [unplaced, setUnplaced] = useState<Clause | null>(null);
+  const [pendingClause, setPendingClause] = useState<Clause | null>(null);
   const draft = useRecord(leases, chosenId ?? (lease && isEditable(lease) ? lease.id : null)).data;
   const latest = useRecord(leaseVersions, review.clauses.length > 0 ? draft?.latestVersionId : null);
   const sections = latest.data ? parseDocument(latest.data.body).sections : [];
@@ -60,13 +60,18 @@ export function Suggestions({ review, lease }: { review: Review; lease: Lease | 
     <Section title="Suggestions">
       {review.risks.length > 0 && (
         <Card>
-          {review.risks.map(({ advice, byAi }, position) => (
-            <Row key={position} align="start" gap="md">
+          {review.risks.map(({ advice, byAi }, index) => (
+            <Row key={index} align="start" gap="md">
               <Icon name={byAi ? 'sparkles-outline' : 'bulb-outline'} size={20} tone="gold" />
               <Text grow>{byAi ? `From AI: ${advice}` : advice}</Text>
             </Row>
           ))}
         </Card>
+      )}
+      {review.clauses.length > 0 && (
+        <Text variant="small" tone="secondary">
+          Wording for the missing clauses, from our clause library:
+        </Text>
       )}
       <Grid>
         {review.clauses.map((clause) => {
@@ -88,7 +93,7 @@ export function Suggestions({ review, lease }: { review: Review; lease: Lease | 
                   label={added ? 'Added' : 'Add to draft'}
                   disabled={added || adding.isPending || latest.isLoading}
                   onPress={() =>
-                    draft ? adding.mutateAsync({ leaseId: draft.id, clause }) : setUnplaced(clause)
+                    draft ? adding.mutateAsync({ leaseId: draft.id, clause }) : setPendingClause(clause)
                   }
                 />
               </ButtonRow>
@@ -96,12 +101,12 @@ export function Suggestions({ review, lease }: { review: Review; lease: Lease | 
           );
         })}
       </Grid>
-      {unplaced && (
+      {pendingClause && (
         <LeaseSheet
           title="Add to which draft?"
           status={['draft', 'out_for_signature']}
-          onChoose={(leaseId) => adding.mutateAsync({ leaseId, clause: unplaced })}
-          onClose={() => setUnplaced(null)}
+          onChoose={(leaseId) => adding.mutateAsync({ leaseId, clause: pendingClause })}
+          onClose={() => setPendingClause(null)}
         />
       )}
     </Section>

@@ -11,14 +11,15 @@ interface Props {
 }
 
 export function VersionSource({ lease, leaseVersionId, onChange }: Props) {
-  const leaseOptions = useLeaseOptions();
+  const { hasNoLeases, optionProps } = useLeaseOptions();
   const latest = lease?.latestVersionNumber ?? 0;
-  const numbers = Array.from({ length: latest }, (_, back) => latest - back);
+  const numbers = Array.from({ length: latest }, (_, index) => latest - index);
+  if (hasNoLeases) return <Banner message="You have no leases here yet. Paste or upload one instead." />;
   return (
     <>
       <SelectInput
         label="Lease"
-        {...leaseOptions}
+        {...optionProps}
         value={lease?.id}
         selectedLabel={lease?.title}
         onChange={(leaseId) => onChange({ leaseId })}
