@@ -6,6 +6,7 @@ import { DESTINATIONS, INBOX_HREF } from './destinations';
 const PARENTS: Record<string, string> = {
   '/index': '/',
   '/maintenance': INBOX_HREF,
+  '/import': '/properties',
   '/owners': '/properties',
   '/payouts': '/payments',
   '/plan': '/settings',

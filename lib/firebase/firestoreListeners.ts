@@ -7,6 +7,7 @@ import {
   onSnapshot,
   orderBy,
   query,
+  setLogLevel,
   where,
   type FieldPath,
   type QueryConstraint,
@@ -15,6 +16,9 @@ import { recordFrom, type Collection, type Identified } from '@/domain/data/coll
 import type { Query } from '@/domain/data/query';
 import { services } from '../services';
 import { pageOf } from './buildQuery';
+
+// The SDK logs a lost connection as an error, which the app already handles and reports.
+setLogLevel('silent');
 
 const { app, firestoreSettings } = services().firebase;
 const db = initializeFirestore(app, firestoreSettings);

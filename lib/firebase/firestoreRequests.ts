@@ -18,6 +18,7 @@ import {
   startAfter,
   sum,
   updateDoc,
+  setLogLevel,
   where,
   type QueryConstraint,
   type FieldPath,
@@ -26,6 +27,9 @@ import { recordFrom, type Collection, type Identified } from '@/domain/data/coll
 import { aliasedSums, cursorAfter, totalsFrom, type Query } from '@/domain/data/query';
 import { services } from '../services';
 import { matching, pageOf } from './buildQuery';
+
+// The SDK logs a lost connection as an error, which the app already handles and reports.
+setLogLevel('silent');
 
 const { app, firestoreSettings } = services().firebase;
 const db = initializeFirestore(app, firestoreSettings);
