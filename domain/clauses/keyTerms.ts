@@ -5,6 +5,7 @@ import { sumOf } from '../values/money';
 import { capitalized, listOf, plural } from '../values/text';
 import { present, row, type Draft } from './clause';
 import {
+  describeUnpaidLimit,
   firstPeriod,
   lateFeeInWords,
   namesOf,
@@ -21,10 +22,11 @@ function termInWords(draft: Draft) {
   return `${date(terms.startDate)} through ${date(terms.endDate)}${after}`;
 }
 
-function lateFeeSummary(draft: Draft) {
-  const { lateFeeValue, graceDays } = draft.terms;
+function summarizeLateFee(draft: Draft) {
+  const { lateFeeValue, lateFeeUnpaidLimit, graceDays } = draft.terms;
   const when = graceDays ? `more than ${plural(graceDays, 'day')} late` : 'not paid on its due date';
-  return lateFeeValue ? `${lateFeeInWords(draft)}, if ${draft.Rent} is ${when}` : 'None';
+  const limit = lateFeeUnpaidLimit ? `, but never more than ${describeUnpaidLimit(draft)}` : '';
+  return lateFeeValue ? `${lateFeeInWords(draft)}, if ${draft.Rent} is ${when}${limit}` : 'None';
 }
 
 /** The sum of the charges due on `startDate`. Returns null when the first rent is the only one. */
@@ -70,7 +72,7 @@ export function getCommonKeyTerms(draft: Draft) {
     ),
     ...terms.signingCharges.map(({ label, amount }) => row(label, `${money(amount)}, once, nonrefundable`)),
     row('Total due at the start', formatTotalDueAtStart(draft)),
-    row('Late fee', lateFeeSummary(draft)),
+    row('Late fee', summarizeLateFee(draft)),
     row('Returned payment fee', terms.returnedPaymentFee > 0 && money(terms.returnedPaymentFee)),
   ];
 }

@@ -4,7 +4,15 @@ import { agentAddress, lessorAddress } from '../drafting/questions/parties';
 import { daysFromTo, periodsOf } from '../rent/periods';
 import { plural } from '../values/text';
 import { ordinal, row, type Clause, type Draft } from './clause';
-import { firstPeriod, lateFeeInWords, paymentFor, PERIOD, perPeriod, whenDue } from './phrases';
+import {
+  describeUnpaidLimit,
+  firstPeriod,
+  lateFeeInWords,
+  paymentFor,
+  PERIOD,
+  perPeriod,
+  whenDue,
+} from './phrases';
 
 function periodSentence({ terms }: Draft) {
   if (terms.frequency === 'once') return '';
@@ -72,7 +80,7 @@ const payments: Clause = {
   id: 'payments',
   title: 'How payments are made and applied',
   paragraphs(draft) {
-    const { terms, Lessor, Lessee, Lease, Rent } = draft;
+    const { terms, Lessor, Lease, Rent } = draft;
     return [
       `${describePaymentMethods(draft)} ${isDwelling(draft) ? `${Lessor} will not insist on electronic payment or add a fee for it, and will give a receipt for cash and for any other payment on request.` : `Payments are due without demand or setoff, except as this ${Lease} or the law allows.`}`,
       `A payment goes to the charge for which it is made. If none is named, it goes to the charges owed on the day it is received, in this order: ${Rent}, oldest first; ${terms.deposit ? 'then the deposit; ' : ''}then other charges${terms.lateFeeValue ? '; then late fees' : ''}. Any excess is a credit toward the next charge. Accepting part of what is owed does not waive the rest.`,
@@ -80,7 +88,7 @@ const payments: Clause = {
   },
 };
 
-function lateFeeParagraphs(draft: Draft) {
+function buildLateFeeParagraphs(draft: Draft) {
   const { terms, Lessor, Lessee, Lease, Rent } = draft;
   const { graceDays, dueDay } = terms;
   const deadline = graceDays
@@ -93,6 +101,7 @@ function lateFeeParagraphs(draft: Draft) {
       : '';
   return [
     `If ${Lessor} has not received a payment of ${Rent} in full ${deadline}, ${Lessee} will pay a late fee of ${lateFeeInWords(draft)}.${example} For ${Rent} that falls due before this ${Lease} is fully signed, that time runs from the day of the last signature.`,
+    terms.lateFeeUnpaidLimit && `The fee is never more than ${describeUnpaidLimit(draft)} for that period.`,
     `Only one late fee is charged for each payment of ${Rent}, and none on a fee, a deposit or any other charge. The parties agree that the fee is a reasonable estimate of ${Lessor}’s costs of late payment, which are hard to measure.`,
   ];
 }
@@ -107,7 +116,7 @@ const latePayments: Clause = {
       : '';
     return [
       ...(terms.lateFeeValue
-        ? lateFeeParagraphs(draft)
+        ? buildLateFeeParagraphs(draft)
         : [`There is no late fee under this ${Lease}. ${Rent} must still be paid when it is due.`]),
       `A payment counts on the day ${Lessor} receives it, and a bank debit on the day it is submitted. If a payment fails or is returned, the amount is treated as unpaid from its original due date${fee}.`,
     ];

@@ -31,6 +31,13 @@ export function lateFeeInWords({ terms, money, count, Rent }: Draft) {
   return `${count(terms.lateFeeValue)}% of the period’s ${Rent}${cap}`;
 }
 
+/** "5% of the unpaid Rent", or '' if the terms have no `lateFeeUnpaidLimit`. */
+export function describeUnpaidLimit({ terms: { lateFeeUnpaidLimit: limit }, money, count, Rent }: Draft) {
+  if (!limit) return '';
+  const percentage = `${count(limit.percent)}% of the unpaid ${Rent}`;
+  return limit.floor ? `the greater of ${money(limit.floor)} and ${percentage}` : percentage;
+}
+
 export function firstPeriod({ terms }: Draft) {
   const [first] = periodsOf(terms, terms.afterEnd === 'ends' ? terms.endDate : null);
   return first;

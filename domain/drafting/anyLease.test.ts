@@ -89,6 +89,7 @@ function expectFiguresOfTheTerms(answers: Answers) {
 
   const fees = [
     terms.lateFeeType === 'flat' ? terms.lateFeeValue : terms.lateFeeCap,
+    terms.lateFeeUnpaidLimit?.floor,
     terms.returnedPaymentFee,
   ].filter(Boolean);
   for (const fee of fees) expectStated('late-fees', money(fee!));

@@ -34,6 +34,22 @@ describe('the lease says what the ledger bills', () => {
   ])('with %o', (values, words) => expect(textOf(values)).toContain(words));
 });
 
+describe('a late-fee limit measured on the unpaid rent', () => {
+  it.each([
+    ['US-MD', { percent: 5, floor: 0 }],
+    ['US-CO', { percent: 5, floor: 50_00 }],
+    ['US-VA', { percent: 10, floor: 0 }],
+    ['US-NY', null],
+  ])('is a term of a lease in %s: %o', (jurisdiction, expected) => {
+    expect(termsOf(sampleAnswers('apartment', jurisdiction)).lateFeeUnpaidLimit).toEqual(expected);
+  });
+
+  it('is stated in the lease', () => {
+    const text = readableText(assembleLease(sampleAnswers('apartment', 'US-MN')));
+    expect(text).toContain('The fee is never more than 8% of the unpaid Rent for that period.');
+  });
+});
+
 describe('answers', () => {
   it.each<[AnswerValues, string]>([
     [{ rentAmount: 1_000_000_01 }, 'rentAmount'],

@@ -4,7 +4,13 @@ import type { Party } from '../leases/records';
 import type { LeaseTerms } from '../leases/terms';
 import type { Answers, AnswerValues } from './answers';
 import { deposit } from './questions/deposit';
-import { extras, lateFeeTermsOf, returnedPaymentFee, signingCharges } from './questions/fees';
+import {
+  extras,
+  getLateFeeUnpaidLimit,
+  lateFeeTermsOf,
+  returnedPaymentFee,
+  signingCharges,
+} from './questions/fees';
 import { guarantors, lessorEmail, lessorName, lessorPhone, lessorSigner, tenants } from './questions/parties';
 import { rentTermsOf } from './questions/rent';
 import { continuesAfterEnd } from './questions/term';
@@ -20,6 +26,7 @@ export function termsOf(answers: Answers): LeaseTerms {
     afterEnd: continuesAfterEnd(answers) ? 'month_to_month' : 'ends',
     currency: answers.currency,
     ...lateFeeTermsOf(answers),
+    lateFeeUnpaidLimit: getLateFeeUnpaidLimit(answers),
     returnedPaymentFee: returnedPaymentFee(answers),
     deposit: deposit(answers),
     extras: charged(profile.extras?.(answers), extras(answers)),

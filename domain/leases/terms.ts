@@ -70,6 +70,8 @@ export const termsSchema = v.object({
   /** Minor units when flat, a percentage otherwise. 0 means no late fee. */
   lateFeeValue: v.pipe(v.number(), v.minValue(0), v.maxValue(1_000_000_000)),
   lateFeeCap: v.nullable(amountSchema),
+  /** Where the law requires it, a late fee is at most `percent` of the unpaid rent, or `floor` if greater. */
+  lateFeeUnpaidLimit: v.nullish(v.object({ percent: v.number(), floor: amountOrZeroSchema })),
   returnedPaymentFee: amountOrZeroSchema,
   deposit: amountOrZeroSchema,
   /** The rent from each later date on, in date order. */

@@ -62,6 +62,23 @@ export function lateFeeCap(rules: PlaceRules, tenancy: Tenancy): MoneyLimit | nu
   return limitFrom(rules, rules.lateFee, formula, { ...inputs, rent: Math.min(inputs.rent, inputs.overdue) });
 }
 
+/**
+ * The part of a late-fee `formula` that depends on the unpaid amount, in the shape of the lease term
+ * `lateFeeUnpaidLimit`. Returns null if no part does.
+ */
+export function findUnpaidLimit(
+  formula: Formula | undefined,
+  currency: string,
+): { percent: number; floor: Minor } | null {
+  if (typeof formula !== 'object') return null;
+  if ('percent' in formula) return formula.of === 'overdue' ? { percent: formula.percent, floor: 0 } : null;
+  const operands = 'min' in formula ? formula.min : 'max' in formula ? formula.max : [];
+  const limit = operands.map((operand) => findUnpaidLimit(operand, currency)).find(Boolean);
+  if (!limit) return null;
+  const floor = 'max' in formula ? formula.max.find((operand) => typeof operand === 'number') : undefined;
+  return floor ? { ...limit, floor: toMinor(floor, currency) } : limit;
+}
+
 /** Unless `binding`, the limit comes from the general law of checks and is a guide. */
 export function returnedPaymentFeeCap(
   rules: PlaceRules,

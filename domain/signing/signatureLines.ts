@@ -4,7 +4,7 @@ import type { Mark } from './mark';
 import { signsFor } from './parties';
 import type { Invitee } from './records';
 
-export const ROLE_LABELS = { tenant: 'Tenant', guarantor: 'Guarantor', lessor: 'Owner' };
+const ROLE_LABELS = { tenant: 'Tenant', guarantor: 'Guarantor', lessor: 'Owner' };
 
 export interface Signatory extends Omit<Invitee, 'email'> {
   id: string;

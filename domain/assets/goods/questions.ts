@@ -1,7 +1,7 @@
 import { present } from '../../clauses/clause';
 import type { Answers } from '../../drafting/answers';
 import { ask } from '../../drafting/ask';
-import { amount, choice, line, number, worth, year, yesNo } from '../../drafting/inputs';
+import { amount, choice, line, worth, year, yesNo } from '../../drafting/inputs';
 import { inUnitedStates } from '../../drafting/localRules';
 import { lessorAddress } from '../../drafting/questions/parties';
 import { liabilityLimit } from '../../drafting/questions/rules';

@@ -6,7 +6,7 @@ import { specialTerms } from '../../drafting/questions/special';
 import { continuesAfterEnd, monthsInTerm } from '../../drafting/questions/term';
 import type { Disclosure, DisclosureTrigger } from '../../places/rules';
 import { hasAssociation } from './association';
-import { isSo, lacksOccupancyCertificate } from './localFacts';
+import { isSo } from './localFacts';
 import * as dwelling from './questions';
 
 type Test = (answers: Answers) => boolean;

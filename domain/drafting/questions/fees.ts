@@ -1,5 +1,6 @@
 import { isDwelling, isGoods } from '../../assets/family';
-import { lateFeeCap } from '../../places/moneyLimits';
+import { findUnpaidLimit, lateFeeCap } from '../../places/moneyLimits';
+import { lateFeeOn } from '../../rent/lateFee';
 import { percentOf } from '../../values/money';
 import type { Answers } from '../answers';
 import { ask } from '../ask';
@@ -73,6 +74,13 @@ export const lateFeeTermsOf = (answers: Answers) => ({
   lateFeeValue: lateFeePercent(answers) || lateFeeAmount(answers),
   lateFeeCap: lateFeeMost(answers) || null,
 });
+
+/** Null if the fee is above the local limit, since the manager has then recorded that the limit does not apply. */
+export function getLateFeeUnpaidLimit(answers: Answers) {
+  const fee = lateFeeOn(rentAmount(answers), lateFeeTermsOf(answers));
+  const isWithinLimit = fee > 0 && fee <= (lateFeeLimit(answers)?.max ?? 0);
+  return isWithinLimit ? findUnpaidLimit(localRules(answers)?.lateFee.max, answers.currency) : null;
+}
 
 export const returnedPaymentFee = ask('fees', 'returnedPaymentFee', amount, {
   label: 'Returned payment fee',
