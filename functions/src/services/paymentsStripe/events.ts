@@ -5,16 +5,16 @@ import type { EventSubject, PaymentEvent } from '../payments';
 import { refOf } from './client';
 import { payoutOf } from './ownerAccounts';
 
-function subjectOf(event: Stripe.Event): EventSubject | null {
+// `checkout.session.expired` and `payment_intent.canceled` are ignored: `settleAttempt` records both outcomes,
+// and the webhook's transaction would contend with it on the same documents.
+function getSubject(event: Stripe.Event): EventSubject | null {
   switch (event.type) {
     case 'checkout.session.completed':
-    case 'checkout.session.expired':
     case 'checkout.session.async_payment_succeeded':
     case 'checkout.session.async_payment_failed':
     case 'payment_intent.processing':
     case 'payment_intent.succeeded':
-    case 'payment_intent.payment_failed':
-    case 'payment_intent.canceled': {
+    case 'payment_intent.payment_failed': {
       const { attemptId, autopayId } = event.data.object.metadata ?? {};
       if (v.is(idSchema, attemptId)) return { about: 'attempt', attemptId };
       return v.is(idSchema, autopayId) ? { about: 'setup', autopayId } : null;
@@ -45,6 +45,6 @@ function subjectOf(event: Stripe.Event): EventSubject | null {
 
 /** A live endpoint is also sent test events, which must never touch a real ledger. */
 export function eventOf(event: Stripe.Event, live: boolean): PaymentEvent | null {
-  const subject = event.livemode === live ? subjectOf(event) : null;
+  const subject = event.livemode === live ? getSubject(event) : null;
   return subject && event.account ? { ...subject, accountRef: event.account } : null;
 }
