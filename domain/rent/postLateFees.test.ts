@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { signed, type Tenancy } from '@/test/support/tenancy';
 import { syncOnlinePayment, type OnlinePayment } from './payments';
 
@@ -104,4 +104,32 @@ test('a refund comes out of the month it was made, and brings no fee', () => {
   const tenancy = debit(debit(signed(TERMS), 'succeeded').on('2027-06-02'), 'succeeded', [refund]);
   expect([tenancy.income('2027-05'), tenancy.income('2027-06')]).toEqual([1000_00, -300_00]);
   expect(tenancy.billing.balance).toBe(1300_00);
+});
+
+describe('with lateFeeUnpaidLimit', () => {
+  const createTenancy = (floor = 0) => signed({ ...TERMS, lateFeeUnpaidLimit: { percent: 5, floor } });
+  const recordPartPaymentLate = () => createTenancy().on('2027-05-08').pay(900_00, { date: '2027-05-03' });
+
+  test.each([
+    { paid: 900_00, floor: 0, expected: [5_00] },
+    { paid: 900_00, floor: 20_00, expected: [20_00] },
+    { paid: 900_00, floor: 80_00, expected: [50_00] },
+    { paid: 999_90, floor: 0, expected: [] },
+  ])('$paid paid on time with floor $floor posts fees $expected', ({ paid, floor, expected }) => {
+    const fees = createTenancy(floor).pay(paid).on('2027-05-07').charges('late_fee');
+    expect(fees.map(({ amount }) => amount)).toEqual(expected);
+  });
+
+  test('an on-time part payment recorded after the fee withdraws the excess', () => {
+    expect(recordPartPaymentLate().billing.balance).toBe(105_00);
+  });
+
+  test('the excess is reinstated if that payment bounces', () => {
+    expect(recordPartPaymentLate().correct('payment1', 'bounce').billing.balance).toBe(1050_00);
+  });
+
+  test('a reduced fee that was then waived is not reinstated', () => {
+    const tenancy = recordPartPaymentLate().correct(FEE, 'waive').correct('payment1', 'bounce');
+    expect(tenancy.billing.balance).toBe(1000_00);
+  });
 });

@@ -1,74 +1,105 @@
 import { addDays, later } from '../values/dates';
-import { sumOf } from '../values/money';
+import { sumOf, type Minor } from '../values/money';
 import { allocate, type Debt } from './allocation';
 import { adjustmentTo, append, type Book } from './book';
 import { adjustmentsOf, standingAmounts } from './cancellations';
 import { newCharge, type Entry } from './entries';
-import { firstLateDay, lateFeeOn } from './lateFee';
+import { firstLateDay, getMaxLateFee, lateFeeOn } from './lateFee';
 import { formatsOf } from './leaseFormats';
 
-const feeIdOf = (rent: Pick<Entry, 'id'>) => `${rent.id}_fee`;
+interface LateRent {
+  rent: Debt;
+  /** The part of the rent that was unpaid when the grace period ended. */
+  lateAmount: Minor;
+}
+
+const getFeeId = (rent: Pick<Entry, 'id'>) => `${rent.id}_fee`;
 
 export const isScheduledRent = (entry: Entry) =>
   entry.kind === 'charge' && entry.type === 'rent' && entry.period !== null;
 
-function lateRents({ entries, lease, today }: Book): Debt[] {
-  return allocate(entries).debts.filter((debt) => {
-    if (!isScheduledRent(debt.entry)) return false;
-    const lateDay = firstLateDay(debt.dueDate, lease.graceDays);
-    const onTime = debt.shares.filter((share) => share.funds.entry.date < lateDay);
-    return lateDay <= today && sumOf(onTime, (share) => share.amount + share.refunded) < debt.amount;
-  });
+/** Returns the rent charges that were not paid in full on time, keyed by fee id. */
+function findLateRents({ entries, lease, today }: Book) {
+  const lateRents = new Map<string, LateRent>();
+  for (const rent of allocate(entries).debts.filter(({ entry }) => isScheduledRent(entry))) {
+    const lateDay = firstLateDay(rent.dueDate, lease.graceDays);
+    const onTimeShares = rent.shares.filter((share) => share.funds.entry.date < lateDay);
+    const lateAmount = rent.amount - sumOf(onTimeShares, (share) => share.amount + share.refunded);
+    if (lateDay <= today && lateAmount > 0) lateRents.set(getFeeId(rent.entry), { rent, lateAmount });
+  }
+  return lateRents;
 }
 
-function withdrawals(book: Book): Entry[] {
-  const automatic = new Set(book.entries.filter(isScheduledRent).map(feeIdOf));
-  const fees = book.entries.filter((entry) => automatic.has(entry.id));
-  if (fees.length === 0) return [];
-  const deserved = new Set(lateRents(book).map((rent) => feeIdOf(rent.entry)));
-  const standing = standingAmounts(book.entries);
-  const reason = 'The rent was not late after all';
-  return fees
-    .filter((fee) => !deserved.has(fee.id))
-    .map((fee) => adjustmentTo(book, fee, { type: 'withdrawal', amount: standing(fee), reason }));
+/** For each posted fee, how much more must be withdrawn. A negative `excess` must be reinstated. */
+function auditPostedFees({ entries, lease }: Book, lateRents: Map<string, LateRent>) {
+  const feeIds = new Set(entries.filter(isScheduledRent).map(getFeeId));
+  const getNetAmount = standingAmounts(entries);
+  return entries
+    .filter(({ id }) => feeIds.has(id))
+    .map((fee) => {
+      const lateRent = lateRents.get(fee.id);
+      const allowedAmount = lateRent ? Math.min(fee.amount, getMaxLateFee(lateRent.lateAmount, lease)) : 0;
+      const withdrawals = adjustmentsOf(fee, entries).filter(({ type }) => type === 'withdrawal');
+      const withdrawnAmount = sumOf(withdrawals, getNetAmount);
+      const isCanceledByManager = getNetAmount(fee) + withdrawnAmount < fee.amount;
+      return { fee, withdrawals, excess: isCanceledByManager ? 0 : getNetAmount(fee) - allowedAmount };
+    });
 }
 
-function newFee({ lease, arrangement }: Book, rent: Debt): Entry[] {
+function createWithdrawals(book: Book): Entry[] {
+  const lateRents = findLateRents(book);
+  return auditPostedFees(book, lateRents)
+    .filter(({ excess }) => excess > 0)
+    .map(({ fee, excess }) => {
+      const reason = lateRents.has(fee.id)
+        ? 'Part of the rent was paid on time'
+        : 'The rent was not late after all';
+      return adjustmentTo(book, fee, { type: 'withdrawal', amount: excess, reason });
+    });
+}
+
+function createFee({ lease, arrangement }: Book, { rent, lateAmount }: LateRent): Entry[] {
   const lateDay = firstLateDay(rent.dueDate, lease.graceDays);
-  // By then a renewal has taken the debt over, whichever of the two leases the job reaches first.
+  // After `lastDay` the debt belongs to the renewal, regardless of which lease the job processes first.
   if (lease.renewedByLeaseId && arrangement.lastDay && lateDay > arrangement.lastDay) return [];
   const { date } = formatsOf(lease);
   return [
     newCharge({
-      id: feeIdOf(rent.entry),
+      id: getFeeId(rent.entry),
       type: 'late_fee',
       label: 'Late fee',
-      amount: lateFeeOn(rent.amount, lease),
+      amount: Math.min(lateFeeOn(rent.amount, lease), getMaxLateFee(lateAmount, lease)),
       date: later(lateDay, arrangement.postedThrough),
       working: `Rent due ${date(rent.dueDate)} was not paid in full by ${date(addDays(lateDay, -1))}`,
     }),
   ];
 }
 
-function feesOwed(book: Book): Entry[] {
-  const standing = standingAmounts(book.entries);
+function createFeesAndReinstatements(book: Book): Entry[] {
+  const lateRents = findLateRents(book);
+  const getNetAmount = standingAmounts(book.entries);
   const reason = 'The payment that was on time did not stand';
-  return lateRents(book).flatMap((rent) => [
-    ...newFee(book, rent),
-    ...adjustmentsOf({ id: feeIdOf(rent.entry) }, book.entries)
-      .filter((adjustment) => adjustment.type === 'withdrawal')
-      .map((withdrawal) =>
-        adjustmentTo(book, withdrawal, { type: 'reversal', amount: standing(withdrawal), reason }),
-      ),
-  ]);
+  const reinstatements = auditPostedFees(book, lateRents).flatMap(({ withdrawals, excess }) => {
+    const withdrawal = withdrawals.find((entry) => getNetAmount(entry) > 0);
+    if (!withdrawal || excess >= 0) return [];
+    const amount = Math.min(-excess, getNetAmount(withdrawal));
+    return [adjustmentTo(book, withdrawal, { type: 'reversal', amount, reason })];
+  });
+  return [...[...lateRents.values()].flatMap((lateRent) => createFee(book, lateRent)), ...reinstatements];
 }
 
-// A fee can use up credit meant for the next rent, so each answer may change the next one.
-function untilSettled(book: Book, step: (book: Book) => Entry[]): Book {
-  const next = append(book, step(book));
-  return next === book ? book : untilSettled(next, step);
+// A fee can consume credit that covered a later rent, so `createEntries` runs until it adds nothing.
+function appendUntilStable(book: Book, createEntries: (book: Book) => Entry[]): Book {
+  const updated = append(book, createEntries(book));
+  return updated === book ? book : appendUntilStable(updated, createEntries);
 }
 
 /** Leaves exactly one fee on each rent charge that was late, and none on the others. A waiver is final. */
-export const postLateFees = (book: Book): Book =>
-  book.lease.lateFeeValue > 0 ? untilSettled(untilSettled(book, withdrawals), feesOwed) : book;
+export function postLateFees(book: Book): Book {
+  if (book.lease.lateFeeValue === 0) return book;
+  const hasFees = book.entries.some((entry) => entry.kind === 'charge' && entry.type === 'late_fee');
+  return appendUntilStable(
+    hasFees ? appendUntilStable(book, createWithdrawals) : book,
+    createFeesAndReinstatements,
+  );
+}

@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from '../values/dates';
 import type { BilledLease } from './closing';
 import type { Entry } from './entries';
-import { firstLateDay, lateFeeOn } from './lateFee';
+import { firstLateDay, getMaxLateFee, lateFeeOn } from './lateFee';
 import { isScheduledRent } from './postLateFees';
 import { standingOf } from './standing';
 
@@ -11,7 +11,7 @@ export function getUpcomingLateFee(lease: BilledLease, entries: readonly Entry[]
   const rent = standingOf(entries).open.find(
     ({ entry, dueDate }) => isScheduledRent(entry) && firstLateDay(dueDate, lease.graceDays) > today,
   );
-  return rent
-    ? { amount: lateFeeOn(rent.amount, lease), payBy: addDays(rent.dueDate, lease.graceDays) }
-    : null;
+  if (!rent) return null;
+  const amount = Math.min(lateFeeOn(rent.amount, lease), getMaxLateFee(rent.unpaid, lease));
+  return amount > 0 ? { amount, payBy: addDays(rent.dueDate, lease.graceDays) } : null;
 }

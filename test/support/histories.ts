@@ -30,6 +30,7 @@ export const anyLease = fc.record({
     dueDay: between(1, 28),
     graceDays: fc.constantFrom(0, 5, 40),
     lateFeeValue: fc.constantFrom(0, 50_00, 50_00),
+    lateFeeUnpaidLimit: fc.constantFrom(null, { percent: 5, floor: 0 }),
     deposit: fc.constantFrom(0, 1000_00),
     returnedPaymentFee: fc.constantFrom(0, 25_00),
     extras: fc.subarray([{ label: 'Parking', amount: 75_00 }]),
