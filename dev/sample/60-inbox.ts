@@ -1,8 +1,6 @@
 import { addMs, HOUR_MS } from '@/domain/values/dates';
 import { changeRequest, readUpTo, reportProblem, sendMessage, storedPhoto } from '../scenarios/inbox';
-import { billedLease } from '../scenarios/rent';
 import { sampleLease } from '../scenarios/sampleRecords';
-import { joinedTenant } from '../scenarios/tenants';
 import type { SampleStep } from './addSampleData';
 import { LOGINS } from './logins';
 
@@ -11,9 +9,8 @@ const addInboxData: SampleStep = async (world, manager) => {
   const setHoursAgo = (hours: number) => world.clock.set(addMs(now, -hours * HOUR_MS));
   const priya = await world.actor(LOGINS.tenant.email);
   const mapleLease = await sampleLease(world, manager, 'Priya');
-  const { id: cedarLeaseId } = await sampleLease(world, manager, 'Mateo');
-  const mateo = await joinedTenant(world, manager, cedarLeaseId);
-  const cedarLease = await billedLease(world, cedarLeaseId);
+  const cedarLease = await sampleLease(world, manager, 'Mateo');
+  const mateo = await world.actor('mateo@leasemoor.test');
 
   setHoursAgo(200);
   const lockRequest = await reportProblem(world, priya, mapleLease, {

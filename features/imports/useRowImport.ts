@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppError } from '@/domain/errors/AppError';
 import { importRows, ROWS_PER_CALL, type ImportChoices } from '@/domain/imports/operations';
 import type { OutcomesByRow, PreviewRow } from '@/domain/imports/preview';
@@ -13,6 +13,15 @@ export function useRowImport({ lessorId, billFrom, afterEnd }: ImportChoices) {
   const [outcomes, setOutcomes] = useState<OutcomesByRow>(new Map());
   const [sentCount, setSentCount] = useState(0);
   const { withUpgrade, upgradeSheet } = useUpgrade();
+
+  // Leaving the screen cancels the batches that have not been sent.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function sendBatch(batch: PreviewRow[]) {
     const entries = batch.flatMap(({ entry }) => entry ?? []);
@@ -32,6 +41,7 @@ export function useRowImport({ lessorId, billFrom, afterEnd }: ImportChoices) {
     async mutationFn(rows: PreviewRow[]) {
       setSentCount(0);
       for (const batch of inGroupsOf(ROWS_PER_CALL, rows)) {
+        if (!isMounted.current) return;
         await sendBatch(batch);
         setSentCount((count) => count + batch.length);
       }

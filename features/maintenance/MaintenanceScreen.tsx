@@ -63,7 +63,7 @@ export function MaintenanceScreen() {
       renderRow={(request) => <RequestCard request={request} />}
       empty={{
         icon: 'construct-outline',
-        title: leaseId ? 'No requests sent yet' : 'No requests yet',
+        title: 'No requests sent yet',
         hint: leaseId
           ? 'When something needs fixing, report it here and follow the repair.'
           : 'What your tenants report arrives here, emergencies first.',

@@ -3,6 +3,7 @@ import { abandon } from '@/domain/tenancy/moveOut';
 import * as operations from '@/domain/tenancy/operations';
 import { resumeUnrenewed } from '@/domain/tenancy/renewal';
 import { handle } from '../core/job';
+import { cancelReminders } from '../leases/reminders';
 import { changeBook, openBook, saveBook } from '../rent/books';
 import { writeToTenants } from '../rent/tellTenants';
 import { calledOffLetter } from './letters';
@@ -18,6 +19,7 @@ export const callOffLease = handle(operations.callOffLease, ({ leaseId }, contex
         resumeUnrenewed(await openBook(tx, await tx.require(leases, lease.renewsLeaseId), context.now)),
       );
     }
+    await cancelReminders(tx, lease);
     writeToTenants(tx, lease, calledOffLetter(book));
     return abandoned;
   }),
