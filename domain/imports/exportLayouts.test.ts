@@ -86,6 +86,19 @@ describe('a single-property report with headings on two lines', () => {
   });
 });
 
+test('a marked caption names the property from any column', () => {
+  const [row] = readRows([
+    'Tenant,Unit,Rent,Start',
+    ',-> Elm Court – 40 Elm St,,',
+    'Ana Ruiz,1,900,2026-03-15',
+  ]);
+  expect(row.entry.property).toMatchObject({ name: 'Elm Court', address: '40 Elm St' });
+});
+
+test('a unit exported as 12.0 is unit 12', () => {
+  expect(readRow('Unit,Start,Rent', '12.0,2026-03-15,900').entry.unit.label).toBe('12');
+});
+
 test('a first data row without digits is not joined to the headings', () => {
   expect(readRows(['Property,Unit,Tenant', 'Elm,A,Vacant'])).toHaveLength(1);
 });

@@ -47,6 +47,9 @@ function readPercent(cell: string, locale: string) {
   return reading.ok && (reading.value < 0 || reading.value > 100) ? unreadable('Enter 0 to 100%.') : reading;
 }
 
+/** Some exporters write the numeric label 12 as "12.0". */
+const readUnitLabel = (cell: string) => understood(cell.replace(/^(\d+)\.0$/, '$1'));
+
 const OPEN_ENDED = /^(m[t2-]?m|month|periodic|ongoing|rolling|open|at.?will)/i;
 
 function readLease(row: RowCells, currency: string, context: Context): RollLease {
@@ -134,7 +137,7 @@ export function readEntry(row: RowCells, name: string, context: Context): RollEn
       currency,
     },
     unit: {
-      label: row.read('unit', understood, unitDetailsSchema.entries.label) ?? '',
+      label: row.read('unit', readUnitLabel, unitDetailsSchema.entries.label) ?? '',
       marketRent: readAmountCell(row, marketRentField, currency, context.locale) || null,
     },
     lease: isVacant(row) ? null : readLease(row, currency, context),

@@ -6,7 +6,7 @@ import { readTenants } from './readTenants';
 import { reconcileRows, type RollRow } from './reconcileRows';
 import { MAX_TENANTS, unitKey } from './rollEntry';
 import { getCellText, rowCells, type RowCells } from './rowCells';
-import { classifyRow } from './rowKinds';
+import { CAPTION_MARKER, classifyRow } from './rowKinds';
 import { MAX_ROWS, type Sheet } from './sheet';
 import { isAmbiguous, meaningsOf, orderProvedBy } from './spelledDates';
 import { currencyOfRents, numberLocaleOf } from './spelledMoney';
@@ -46,7 +46,7 @@ function addRoommates(cells: RowCells, propertyName: string, previousRow: RollRo
 
 /** "-> Elm Court - 40 Elm St" has the name "Elm Court" and the address "40 Elm St". */
 function parsePropertyCaption(caption: string) {
-  const [name = '', address = ''] = caption.replace(/^(->|property:) */i, '').split(/ - (?=\d+\S* \S+ \S)/);
+  const [name = '', address = ''] = caption.replace(CAPTION_MARKER, '').split(/ [-–—] (?=\d+\S* \S+ \S)/);
   return { name, address };
 }
 

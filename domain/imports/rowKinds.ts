@@ -12,6 +12,8 @@ const VACANT =
 const UNIT_NUMBER = /^([a-z]|[a-z]?[\d-]{1,5}[a-z]?)$/;
 const NAMING: Field[] = ['property', 'address', 'identifier', 'unit', 'tenant', 'lastName'];
 
+export const CAPTION_MARKER = /^(->|property:) */i;
+
 export const isVacant = (row: RowCells) =>
   VACANT.test(row.text('tenant') || row.text('status')) ||
   !(row.text('tenant') || row.text('lastName') || row.text('email') || row.text('startDate'));
@@ -30,10 +32,11 @@ function isCaption(row: RowCells, cells: readonly string[]) {
   return Boolean(cells[0]) || !(row.text('unit') || row.text('tenant'));
 }
 
-/** Reports put more than units between their headings and their last line. */
+/** Distinguishes unit rows from a report's repeated headings, captions, totals and roommate rows. */
 export function classifyRow(row: RowCells, cells: readonly string[], headings: readonly string[]) {
-  if (cells.every((cell, column) => cell.toLowerCase() === (headings[column] ?? '').toLowerCase()))
+  if (cells.every((cell, index) => cell.toLowerCase() === (headings[index] ?? '').toLowerCase()))
     return 'headings';
+  if (CAPTION_MARKER.test(cells.find(Boolean) ?? '') && !row.text('rent')) return 'caption';
   if (isTotal(row, cells)) return 'total';
   if (isCaption(row, cells)) return 'caption';
   if (FORMER.test(row.text('status'))) return 'former';

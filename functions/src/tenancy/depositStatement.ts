@@ -25,7 +25,7 @@ function accountOf(lease: Lease, { settlement }: Ledger) {
   return { settlement, rows: settlementLines(settlement).map(row), outcome: row(outcomeOf(settlement)) };
 }
 
-export async function statementPdf(store: Reader, lease: Lease, ledger: Ledger) {
+export async function renderStatementPdf(store: Reader, lease: Lease, ledger: Ledger) {
   const { settlement, rows, outcome } = accountOf(lease, ledger);
   const { money, date } = formatsOf(lease);
   const lessor = await store.get(lessors, lease.lessorId);
@@ -34,7 +34,10 @@ export async function statementPdf(store: Reader, lease: Lease, ledger: Ledger) 
     lastDay < lease.startDate
       ? 'Called off before it began'
       : `${date(lease.startDate, 'long')} to ${date(lastDay, 'long')}`;
-  const withheld = sumOf([...settlement.unpaid, ...settlement.deductions], (line) => line.amount);
+  const totalDeductions = sumOf([...settlement.unpaid, ...settlement.deductions], (line) => line.amount);
+  const totalCredit = settlement.interest + settlement.credit;
+  const creditFigures: [string, string][] =
+    totalCredit > 0 ? [['Interest and credit', money(totalCredit)]] : [];
   return makePdf({
     title: STATEMENT_TITLE,
     subtitle: lease.title,
@@ -42,7 +45,12 @@ export async function statementPdf(store: Reader, lease: Lease, ledger: Ledger) 
     parts: [
       {
         kind: 'figures',
-        values: [['Deposit held', money(settlement.held)], ['Deductions', money(withheld)], outcome],
+        values: [
+          ['Deposit held', money(settlement.held)],
+          ...creditFigures,
+          ['Deductions', money(totalDeductions)],
+          outcome,
+        ],
       },
       {
         kind: 'facts',
@@ -89,7 +97,7 @@ export const statementMail = defineMail<Addressed>({
         {
           filename: pdfName(STATEMENT_TITLE),
           contentType: 'application/pdf',
-          content: await statementPdf(store, lease, ledger),
+          content: await renderStatementPdf(store, lease, ledger),
         },
       ],
     };
