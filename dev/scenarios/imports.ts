@@ -12,7 +12,7 @@ import type { Call } from '../world/world';
 const UNITS_PER_BUILDING = 20;
 
 /** A rent roll of `count` leased apartments, as CSV text. */
-export function rentRollOf(count: number) {
+export function buildRentRoll(count: number) {
   const rows = Array.from({ length: count }, (_, row) => {
     const [building, unit] = [Math.floor(row / UNITS_PER_BUILDING) + 1, (row % UNITS_PER_BUILDING) + 1];
     return `Building ${building},${unit},Tenant ${row + 1},tenant${row + 1}@example.test,2025-06-01,1200,1200`;

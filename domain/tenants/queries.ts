@@ -9,9 +9,7 @@ export const tenantsByName = defineQuery(tenants, {
 
 export const tenantsAmong = defineQuery(tenants, { where: { managerId: '==', id: 'in' } });
 
-export const tenantsKnownAs = defineQuery(tenants, {
-  where: { managerId: '==', email: '==', sortName: '==' },
-});
+export const tenantsByEmail = defineQuery(tenants, { where: { managerId: '==', email: 'in' } });
 
 export const leasesOfTenant = defineQuery(leases, {
   where: { managerId: '==', tenantIds: 'array-contains' },

@@ -1,5 +1,5 @@
 import { newManager } from '@/dev/scenarios/account';
-import { rentRollOf } from '@/dev/scenarios/imports';
+import { buildRentRoll } from '@/dev/scenarios/imports';
 import { leasesWith, portfolioSize } from '@/domain/properties/queries';
 import { expect, test } from '../support/browser';
 import { pickOption, shown } from '../support/fields';
@@ -47,7 +47,7 @@ test('an import whose reply is lost resumes without duplicates @tenancy @import'
 }) => {
   const manager = await newManager(world);
   await signIn(page, manager.email, '/import');
-  await previewRentRoll(page, rentRollOf(3));
+  await previewRentRoll(page, buildRentRoll(3));
   await page.route('**/account', dropResponse, { times: 1 });
   await press(page, 'Import 3 rows');
   await expect(shown(page, 'The import stopped')).toBeVisible();

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { newManager } from '@/dev/scenarios/account';
-import { importRoll, rentRollOf } from '@/dev/scenarios/imports';
+import { importRoll, buildRentRoll } from '@/dev/scenarios/imports';
 import { makePro } from '@/dev/scenarios/plan';
 import { addProperty } from '@/dev/scenarios/properties';
 import { activeLease } from '@/dev/scenarios/rent';
@@ -65,7 +65,7 @@ test('rows join a property added by hand, and one that would overlap its lease i
 test('the Free plan stops at two properties, and Pro takes the rest', async () => {
   const manager = await newManager(world);
   await addProperty(world, manager);
-  const roll = rentRollOf(22);
+  const roll = buildRentRoll(22);
   expect(statuses(await run(manager, roll)).slice(19)).toEqual(['added', 'over_limit', 'over_limit']);
   expect(await holdings(manager)).toMatchObject({ properties: 2, leases: 20 });
 

@@ -19,7 +19,7 @@ import type { Portfolio } from './portfolio';
 
 interface Run extends ImportChoices {
   tx: Transaction;
-  held: Portfolio;
+  portfolio: Portfolio;
   owners: Lessor[];
   now: Instant;
 }
@@ -35,14 +35,14 @@ const UNSTATED = {
   metered: [],
 };
 
-function newUnit(entry: RollEntry, property: Property, { held }: Run): Unit {
+function newUnit(entry: RollEntry, property: Property, { portfolio }: Run): Unit {
   requireUnitsAllowed(property.assetType, property.unitCount + 1);
   requireMarketRent(entry.unit, property.currency);
   if (!entry.unit.label && property.unitCount > 0) throw new AppError('unit_label_needed');
   return {
     ...unitFields(entry.unit),
-    id: held.unitIdFor(entry),
-    ownerId: held.ownerId,
+    id: portfolio.unitIdFor(entry),
+    ownerId: portfolio.ownerId,
     propertyId: property.id,
   };
 }
@@ -56,7 +56,7 @@ function leaseToOpen(
   stated: RollLease,
   property: Property,
   unit: Unit,
-  { held, owners, now, ...choices }: Run,
+  { portfolio, owners, now, ...choices }: Run,
 ) {
   const { tenants, openingBalance, ...figures } = stated;
   const id = derivedId(
@@ -65,7 +65,7 @@ function leaseToOpen(
     stated.startDate,
     ...tenants.map(({ name }) => folded(name)),
   );
-  const ofUnit = held.leases.filter(({ unitId }) => unitId === unit.id);
+  const ofUnit = portfolio.leases.filter(({ unitId }) => unitId === unit.id);
   const holding = ofUnit.filter(({ status }) => status !== 'draft' && status !== 'voided');
   if (ofUnit.some((lease) => lease.id === id) || holding.some((lease) => isSameLease(lease, stated)))
     return null;
@@ -91,12 +91,12 @@ function leaseToOpen(
 
 /** Adds a row's property and unit, and returns its lease for opening. A row that is refused writes nothing. */
 export function importEntry(entry: RollEntry, run: Run) {
-  const { tx, held, lessorId, now } = run;
-  const [knownProperty, knownUnit] = [held.propertyOf(entry), held.unitOf(entry)];
+  const { tx, portfolio, lessorId, now } = run;
+  const [knownProperty, knownUnit] = [portfolio.propertyOf(entry), portfolio.unitOf(entry)];
   const property = knownProperty ?? {
     ...propertyFields({ ...entry.property, lessorId, purchasePrice: null }),
-    id: held.propertyIdFor(entry),
-    ownerId: held.ownerId,
+    id: portfolio.propertyIdFor(entry),
+    ownerId: portfolio.ownerId,
     unitCount: 0,
     createdAt: now,
   };
@@ -105,13 +105,13 @@ export function importEntry(entry: RollEntry, run: Run) {
   const unit = knownUnit ?? newUnit(entry, property, run);
   const lease = entry.lease && leaseToOpen(entry.lease, property, unit, run);
 
-  if (!knownProperty) held.properties.push(property);
+  if (!knownProperty) portfolio.properties.push(property);
   if (!knownUnit) {
     property.unitCount += 1;
-    held.units.push(unit);
+    portfolio.units.push(unit);
     tx.set(properties, property);
     tx.create(units, unit);
   }
-  if (lease) held.leases.push(lease.record);
+  if (lease) portfolio.leases.push(lease.record);
   return { lease, added: Boolean(lease) || !knownUnit };
 }

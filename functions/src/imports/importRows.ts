@@ -1,17 +1,23 @@
 import { AppError, hasCode } from '@/domain/errors/AppError';
 import * as operations from '@/domain/imports/operations';
+import type { Lease } from '@/domain/leases/records';
 import { lessors } from '@/domain/properties/records';
+import type { Opening } from '@/domain/rent/operations';
 import { handle, type CallContext } from '../core/job';
 import type { Transaction } from '../core/transaction';
 import { requirePropertyRoom } from '../plan/gates';
 import { bringInLease } from '../rent/bringInLease';
-import { admitTenants } from '../tenants/admitTenants';
+import { linkTenants, listTenantContacts, readKnownTenants } from '../tenants/admitTenants';
 import { importEntry } from './importEntry';
 import { Portfolio } from './portfolio';
 
-/** How many of the wanted properties the plan has room for. */
-async function roomFor(wanted: number, tx: Transaction, context: CallContext<'manager'>) {
-  const fits = (count: number) =>
+/** Returns how many of `requestedCount` new properties the plan allows. */
+async function countAllowedProperties(
+  requestedCount: number,
+  tx: Transaction,
+  context: CallContext<'manager'>,
+) {
+  const isAllowed = (count: number) =>
     requirePropertyRoom(tx, context, context.uid, count).then(
       () => true,
       (error: unknown) => {
@@ -19,42 +25,42 @@ async function roomFor(wanted: number, tx: Transaction, context: CallContext<'ma
         throw error;
       },
     );
-  let room = (await fits(wanted)) ? wanted : 0;
-  while (room < wanted && (await fits(room + 1))) room += 1;
-  return room;
+  let allowedCount = (await isAllowed(requestedCount)) ? requestedCount : 0;
+  while (allowedCount < requestedCount && (await isAllowed(allowedCount + 1))) allowedCount += 1;
+  return allowedCount;
 }
 
 export const importRows = handle(operations.importRows, ({ entries, ...choices }, context) =>
   context.store.transact(async (tx) => {
     const { uid, now } = context;
     await tx.owned(lessors, choices.lessorId, uid);
-    const held = await Portfolio.read(tx, uid, entries);
-    const ownerIds = new Set([choices, ...held.properties].map(({ lessorId }) => lessorId));
+    const portfolio = await Portfolio.read(tx, uid, entries);
+    const ownerIds = new Set([choices, ...portfolio.properties].map(({ lessorId }) => lessorId));
     const owners = (await tx.getMany(lessors, [...ownerIds])).filter((owner) => owner !== null);
-    const unknown = new Set(
-      entries.filter((entry) => !held.propertyOf(entry)).map((entry) => held.propertyIdFor(entry)),
+    const newPropertyIds = new Set(
+      entries.filter((entry) => !portfolio.propertyOf(entry)).map((entry) => portfolio.propertyIdFor(entry)),
     );
-    const mostProperties = held.properties.length + (await roomFor(unknown.size, tx, context));
+    const maxPropertyCount =
+      portfolio.properties.length + (await countAllowedProperties(newPropertyIds.size, tx, context));
 
-    const opening: Promise<unknown>[] = [];
+    const newLeases: { record: Lease; opening: Opening }[] = [];
     const outcomes = entries.map((entry): operations.ImportOutcome => {
-      if (!held.propertyOf(entry) && held.properties.length >= mostProperties)
+      if (!portfolio.propertyOf(entry) && portfolio.properties.length >= maxPropertyCount)
         return { status: 'over_limit' };
       try {
-        const { lease, added } = importEntry(entry, { ...choices, tx, held, owners, now });
-        if (lease) {
-          const admitting = admitTenants(tx, lease.record, now);
-          opening.push(
-            admitting.then((people) => bringInLease(tx, { ...lease.record, ...people }, lease.opening, now)),
-          );
-        }
+        const { lease, added } = importEntry(entry, { ...choices, tx, portfolio, owners, now });
+        if (lease) newLeases.push(lease);
         return { status: added ? 'added' : 'present' };
       } catch (error) {
         if (error instanceof AppError) return { status: 'refused', problem: error.message };
         throw error;
       }
     });
-    await Promise.all(opening);
+
+    const contacts = newLeases.flatMap(({ record }) => listTenantContacts(record));
+    const knownTenants = await readKnownTenants(tx, uid, contacts, now);
+    for (const { record, opening } of newLeases)
+      bringInLease(tx, { ...record, ...linkTenants(tx, record, knownTenants, now) }, opening, now);
     return { outcomes };
   }),
 );

@@ -27,27 +27,27 @@ export class Portfolio {
   private constructor(readonly ownerId: string) {}
 
   static async read(tx: Transaction, ownerId: string, entries: RollEntry[]) {
-    const held = new Portfolio(ownerId);
+    const portfolio = new Portfolio(ownerId);
     const names = entries.map(({ property }) => sortKeyOf(property.name));
     const named = await inChunks(names, (sortName) => tx.list(propertiesNamed({ ownerId, sortName })));
     const imported = await tx.getMany(properties, [
-      ...new Set(entries.map((entry) => held.propertyIdFor(entry))),
+      ...new Set(entries.map((entry) => portfolio.propertyIdFor(entry))),
     ]);
     const renamed = imported
       .filter((property) => property !== null)
       .filter(({ id }) => !named.some((other) => other.id === id));
-    held.properties.push(...named, ...renamed);
+    portfolio.properties.push(...named, ...renamed);
 
-    const propertyIds = held.properties.map(({ id }) => id);
-    held.units.push(
+    const propertyIds = portfolio.properties.map(({ id }) => id);
+    portfolio.units.push(
       ...(await inChunks(propertyIds, (propertyId) => tx.list(unitsOfProperties({ ownerId, propertyId })))),
     );
 
-    const unitIds = entries.flatMap((entry) => held.unitOf(entry)?.id ?? []);
-    held.leases.push(
+    const unitIds = entries.flatMap((entry) => portfolio.unitOf(entry)?.id ?? []);
+    portfolio.leases.push(
       ...(await inChunks(unitIds, (unitId) => tx.list(leasesWith({ managerId: ownerId, unitId })))),
     );
-    return held;
+    return portfolio;
   }
 
   /** Ids follow from the row, so a record is found again even after it has been renamed. */
