@@ -18,7 +18,6 @@ export const applicantViewSchema = v.object({
   open: v.boolean(),
   application: v.nullable(ownApplicationSchema),
 });
-export type ApplicantView = v.InferOutput<typeof applicantViewSchema>;
 
 export function ownApplicationOf(application: Application, draft?: ApplicationForm): OwnApplication {
   const { applicantName, email, status, decision, authorization, consent } = application;

@@ -3,11 +3,11 @@ import { MAX_BODY_CHARACTERS } from '../leases/records';
 
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
-/** Layout does not count toward the limit, so text may arrive this long and still fit once it is tidied. */
+/** Layout does not count toward the limit, so text may arrive this long and still fit once it is normalized. */
 export const MAX_RAW_CHARACTERS = 5 * MAX_BODY_CHARACTERS;
 
-/** The text as it is counted, stored and quoted: the same words without the marks of a file format. */
-export const tidyText = (raw: string) =>
+/** Normalizes line endings and white space, and removes invisible formatting characters. */
+const normalizeText = (raw: string) =>
   raw
     .normalize('NFC')
     .replace(/\r\n?|[\f\v\u0085\u2028\u2029]/g, '\n')
@@ -17,10 +17,10 @@ export const tidyText = (raw: string) =>
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 
-/** Tidied text that is within the limits. Longer text is refused, never cut. */
+/** Normalized text that is within the limits. Longer text is refused, never cut. */
 export function reviewableText(raw: string): string {
   if (raw.length > MAX_RAW_CHARACTERS) throw new AppError('review_text_too_long');
-  const text = tidyText(raw);
+  const text = normalizeText(raw);
   if (!text) throw new AppError('review_text_empty');
   if (text.length > MAX_BODY_CHARACTERS) throw new AppError('review_text_too_long');
   return text;

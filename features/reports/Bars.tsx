@@ -29,7 +29,7 @@ function formatCompact(value: number) {
   return `${Number((value / divisor).toFixed(2))}${suffix}`;
 }
 
-export default function Bars({ width, height, groups }: Props) {
+export function Bars({ width, height, groups }: Props) {
   const { colors, fonts } = useTheme();
   const values = groups.flatMap(({ bars }) => bars.map(({ value }) => value));
   const [minValue, maxValue] = [Math.min(0, ...values), Math.max(0, ...values)];

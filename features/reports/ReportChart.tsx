@@ -7,8 +7,10 @@ import { toMajor } from '@/domain/values/money';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 
-// Offline, the chart's code may not be on the device. The tables still say everything that it would.
-const Bars = lazy(() => import('./Bars').catch(() => ({ default: () => <View /> })));
+// The chart's chunk can fail to load offline. The tables show the same values, so the fallback is empty.
+const Bars = lazy(() =>
+  import('./Bars').then(({ Bars }) => ({ default: Bars })).catch(() => ({ default: () => <View /> })),
+);
 
 const PLOT_HEIGHT = 160;
 const LABELS_HEIGHT = 44;

@@ -6,9 +6,9 @@ import { createPdf } from '@/dev/scenarios/leaseFiles';
 import { allowAi, draftLease } from '@/dev/scenarios/leases';
 import { NO_DEPOSIT_LEASE, ONE_SIDED_LEASE } from '@/dev/scenarios/leaseTexts';
 import { expect, test } from '../support/browser';
+import { clickButton } from '../support/controls';
 import { confirmSheet, shown } from '../support/fields';
 
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const getLeaseField = (page: Page) => page.getByRole('textbox', { name: 'Lease text' });
 
 async function uploadPdf(page: Page, text: string) {

@@ -1,15 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { newManager } from '@/dev/scenarios/account';
 import { addProperty } from '@/dev/scenarios/properties';
 import { activeLease } from '@/dev/scenarios/rent';
 import { addExpenses } from '@/dev/scenarios/reports';
 import { expect, test } from '../support/browser';
+import { clickButton, fillField } from '../support/controls';
 import { chooseFromMenu, confirmSheet, pickOption, shown } from '../support/fields';
-
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name: new RegExp(`^${name}`) }).fill(text);
 
 test.beforeEach(({ world }) => world.clock.set('2027-04-16T18:00:00.000Z'));
 
