@@ -16,6 +16,7 @@ export async function receiptFor(world: World, buyer: Actor, productId: ProductI
 export async function buy(world: World, buyer: Actor, productId: ProductId) {
   const receipt = await receiptFor(world, buyer, productId);
   await buyer.call(redeemReceipt, { receipt });
+  await changeSale(world, receipt, 'finish');
   return receipt;
 }
 

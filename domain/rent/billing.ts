@@ -5,7 +5,6 @@ import { idSchema } from '../values/text';
 
 /** What a tenant may pay online: any amount, the full balance only, or nothing. */
 export const ONLINE_PAYMENT_MODES = ['any', 'full', 'off'] as const;
-export type OnlinePaymentMode = (typeof ONLINE_PAYMENT_MODES)[number];
 
 /** How a lease is billed, beyond what was signed. */
 const arrangementSchema = v.object({

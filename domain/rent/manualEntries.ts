@@ -40,7 +40,7 @@ export const BALANCE_ADJUSTMENTS = ['credit', 'write_off', 'refund'] as const;
 export type BalanceAdjustment = (typeof BALANCE_ADJUSTMENTS)[number];
 
 /** Why an amount cannot be credited, written off or paid back on this ledger, or null. */
-export function adjustmentProblem(book: Book, type: BalanceAdjustment, amount: Minor): string | null {
+function validateAdjustment(book: Book, type: BalanceAdjustment, amount: Minor): string | null {
   const { balance, processing } = standingOf(book.entries);
   const { money } = formatsOf(book.lease);
   const owed = Math.max(balance, 0);
@@ -61,8 +61,6 @@ interface AdjustmentRequest {
 export function postAdjustment(book: Book, { requestId, type, amount, reason }: AdjustmentRequest): Book {
   const id = entryId(book.lease, requestId);
   if (findEntry(book, id)) return book;
-  refuse(adjustmentProblem(book, type, amount));
+  refuse(validateAdjustment(book, type, amount));
   return append(book, [newAdjustment({ id, type, amount, reason, date: book.today })]);
 }
-
-export { refuse };

@@ -35,7 +35,7 @@ interface Cycle {
   perRent?: number;
 }
 
-function* cut(cycle: Cycle, firstDay: CalendarDate, lastDay: CalendarDate | null): Generator<Period> {
+function* cut(cycle: Cycle, firstDay: CalendarDate, lastDay: CalendarDate | null): Generator<Period, void> {
   const { startOf, dueDay, perRent = 1 } = cycle;
   for (let index = 0, start = startOf(0); ; index++) {
     const from = later(start, firstDay);
@@ -56,7 +56,7 @@ function monthlyCycle({ startDate, dueDay, monthsRunFromDueDay }: PeriodTerms): 
 const MONTHS_IN = { quarterly: 3, yearly: 12 };
 
 /** A lease's rent periods in order. With no last day they never run out. */
-export function* periodsOf(terms: PeriodTerms, lastDay: CalendarDate | null): Generator<Period> {
+export function* periodsOf(terms: PeriodTerms, lastDay: CalendarDate | null): Generator<Period, void> {
   const { startDate, endDate, frequency } = terms;
   const everyDays = (days: number) => (index: number) => addDays(startDate, days * index);
   if (frequency === 'monthly') return yield* cut(monthlyCycle(terms), startDate, lastDay);

@@ -14,7 +14,7 @@ import { outlookOf, type Outlook } from './outlook';
 import { standingOf, type Standing } from './standing';
 
 const DAYS_BEFORE_DUE = 3;
-export const ENDING_WARNING_DAYS = 60;
+const ENDING_WARNING_DAYS = 60;
 /** Rent posts at midnight, but nobody's phone should ring before nine. */
 const MORNING_MS = 9 * HOUR_MS;
 

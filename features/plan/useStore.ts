@@ -17,13 +17,20 @@ export function useStorefront() {
   });
 }
 
-async function purchase(productId: ProductId, accountId: string) {
+/** An undelivered purchase of `productId` is redeemed instead, so that a retry is not charged twice. */
+async function buyOrRedeem(productId: ProductId, accountId: string) {
+  const { unfinished } = await askStore((billing) => billing.getPlan(accountId));
+  if ((await deliverAll(unfinished)).active.includes(productId)) return 'active';
   const result = await askStore((billing) => billing.purchase(productId, accountId));
-  const standing = result.status === 'purchased' ? (await deliver(result)).standing : result.status;
-  if (standing === 'active') toast.success(thanksFor(productId));
-  if (standing === 'pending')
+  return result.status === 'purchased' ? (await deliver(result)).standing : result.status;
+}
+
+async function purchaseProduct(productId: ProductId, accountId: string) {
+  const status = await buyOrRedeem(productId, accountId);
+  if (status === 'active') toast.success(thanksFor(productId));
+  if (status === 'pending')
     toast.info('Your purchase is waiting for approval. It is added as soon as it is paid.');
-  return standing === 'active';
+  return status === 'active';
 }
 
 async function restore(accountId: string) {
@@ -42,7 +49,7 @@ export function usePurchases(onGranted?: () => void) {
     if (await mutateAsync(deal)) onGranted?.();
   }
   return {
-    purchase: (productId: ProductId) => run(() => purchase(productId, accountId)),
+    purchase: (productId: ProductId) => run(() => purchaseProduct(productId, accountId)),
     restore: () => run(() => restore(accountId)),
   };
 }

@@ -52,7 +52,7 @@ function Ledger({ lease }: { lease: BilledLease }) {
       <Section title="History">
         <Entries lease={lease} />
       </Section>
-      {lease.billing.onlinePayments !== 'off' && <PayoutPrompt lessorId={lease.lessorId} />}
+      {manages && lease.billing.onlinePayments !== 'off' && <PayoutPrompt lessorId={lease.lessorId} />}
       <TenancyPanel lease={lease} />
       {sheet === 'charge' && <ChargeSheet lease={lease} onClose={() => setSheet(null)} />}
       {sheet && sheet !== 'charge' && (

@@ -95,6 +95,19 @@ test('a purchase paid for while the app was closed is granted on the next start 
   await expect(page.getByRole('heading', { name: 'Pro monthly' })).toBeVisible();
 });
 
+test('retrying a purchase whose response was lost charges once @plan', async ({ page, world, signIn }) => {
+  const manager = await newManager(world);
+  await signIn(page, manager.email, '/plan');
+  await world.desk('/store/next', { outcome: 'crash' });
+  await press(page, /^Buy 10 lease reviews/);
+  await expect(shown(page, 'We could not reach the store')).toBeVisible();
+
+  await press(page, /^Buy 10 lease reviews/);
+
+  await expect(shown(page, '10 left in packs')).toBeVisible();
+  expect(await world.desk(`/store/sales?accountId=${manager.uid}`)).toHaveLength(1);
+});
+
 test('after Pro lapses with five properties, all five still collect rent @plan', async ({
   page,
   world,
