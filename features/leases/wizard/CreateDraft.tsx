@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { Banner, Button, ButtonRow, Text } from '@/components/ui';
 import type { InputOf } from '@/domain/data/operation';
 import { obstaclesOf } from '@/domain/drafting/findings';
@@ -9,6 +9,7 @@ import { finished } from '@/domain/leases/finished';
 import { call } from '@/lib/call';
 import { useUpgrade } from '../../plan/useUpgrade';
 import { useAiConsent } from '../useAiConsent';
+import { prefetchNewDraft } from '../useLeaseText';
 import type { WizardState } from './useWizard';
 
 interface Props extends Pick<InputOf<typeof draftLease>, 'unitId' | 'templateId' | 'renewsLeaseId'> {
@@ -18,15 +19,23 @@ interface Props extends Pick<InputOf<typeof draftLease>, 'unitId' | 'templateId'
 export function CreateDraft({ wizard: { answers, requestId, forget }, ...origin }: Props) {
   const withAiConsent = useAiConsent();
   const { withUpgrade, upgradeSheet } = useUpgrade();
-  const draft = (useAi: boolean) =>
+  const navigation = useNavigation();
+  const requestDraft = (useAi: boolean) =>
     withUpgrade(() => call(draftLease, { ...origin, requestId, answers: finished(answers), useAi }));
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: (useAi: boolean) => (useAi ? withAiConsent(draft) : draft(false)),
-    onSuccess: forget,
+  const {
+    mutate: createDraft,
+    error,
+    isPending,
+  } = useMutation({
+    // Navigates here because `onSuccess` runs only after the wizard's own queries have been refetched.
+    async mutationFn(useAi: boolean) {
+      const { leaseId } = await (useAi ? withAiConsent(requestDraft) : requestDraft(false));
+      forget();
+      await prefetchNewDraft(leaseId);
+      if (navigation.isFocused()) router.replace(`/leases/${leaseId}/document`);
+    },
   });
-  const create = (useAi: boolean) =>
-    mutate(useAi, { onSuccess: ({ leaseId }) => router.replace(`/leases/${leaseId}/document`) });
-  const aiIsInTheWay = hasCode(
+  const canDraftWithoutAi = hasCode(
     error,
     'timeout',
     'ai_unavailable',
@@ -45,12 +54,12 @@ export function CreateDraft({ wizard: { answers, requestId, forget }, ...origin 
         </Text>
       )}
       <ButtonRow>
-        {aiIsInTheWay && (
+        {canDraftWithoutAi && (
           <Button
             needsConnection
             variant="secondary"
             label="Continue without AI wording"
-            onPress={() => create(false)}
+            onPress={() => createDraft(false)}
           />
         )}
         <Button
@@ -58,7 +67,7 @@ export function CreateDraft({ wizard: { answers, requestId, forget }, ...origin 
           label={error ? 'Retry' : 'Create draft'}
           busy={isPending}
           disabled={obstaclesOf(answers).length > 0}
-          onPress={() => create(true)}
+          onPress={() => createDraft(true)}
         />
       </ButtonRow>
       {upgradeSheet}
