@@ -24,7 +24,7 @@ export const STATUS_LABELS: Record<MaintenanceStatus, string> = {
 export const isUnresolved = (status: MaintenanceStatus) => status === 'open' || status === 'in_progress';
 
 /** Urgency stops counting once the work is done, so last year's emergency does not head the list. */
-export const rankOf = (status: MaintenanceStatus, urgency: Urgency, since: Instant) =>
+const computeRank = (status: MaintenanceStatus, urgency: Urgency, since: Instant) =>
   `${isUnresolved(status) ? URGENCIES.indexOf(urgency) + 1 : 0} ${since}`;
 
 export const newRequest = (
@@ -41,7 +41,7 @@ export const newRequest = (
   status: 'open',
   contractor: { name: '', phone: '' },
   updates: [],
-  rank: rankOf('open', problem.urgency, now),
+  rank: computeRank('open', problem.urgency, now),
   createdAt: now,
 });
 
@@ -82,7 +82,7 @@ export function applyChange(
     assignedTo: reassigned ? contractor.name || contractor.phone : null,
     note,
   };
-  const rank = rankOf(status, request.urgency, isUnresolved(status) ? request.createdAt : stamp.at);
+  const rank = computeRank(status, request.urgency, isUnresolved(status) ? request.createdAt : stamp.at);
   return { update, changes: { status, contractor, rank, updates: [...request.updates, update] } };
 }
 

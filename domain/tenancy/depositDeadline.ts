@@ -6,7 +6,7 @@ import { addDays, daysBetween, type CalendarDate } from '../values/dates';
 import { plural } from '../values/text';
 
 /** What our leases promise for commercial space and goods, where no statute sets a deadline. */
-export const DAYS_TO_RETURN_DEPOSIT = 30;
+const DAYS_TO_RETURN_DEPOSIT = 30;
 
 /** When a deposit must be returned or accounted for, and on what authority. Null where no rule is known. */
 export function depositDeadline(lease: Lease, lastDay: CalendarDate) {

@@ -10,6 +10,7 @@ import { leasesWith } from '@/domain/properties/queries';
 import { expect, test } from '../support/browser';
 import { confirmSheet, pickDate, shown } from '../support/fields';
 import { previewRentRoll } from '../support/imports';
+import { runJobOn } from '../support/onlineRent';
 import { readPdf } from '../support/pdf';
 import { answerSteps, field, fill, press } from '../support/wizard';
 
@@ -30,15 +31,14 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
   signIn,
   newDevice,
 }) => {
-  const setDate = (date) => world.clock.set(`${date}T18:00:00Z`);
-  setDate('2027-07-20');
+  // Past dates keep the scheduled job from advancing other tests' leases in the shared database.
+  world.clock.set('2025-07-20T18:00:00Z');
   const manager = await newManager(world);
   const findLease = async (status) =>
     (await world.store.list(leasesWith({ managerId: manager.uid }))).find((lease) => lease.status === status);
 
   async function openOnDate(date, path) {
-    setDate(date);
-    await world.runJob();
+    await runJobOn(world, date);
     await page.goto(path);
   }
 
@@ -55,7 +55,7 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
     await previewRentRoll(
       page,
       `Property,Address,Unit,Tenant,Email,Start,End,Rent,Deposit
-       Elm Court,40 Elm Street,1,Ana Ruiz,${uniqueEmail('ana')},10/1/2026,9/30/2027,"$1,100","$1,200"`,
+       Elm Court,40 Elm Street,1,Ana Ruiz,${uniqueEmail('ana')},10/1/2024,9/30/2025,"$1,100","$1,200"`,
     );
     await press(page, 'Import 1 row');
     await press(page, 'See properties');
@@ -64,16 +64,16 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
   });
 
   await test.step('1 August: collect rent and raise it from September', async () => {
-    await openOnDate('2027-08-01', `/leases/${lease.id}/ledger`);
+    await openOnDate('2025-08-01', `/leases/${lease.id}/ledger`);
     await collectBalance('$1,100.00');
     await openLink(page, /Change the rent/);
     await fill(page, { 'New rent': '1,150' });
     await press(page, 'Change rent and give notice');
-    await expect(shown(page, 'Rent becomes $1,150.00 on Sep 1, 2027.')).toBeVisible();
+    await expect(shown(page, 'Rent becomes $1,150.00 on Sep 1, 2025.')).toBeVisible();
   });
 
   const renewal = await test.step('1 September: collect the new rent and renew at 1,200', async () => {
-    await openOnDate('2027-09-01', `/leases/${lease.id}`);
+    await openOnDate('2025-09-01', `/leases/${lease.id}`);
     await collectBalance('$1,150.00');
     await press(page, 'Renew');
     const answers = {
@@ -95,7 +95,7 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
   });
 
   await test.step('10 October: move out', async () => {
-    await openOnDate('2027-10-10', `/leases/${renewal.id}/ledger`);
+    await openOnDate('2025-10-10', `/leases/${renewal.id}/ledger`);
     await expect(getFigure(page, 'Balance')).toContainText('$1,200.00');
     await expect(getFigure(page, 'Deposit held')).toContainText('$1,200.00');
     await openLink(page, /Move-out/);
@@ -104,7 +104,7 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
   });
 
   await test.step('20 October: settle the deposit', async () => {
-    await openOnDate('2027-10-20', `/leases/${renewal.id}/ledger`);
+    await openOnDate('2025-10-20', `/leases/${renewal.id}/ledger`);
     await expect(shown(page, '20 days left to settle the deposit')).toBeVisible();
     await press(page, 'Settle deposit');
     for (const [label, amount] of Object.entries({ 'Carpet cleaning': '200', 'Broken blind': '150' })) {
@@ -114,7 +114,7 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
     }
     await press(page, 'Settle and send statement');
     await confirmSheet(page, 'Settle');
-    await expect(shown(page, 'Settled on Oct 20, 2027')).toBeVisible();
+    await expect(shown(page, 'Settled on Oct 20, 2025')).toBeVisible();
   });
 
   await test.step('the tenant downloads the statement', async () => {
@@ -134,13 +134,13 @@ test('an odometer reading posts the signed excess-mileage charge with its workin
   world,
   signIn,
 }) => {
-  world.clock.set('2027-03-01T18:00:00Z');
+  world.clock.set('2025-03-01T18:00:00Z');
   const manager = await newManager(world);
   const { lease } = await draftLease(world, manager, {
     property: { name: 'Transit van', assetType: 'vehicle', units: [{ label: '', marketRent: null }] },
     values: {
-      startDate: '2027-03-01',
-      endDate: '2028-02-29',
+      startDate: '2025-03-01',
+      endDate: '2026-02-28',
       rentAmount: 1200_00,
       odometer: 1000,
       mileageAllowance: 12_000,
@@ -149,7 +149,7 @@ test('an odometer reading posts the signed excess-mileage charge with its workin
   });
   await signedLease(world, manager, lease);
 
-  world.clock.set('2028-02-20T18:00:00Z');
+  world.clock.set('2026-02-20T18:00:00Z');
   await signIn(page, manager.email, `/leases/${lease.id}/ledger`);
   await openLink(page, /Odometer readings/);
   await fill(page, { 'Odometer reading': '14,250' });
