@@ -28,7 +28,15 @@ const forbid = (folders, ...others) => ({
 const PURE = { regex: '^(node:|react|expo|firebase)', message: 'domain/ is pure TypeScript with no I/O.' };
 
 export default defineConfig(
-  globalIgnores(['dist', '**/.build', '.data', '**/.expo', 'functions/lib', 'functions/web', 'test-results']),
+  globalIgnores([
+    'dist',
+    '**/.build',
+    'local-data',
+    '**/.expo',
+    'functions/lib',
+    'functions/web',
+    'test-results',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   { languageOptions: { globals: globals.node } },

@@ -103,7 +103,9 @@ service cloud.firestore {
     function addsToTenancy(id) {
       let tenancy = lease(incoming().leaseId);
       return madeOnDevice(id) && anId(incoming().leaseId) && onLease(incoming().leaseId)
-        && incoming().managerId == tenancy.managerId && tenancy.status in ['signed', 'active', 'ended'];
+        && incoming().managerId == tenancy.managerId && tenancy.status in ['signed', 'active', 'ended']
+        // `stoppedOn` is set when the manager deletes their account.
+        && tenancy.get(['billing', 'stoppedOn'], null) == null;
     }
     function ownPhoto(key) { return key.matches('[\\w-]{1,128}/[\\w-]{1,128}[.]jpg') && isMe(key.split('/')[0]); }
 

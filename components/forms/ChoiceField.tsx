@@ -78,4 +78,3 @@ export function MultiChoiceInput<Value extends OptionValue>({ options, ...props 
 }
 
 export const ChoiceField = asField(ChoiceInput<OptionValue>);
-export const MultiChoiceField = asField(MultiChoiceInput<OptionValue>);

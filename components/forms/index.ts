@@ -1,6 +1,6 @@
-export { ChoiceField, ChoiceInput, MultiChoiceField, MultiChoiceInput } from './ChoiceField';
+export { ChoiceField, ChoiceInput, MultiChoiceInput } from './ChoiceField';
 export { DateField, DateInput } from './DateField';
-export { FieldError, FieldFrame } from './FieldFrame';
+export { FieldFrame } from './FieldFrame';
 export { FormError } from './FormError';
 export { FormFooter } from './FormFooter';
 export { FormSheet } from './FormSheet';

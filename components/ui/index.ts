@@ -14,7 +14,6 @@ export { FigureStrip, FigureTile } from './Figures';
 export { HeroPage } from './HeroPage';
 export { Icon, IconBadge, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { InputBox } from './InputBox';
 export { Divider, Grid, Row, Stack } from './Layout';
 export { ListRow } from './ListRow';
 export { LoadMore, PagedRows } from './LoadMore';

@@ -25,6 +25,9 @@ const namedAmounts = v.pipe(
   v.maxLength(20),
 );
 
+/** For an existing lease: the part of the meter's running total that was billed before the lease was added. */
+const previouslyBilled = v.nullish(amountOrZeroSchema);
+
 /** A charge that follows from a figure entered later: an odometer, an hour meter or gross sales. */
 const meteredChargeSchema = v.variant('kind', [
   v.object({
@@ -34,6 +37,7 @@ const meteredChargeSchema = v.variant('kind', [
     allowancePerYear: quantity,
     /** For each mile or kilometre past the allowance. */
     rate: amountSchema,
+    previouslyBilled,
   }),
   v.object({
     kind: v.literal('hours'),
@@ -49,6 +53,7 @@ const meteredChargeSchema = v.variant('kind', [
     percent: v.pipe(v.number(PERCENT_ERROR), v.gtValue(0, PERCENT_ERROR), v.maxValue(100, PERCENT_ERROR)),
     /** Yearly sales above which the percentage applies. Null is the natural breakpoint. */
     breakpoint: v.nullable(v.pipe(minorSchema, v.minValue(0, 'Enter an amount of 0 or more.'))),
+    previouslyBilled,
   }),
 ]);
 export type MeteredCharge = v.InferOutput<typeof meteredChargeSchema>;

@@ -119,10 +119,18 @@ function tally(book: Book, meter: MeteredCharge, figure: Figure, readings: Meter
   return tallySales(book, meter, figure, readings);
 }
 
-/** Nothing is charged twice: a reading costs what its stretch comes to, less what was charged already. */
+/** Mileage accumulates over the whole lease. Sales reset each lease year, so only the opening year is affected. */
+function getPreviouslyBilled(book: Book, meter: MeteredCharge, readingDate: CalendarDate): Minor {
+  if (meter.kind === 'hours') return 0;
+  const isOpeningYear =
+    leaseYear(book, readingDate).index === leaseYear(book, book.arrangement.openedOn).index;
+  return meter.kind === 'mileage' || isOpeningYear ? (meter.previouslyBilled ?? 0) : 0;
+}
+
+/** Prices a reading as the running total of its period, less the amounts already charged for that period. */
 export function priceReading(book: Book, meter: MeteredCharge, figure: Figure, readings: MeterReading[]) {
   const { total, steps, counted } = tally(book, meter, figure, readings);
-  const charged = sumOf(counted, (reading) => reading.amount);
+  const charged = sumOf(counted, (reading) => reading.amount) + getPreviouslyBilled(book, meter, figure.date);
   const deduction = charged > 0 ? [`Less ${formatsOf(book.lease).money(charged)} already charged`] : [];
   return { amount: Math.max(0, total - charged), working: [...steps, ...deduction].join('\n') };
 }

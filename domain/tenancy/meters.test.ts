@@ -94,3 +94,24 @@ test('percentage rent starts at the natural breakpoint and restarts each lease y
   expect(read(shop, '2027-12-31', 650_000_00).amount).toBe(15_000_00);
   expect(read(shop, '2028-06-30', 900_000_00).amount).toBe(0);
 });
+
+const addMidTermLease = (meter: MeteredCharge) =>
+  broughtIn({ startDate: '2027-01-01', endDate: null, metered: [meter] }, '2027-10-01', {
+    billFrom: '2027-11-01',
+  });
+
+test('excess mileage billed before the lease was added is not charged again', () => {
+  const car = addMidTermLease({ ...MILEAGE, previouslyBilled: 100_00 });
+  expect(read(car, '2027-11-01', 18_000).amount).toBe(150_00);
+});
+
+test('percentage rent billed before the lease was added is deducted in that lease year only', () => {
+  const shop = addMidTermLease({
+    kind: 'sales',
+    percent: 5,
+    breakpoint: 100_000_00,
+    previouslyBilled: 400_00,
+  });
+  expect(read(shop, '2027-12-31', 120_000_00).amount).toBe(600_00);
+  expect(read(shop, '2028-12-31', 120_000_00).amount).toBe(1000_00);
+});

@@ -18,7 +18,7 @@ jest.mock('@/routes', () => ({
 // Snapshot listeners need XMLHttpRequest, which this environment lacks. The initial reads use fetch.
 jest.mock('@/hooks/useLiveUpdates');
 
-const { cases, hostUri } = JSON.parse(readFileSync('.data/test/routeCases.json', 'utf8'));
+const { cases, hostUri } = JSON.parse(readFileSync('local-data/test/routeCases.json', 'utf8'));
 const TIMEOUT = { timeout: 60_000 };
 const WEB_VIEW_ROUTES = ['/apply', '/sign'];
 

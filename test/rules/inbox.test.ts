@@ -34,6 +34,7 @@ beforeAll(() =>
   rules.seed({
     'leases/maple': LEASE,
     'leases/draft': { ...LEASE, status: 'draft' },
+    'leases/stopped': { ...LEASE, billing: { stoppedOn: '2027-01-01' } },
     'threads/maple': { participantIds: ['morgan', 'ada'], unreadBy: ['ada'] },
     'notifications/first': { userId: 'ada', title: 'Rent is due', read: false },
     'pushTokens/phone': { userId: 'ada' },
@@ -76,6 +77,10 @@ describe.each(Object.keys(MAKERS))('%s', (name) => {
       await outcome(getDoc(doc(rules.as(uid), name, id)));
       await outcome(list(uid, name, 'leaseId', '==', 'maple'));
     }
+  });
+
+  test('cannot be added after the manager has deleted their account', async () => {
+    await assertFails(create(name, 'ada', { leaseId: 'stopped' }));
   });
 
   test('cannot be rewritten or removed, even by their author', async () => {

@@ -59,11 +59,12 @@ export const test = base.extend<Fixtures, { sharedWorld: World }>({
   },
 });
 
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Runs the axe rules in `ruleIds`, or every WCAG A and AA rule when it is omitted. */
+export async function expectAccessible(page, ruleIds?: string[]) {
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await (ruleIds ? axe.withRules(ruleIds) : axe.withTags(WCAG_TAGS)).analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );

@@ -17,6 +17,7 @@ export function MeterFields({ control, index, kind, currency }: Props) {
   const path = `metered.${index}` as const;
   const numberProps = { control, decimals: 1, whenEmpty: 0 };
   const rateProps = { control, name: `${path}.rate`, currency, whenEmpty: 0 } as const;
+  const billedProps = { control, name: `${path}.previouslyBilled`, currency, optional: true } as const;
   switch (kind) {
     case 'mileage':
       return (
@@ -34,6 +35,11 @@ export function MeterFields({ control, index, kind, currency }: Props) {
             label="Distance allowed each year"
           />
           <MoneyField {...rateProps} label="Charge for each mile or kilometer over" />
+          <MoneyField
+            {...billedProps}
+            label="Excess mileage already billed"
+            hint="It will not be charged again."
+          />
         </>
       );
     case 'hours':
@@ -78,6 +84,11 @@ export function MeterFields({ control, index, kind, currency }: Props) {
             hint="Left empty, it is a year’s rent divided by the share."
             currency={currency}
             optional
+          />
+          <MoneyField
+            {...billedProps}
+            label="Percentage rent already billed this lease year"
+            hint="It will not be charged again. In your first sales report, enter all sales since the lease year began."
           />
         </>
       );
