@@ -4,10 +4,11 @@ import { newManager, uniqueEmail } from '@/dev/scenarios/account';
 import { draftLease } from '@/dev/scenarios/leases';
 import { addProperty } from '@/dev/scenarios/properties';
 import { expect, test } from '../support/browser';
+import { clickButton } from '../support/controls';
 import { confirmSheet, shown } from '../support/fields';
 import { readPdf } from '../support/pdf';
 import { signTyped } from '../support/signingPage';
-import { answerSteps, press } from '../support/wizard';
+import { answerSteps } from '../support/wizard';
 
 const LESSOR_ADDRESS = '900 Congress Avenue, Austin, TX 78701';
 
@@ -15,25 +16,28 @@ const selectRadio = (page: Page, name: string) => page.getByRole('radio', { name
 
 /** From the wizard's summary: creates the draft, confirms `checklistTitles` and sends version 1. */
 async function draftAndSend(page: Page, checklistTitles: string[]) {
-  await press(page, 'Create draft');
+  await clickButton(page, 'Create draft');
   await confirmSheet(page, 'Continue without AI');
-  await press(page, 'Send for signature');
+  await clickButton(page, 'Send for signature');
   for (const name of checklistTitles) await page.getByRole('group', { name }).getByRole('checkbox').click();
-  await press(page, 'Send version 1');
+  await clickButton(page, 'Send version 1');
 }
 
 async function signFromLink(page: Page, link: string) {
   await page.goto(link);
-  await press(page, 'Review and sign');
+  await clickButton(page, 'Review and sign');
   await signTyped(page);
   await expect(page.getByRole('heading', { name: 'You have signed' })).toBeVisible();
 }
 
 /** Signs as the manager, and returns the text of the downloaded PDF. */
 async function countersignAndDownload(page: Page) {
-  await press(page, 'Sign now');
+  await clickButton(page, 'Sign now');
   await signTyped(page);
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download signed PDF')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Download signed PDF'),
+  ]);
   const { text } = await readPdf({ base64: readFileSync(await download.path(), 'base64') });
   return text;
 }
@@ -66,7 +70,7 @@ test('a retail lease goes from the wizard to a signed PDF @assets', async ({
 
   await answerSteps(page, answers, 'asset', 'term');
   await selectRadio(page, '3 years');
-  await press(page, 'Next');
+  await clickButton(page, 'Next');
   await selectRadio(page, 'A percentage each year');
   await answerSteps(page, answers, 'rent', 'fees');
   await selectRadio(page, 'Triple net (NNN)');
@@ -129,7 +133,7 @@ test('a crew supplied by the lessor stops an aircraft lease @assets', async ({ p
   await signIn(page, manager.email, `/leases/${lease.id}/answers?step=parties`);
 
   await selectRadio(page, 'The lessor');
-  await press(page, 'Next');
+  await clickButton(page, 'Next');
 
   await expect(page.getByRole('alert')).toContainText('wet lease');
   await expect(page.getByRole('alert')).toBeInViewport();

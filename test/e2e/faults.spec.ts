@@ -4,14 +4,13 @@ import { newManager, uniqueEmail } from '@/dev/scenarios/account';
 import { CARDS, payableLease } from '@/dev/scenarios/payments';
 import { activeLease, billedLease } from '@/dev/scenarios/rent';
 import { expect, test } from '../support/browser';
+import { clickButton } from '../support/controls';
 import { shown } from '../support/fields';
 import { outForSignature } from '../support/signing';
 import { signTyped } from '../support/signingPage';
 
 const UNREACHABLE_MESSAGE = 'We could not reach Leasemoor';
 const PAY_BUTTON = 'Continue to pay $1,000.00';
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function runCrashingBackend(request) {
   const args = ['--import', 'tsx', 'test/support/crashingBackend.process.ts', JSON.stringify(request)];

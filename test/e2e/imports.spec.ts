@@ -2,10 +2,10 @@ import { newManager } from '@/dev/scenarios/account';
 import { buildRentRoll } from '@/dev/scenarios/imports';
 import { leasesWith, portfolioSize } from '@/domain/properties/queries';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields } from '../support/controls';
 import { pickOption, shown } from '../support/fields';
 import { chooseRentRoll, previewRentRoll } from '../support/imports';
 import { dropResponse } from '../support/inbox';
-import { fill, press } from '../support/wizard';
 
 const getPortfolioSize = (world, { uid }) => world.store.totals(portfolioSize({ ownerId: uid }));
 
@@ -23,17 +23,17 @@ test('an untidy file imports after a column is corrected and an ambiguous date i
   await expect(shown(page, 'No column is matched to Rent')).toBeVisible();
   await page.getByRole('button', { name: /PAYS/ }).click();
   await page.getByRole('radio', { name: 'Rent', exact: true }).click();
-  await press(page, 'Continue');
+  await clickButton(page, 'Continue');
 
-  await fill(page, { 'Property name': 'Elm Court' });
+  await fillFields(page, { 'Property name': 'Elm Court' });
   await pickOption(page, 'State', 'Texas');
-  await press(page, 'Preview');
+  await clickButton(page, 'Preview');
   await expect(shown(page, 'Choose the day that it means.')).toBeVisible();
   await page.getByRole('radio', { name: /February 1, 2025/ }).click();
-  await press(page, 'Preview');
+  await clickButton(page, 'Preview');
 
   await expect(page.getByRole('group', { name: 'Row 5' })).toContainText('Rent “ask Bo”');
-  await press(page, 'Import 1 row');
+  await clickButton(page, 'Import 1 row');
   await expect(shown(page, '1 row added')).toBeVisible();
   expect(await world.store.list(leasesWith({ managerId: manager.uid }))).toMatchObject([
     { title: 'Elm Court · 1', startDate: '2025-02-01', rentAmount: 850_50 },
@@ -49,10 +49,10 @@ test('an import whose reply is lost resumes without duplicates @tenancy @import'
   await signIn(page, manager.email, '/import');
   await previewRentRoll(page, buildRentRoll(3));
   await page.route('**/account', dropResponse, { times: 1 });
-  await press(page, 'Import 3 rows');
+  await clickButton(page, 'Import 3 rows');
   await expect(shown(page, 'The import stopped')).toBeVisible();
 
-  await press(page, 'Import 3 rows');
+  await clickButton(page, 'Import 3 rows');
   await expect(shown(page, '3 rows were already here')).toBeVisible();
   expect(await getPortfolioSize(world, manager)).toMatchObject({ unitCount: 3 });
 });
@@ -61,10 +61,10 @@ test('rows past the Free limit import after an upgrade @tenancy @import', async 
   const manager = await newManager(world);
   await signIn(page, manager.email, '/import');
   await previewRentRoll(page, 'Property,Unit\nAlder,1\nBirch,1\nCedar,1\nCedar,2');
-  await press(page, 'Import 4 rows');
+  await clickButton(page, 'Import 4 rows');
   await expect(shown(page, '2 rows need Pro')).toBeVisible();
 
-  await press(page, 'Upgrade and import the rest');
+  await clickButton(page, 'Upgrade and import the rest');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /a year/ })

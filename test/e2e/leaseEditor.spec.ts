@@ -2,8 +2,8 @@ import { newManager } from '@/dev/scenarios/account';
 import { draftLease, latestOf } from '@/dev/scenarios/leases';
 import { editLease } from '@/domain/leases/operations';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields } from '../support/controls';
 import { confirmSheet, shown } from '../support/fields';
-import { fill, press } from '../support/wizard';
 
 test('an edited section becomes v2, and the redline marks the change @editor', async ({
   page,
@@ -14,11 +14,11 @@ test('an edited section becomes v2, and the redline marks the change @editor', a
   const { lease } = await draftLease(world, manager);
   await signIn(page, manager.email, `/leases/${lease.id}/edit`);
 
-  await press(page, 'Edit Smoking');
-  await fill(page, { Wording: 'Smoking and vaping of any substance are prohibited.' });
+  await clickButton(page, 'Edit Smoking');
+  await fillFields(page, { Wording: 'Smoking and vaping of any substance are prohibited.' });
   await confirmSheet(page, 'Save');
-  await press(page, 'Done');
-  await press(page, 'Compare');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Compare');
 
   const changedSection = page.getByRole('group', { name: /^\d+\. Smoking$/ });
   await expect(changedSection.getByText(/^\s*prohibited/)).toHaveCSS('text-decoration-line', 'underline');
@@ -35,10 +35,10 @@ test('removing a legally required section asks first, with the citation @editor'
   const { lease } = await draftLease(world, manager, { values: { yearBuilt: 1950 } });
   await signIn(page, manager.email, `/leases/${lease.id}/edit?section=lead-paint`);
 
-  await press(page, 'Remove section');
+  await clickButton(page, 'Remove section');
   await expect(page.getByRole('dialog', { name: /^Remove/ })).toContainText('42 U.S.C. § 4852d');
-  await press(page, 'Remove anyway');
-  await press(page, 'Done');
+  await clickButton(page, 'Remove anyway');
+  await clickButton(page, 'Done');
 
   await expect(shown(page, 'A required section is missing')).toBeVisible();
 });
@@ -56,10 +56,10 @@ test('prose that states another rent blocks sending until it is corrected @edito
 
   await expect(shown(page, /says \$1,100.00, but the rent is \$1,200.00/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send version 2' })).toBeDisabled();
-  await press(page, 'Edit section');
-  await fill(page, { Wording: 'No discount applies.' });
+  await clickButton(page, 'Edit section');
+  await fillFields(page, { Wording: 'No discount applies.' });
   await confirmSheet(page, 'Save');
-  await press(page, 'Done');
+  await clickButton(page, 'Done');
 
   await expect(page.getByRole('button', { name: 'Send version 3' })).toBeEnabled();
 });
@@ -71,7 +71,7 @@ test('pasted official wording becomes a section of the lease @checklist', async 
 
   const checklistItem = page.getByRole('group', { name: 'Flood disclosure' });
   await checklistItem.getByRole('button', { name: 'Paste text' }).click();
-  await fill(page, { 'Official text': 'The prescribed flood notice.' });
+  await fillFields(page, { 'Official text': 'The prescribed flood notice.' });
   await confirmSheet(page, 'Add to the lease');
 
   await expect(checklistItem).toContainText('In the lease');

@@ -5,8 +5,9 @@ import { allowAi, draftLease } from '@/dev/scenarios/leases';
 import { addProperty } from '@/dev/scenarios/properties';
 import { DISCLAIMER } from '@/domain/document/document';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields, getTextbox } from '../support/controls';
 import { confirmSheet, shown } from '../support/fields';
-import { answerSteps, field, fill, press } from '../support/wizard';
+import { answerSteps } from '../support/wizard';
 
 const APARTMENT_ANSWERS = {
   asset: { 'Year built': '1996' },
@@ -27,14 +28,14 @@ test('completing the wizard for an apartment produces Draft v1 with the disclaim
   const manager = await newManager(world);
   await addProperty(world, manager);
   await signIn(page, manager.email, '/leases');
-  await press(page, 'Write your first lease');
+  await clickButton(page, 'Write your first lease');
 
   await answerSteps(page, {
     ...APARTMENT_ANSWERS,
     rent: { Rent: '$1,350' },
     special: { 'Special terms': 'tenant can keep 2 bicycles in the shed' },
   });
-  await press(page, 'Create draft');
+  await clickButton(page, 'Create draft');
   await confirmSheet(page, 'Allow');
 
   await expect(page.getByRole('heading', { name: 'Draft v1' })).toBeVisible();
@@ -50,15 +51,15 @@ test('answers survive going back and restarting the app @wizard', async ({ page,
   await addProperty(world, manager);
   await signIn(page, manager.email, '/leases/new');
   await answerSteps(page, APARTMENT_ANSWERS, 'asset', 'rent');
-  await press(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(shown(page, 'You stopped at Rent')).toBeVisible();
 
   await page.reload();
   await page.getByRole('link', { name: /^Continue Maple Duplex/ }).click();
-  await press(page, 'Previous');
-  await press(page, 'Previous');
+  await clickButton(page, 'Previous');
+  await clickButton(page, 'Previous');
 
-  await expect(field(page, 'Full legal name')).toHaveValue('Ana Ruiz');
+  await expect(getTextbox(page, 'Full legal name')).toHaveValue('Ana Ruiz');
 });
 
 test('after an AI timeout, Retry drafts from the same answers @wizard @faults', async ({
@@ -77,9 +78,9 @@ test('after an AI timeout, Retry drafts from the same answers @wizard @faults', 
     special: { 'Special terms': `tenant can use locker ${marker}` },
   });
 
-  await press(page, 'Create draft');
+  await clickButton(page, 'Create draft');
   await expect(page.getByRole('button', { name: 'Continue without AI wording' })).toBeVisible();
-  await press(page, 'Retry');
+  await clickButton(page, 'Retry');
 
   await expect(page.getByRole('article')).toContainText(marker);
 });
@@ -93,17 +94,17 @@ test('a New York deposit and late fee over the limit are cited and fixed in one 
   const { lease } = await draftLease(world, manager, { property: NEW_YORK, values: { rentAmount: 2000_00 } });
   await signIn(page, manager.email, `/leases/${lease.id}/answers?step=deposit`);
 
-  await fill(page, { 'Security deposit': '4,000' });
-  await press(page, 'Next');
+  await fillFields(page, { 'Security deposit': '4,000' });
+  await clickButton(page, 'Next');
   await expect(page.getByRole('alert')).toContainText('N.Y. Gen. Oblig. Law § 7-108');
-  await press(page, 'Set to $2,000.00');
-  await expect(field(page, 'Security deposit')).toHaveValue('2000');
-  await press(page, 'Next');
+  await clickButton(page, 'Set to $2,000.00');
+  await expect(getTextbox(page, 'Security deposit')).toHaveValue('2000');
+  await clickButton(page, 'Next');
 
-  await fill(page, { 'Late fee amount': '100' });
-  await press(page, 'Next');
+  await fillFields(page, { 'Late fee amount': '100' });
+  await clickButton(page, 'Next');
   await expect(page.getByRole('alert')).toContainText('N.Y. Real Prop. Law § 238-a');
-  await press(page, 'Set to $50.00');
-  await expect(field(page, 'Late fee amount')).toHaveValue('50');
+  await clickButton(page, 'Set to $50.00');
+  await expect(getTextbox(page, 'Late fee amount')).toHaveValue('50');
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -3,8 +3,8 @@ import { newManager } from '@/dev/scenarios/account';
 import { users } from '@/domain/account/records';
 import { devicesOf } from '@/domain/notifications/queries';
 import { expect, test } from '../support/browser';
+import { clickButton } from '../support/controls';
 import { shown } from '../support/fields';
-import { press } from '../support/wizard';
 
 test('a device that allows notifications gets pushes for the topics left on @messages', async ({
   page,
@@ -14,7 +14,7 @@ test('a device that allows notifications gets pushes for the topics left on @mes
   const { manager, tenant, lease } = await sharedLease(world);
   const listDevices = () => world.store.list(devicesOf({ userId: tenant.uid }));
   await signIn(page, tenant.email, '/settings/notifications');
-  await press(page, 'Turn on notifications');
+  await clickButton(page, 'Turn on notifications');
   await page
     .getByRole('group', { name: 'On your phone' })
     .getByRole('switch', { name: /Messages/ })

@@ -6,9 +6,9 @@ import { requestsOnLease } from '@/domain/maintenance/queries';
 import { latestMessages } from '@/domain/messages/queries';
 import { ledgers } from '@/domain/rent/records';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields } from '../support/controls';
 import { confirmSheet, pickOption, shown } from '../support/fields';
 import { chooseFiles, dropResponse, photoFile, photoWidths, say } from '../support/inbox';
-import { fill, press } from '../support/wizard';
 
 const listMessageBodies = async (world, lease) =>
   (await world.store.list(latestMessages({ leaseId: lease.id }))).map(({ body }) => body).reverse();
@@ -150,10 +150,10 @@ test('two cash entries made offline are each recorded once after the first reply
 
   await context.setOffline(true);
   for (const amount of ['500', '200']) {
-    await press(page, 'Record cash/check');
-    await fill(page, { Amount: amount });
+    await clickButton(page, 'Record cash/check');
+    await fillFields(page, { Amount: amount });
     await page.getByRole('radio', { name: 'Cash' }).click();
-    await press(page, 'Record payment');
+    await clickButton(page, 'Record payment');
   }
   const queue = page.getByRole('group', { name: 'Not sent yet' });
   await expect(queue.getByText('Queued')).toHaveCount(2);
@@ -180,7 +180,7 @@ test('a second account on the device neither sees nor sends the first account’
   await say(page, 'Private and unsent');
   await page.waitForFunction(() => localStorage.getItem('leasemoor.outbox')?.includes('Private and unsent'));
   await page.goto('/settings');
-  await press(page, 'Sign out');
+  await clickButton(page, 'Sign out');
   await confirmSheet(page, 'Discard and sign out');
   await page.waitForURL(/sign-in/);
   await page.unrouteAll();

@@ -7,11 +7,11 @@ import { joinedTenant } from '@/dev/scenarios/tenants';
 import { emailPayoutLink } from '@/domain/payments/operations';
 import { addLessor } from '@/domain/properties/operations';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/controls';
 import { shown } from '../support/fields';
 import { getFigure } from '../support/ledgerPage';
 import { runJobOn } from '../support/onlineRent';
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 const getPaymentRows = (page: Page) => page.getByRole('group', { name: 'Payments' }).getByRole('button');
 

@@ -9,10 +9,11 @@ import { joinedTenant } from '@/dev/scenarios/tenants';
 import type { Actor, World } from '@/dev/world/world';
 import { propertiesHeld } from '@/domain/plan/queries';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields, getTextbox } from '../support/controls';
 import { pickOption, shown } from '../support/fields';
 import { getFigure } from '../support/ledgerPage';
 import { runJobOn } from '../support/onlineRent';
-import { answerSteps, field, fill, press } from '../support/wizard';
+import { answerSteps } from '../support/wizard';
 
 const getUpgradeSheet = (page: Page) => page.getByRole('dialog', { name: 'Upgrade to continue' });
 const countProperties = async (world: World, manager: Actor) =>
@@ -25,9 +26,9 @@ async function createManagerAtPropertyLimit(world: World) {
 }
 
 async function submitPropertyForm(page: Page) {
-  await fill(page, { Name: 'Cedar House', Address: '18 Cedar Avenue, Austin, TX 78702' });
+  await fillFields(page, { Name: 'Cedar House', Address: '18 Cedar Avenue, Austin, TX 78702' });
   await pickOption(page, 'State', 'Texas');
-  await press(page, 'Save property');
+  await clickButton(page, 'Save property');
 }
 
 test('a third property on the free plan shows the upgrade prompt and is not saved @check-02', async ({
@@ -42,7 +43,7 @@ test('a third property on the free plan shows the upgrade prompt and is not save
 
   await expect(getUpgradeSheet(page)).toContainText('The Free plan holds 2 properties');
   await getUpgradeSheet(page).getByRole('button', { name: 'Close' }).click();
-  await expect(field(page, 'Name')).toHaveValue('Cedar House');
+  await expect(getTextbox(page, 'Name')).toHaveValue('Cedar House');
   expect(await countProperties(world, manager)).toBe(2);
 });
 
@@ -51,7 +52,7 @@ test('buying Pro at the prompt saves the third property @plan', async ({ page, w
   await signIn(page, manager.email, '/properties/new');
 
   await submitPropertyForm(page);
-  await press(page, 'Get Pro for $149.99 a year');
+  await clickButton(page, 'Get Pro for $149.99 a year');
 
   await expect(page.getByRole('heading', { name: 'Cedar House' })).toBeVisible();
   expect(await countProperties(world, manager)).toBe(3);
@@ -72,10 +73,10 @@ test('the fourth generation prompts, and buying a pack completes it @plan', asyn
   await expect(shown(page, 'No free lease generations left this month')).toBeVisible();
 
   await answerSteps(page, { parties: { 'Full legal name': 'Ada Lindqvist', 'E-mail': uniqueEmail('ada') } });
-  await press(page, 'Create draft');
+  await clickButton(page, 'Create draft');
   await expect(getUpgradeSheet(page)).toContainText('this month’s 3 free lease generations');
   await page.getByRole('radio', { name: '10 lease generations' }).click();
-  await press(page, 'Buy the pack for $9.99');
+  await clickButton(page, 'Buy the pack for $9.99');
 
   await expect(page).toHaveURL(/\/document$/);
   await page.goto('/plan');
@@ -99,10 +100,10 @@ test('retrying a purchase whose response was lost charges once @plan', async ({ 
   const manager = await newManager(world);
   await signIn(page, manager.email, '/plan');
   await world.desk('/store/next', { outcome: 'crash' });
-  await press(page, /^Buy 10 lease reviews/);
+  await clickButton(page, /^Buy 10 lease reviews/);
   await expect(shown(page, 'We could not reach the store')).toBeVisible();
 
-  await press(page, /^Buy 10 lease reviews/);
+  await clickButton(page, /^Buy 10 lease reviews/);
 
   await expect(shown(page, '10 left in packs')).toBeVisible();
   expect(await world.desk(`/store/sales?accountId=${manager.uid}`)).toHaveLength(1);

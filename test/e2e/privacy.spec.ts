@@ -5,6 +5,7 @@ import { sharedLease } from '@/dev/scenarios/inbox';
 import { addProperty } from '@/dev/scenarios/properties';
 import { deleteMyData } from '@/domain/privacy/operations';
 import { expect, test } from '../support/browser';
+import { clickButton } from '../support/controls';
 import { confirmSheet, shown } from '../support/fields';
 import {
   createFullTenancy,
@@ -13,14 +14,13 @@ import {
   runDeletionJob,
   verifySignedPdf,
 } from '../support/privacy';
-import { press } from '../support/wizard';
 
 test('a manager on the Free plan downloads their data @deletion', async ({ page, world, signIn }) => {
   const manager = await newManager(world);
   await addProperty(world, manager);
   await signIn(page, manager.email, '/settings/data');
   const download = page.waitForEvent('download');
-  await press(page, 'Download my data');
+  await clickButton(page, 'Download my data');
 
   const files = unzipSync(await readFile(await (await download).path()));
   expect(JSON.parse(strFromU8(files['managed/properties.json']))).toMatchObject([{ name: 'Maple Duplex' }]);
@@ -35,7 +35,7 @@ test('a deleted tenant remains only in signed evidence, which still verifies @de
   await signIn(page, tenant.email, '/settings');
   await page.getByRole('link', { name: /Delete my data/ }).click();
   await expect(shown(page, 'What stays')).toBeVisible();
-  await press(page, 'Delete my data');
+  await clickButton(page, 'Delete my data');
   await page.getByRole('checkbox', { name: /cannot be undone/ }).click();
   await confirmSheet(page, 'Close account and delete');
   await page.waitForURL(/sign-in/);

@@ -1,9 +1,7 @@
 import { newManager } from '@/dev/scenarios/account';
 import { expect, test } from '../support/browser';
+import { clickButton, getTextbox } from '../support/controls';
 import { chooseFromMenu, confirmSheet, pickOption, shown } from '../support/fields';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('a new account is asked for its first property, which then appears in the list @check-01', async ({
   page,
@@ -11,21 +9,21 @@ test('a new account is asked for its first property, which then appears in the l
   signIn,
 }) => {
   await signIn(page, (await newManager(world)).email);
-  await press(page, 'Add your first property');
-  await press(page, 'Save property');
+  await clickButton(page, 'Add your first property');
+  await clickButton(page, 'Save property');
   await expect(page.getByRole('alert')).toContainText(['Enter a name.', 'Choose a place.']);
 
   await page.getByRole('radio', { name: 'Apartment' }).click();
-  await field(page, 'Name').fill('Maple Duplex');
+  await getTextbox(page, 'Name').fill('Maple Duplex');
   await pickOption(page, 'State', 'Texas');
-  await field(page, 'Market rent').fill('$1,200');
-  await press(page, 'Add another unit');
-  await press(page, 'Back');
+  await getTextbox(page, 'Market rent').fill('$1,200');
+  await clickButton(page, 'Add another unit');
+  await clickButton(page, 'Back');
   await confirmSheet(page, 'Keep editing');
-  await press(page, 'Save property');
+  await clickButton(page, 'Save property');
   await expect(shown(page, 'Market rent $1,200.00')).toHaveCount(2);
 
-  await press(page, 'Back');
+  await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Properties' }).click();
   await expect(page.getByRole('link', { name: /Maple Duplex/ })).toContainText('0 of 2 leased');
   await page.getByRole('radio', { name: 'Commercial' }).click();
@@ -44,24 +42,24 @@ test('on a German phone, a van is added for a new owner, corrected and deleted @
 }) => {
   const page = await newDevice({ locale: 'de-DE' });
   await signIn(page, (await newManager(world, { country: 'DE' })).email, '/properties/new');
-  await press(page, 'Add another unit');
+  await clickButton(page, 'Add another unit');
   await page.getByRole('radio', { name: 'Vehicle' }).click();
-  await field(page, 'Name').fill('Transporter');
-  await field(page, 'VIN').fill('1m8gdm9axkp04278');
-  await field(page, 'Purchase price').fill('28.850,50');
-  await press(page, 'Add an owner');
-  await field(page, 'Legal name').fill('Zoë Łęcka');
-  await field(page, 'E-mail').fill('zoe@example.test');
-  await press(page, 'Save owner');
-  await press(page, 'Save property');
+  await getTextbox(page, 'Name').fill('Transporter');
+  await getTextbox(page, 'VIN').fill('1m8gdm9axkp04278');
+  await getTextbox(page, 'Purchase price').fill('28.850,50');
+  await clickButton(page, 'Add an owner');
+  await getTextbox(page, 'Legal name').fill('Zoë Łęcka');
+  await getTextbox(page, 'E-mail').fill('zoe@example.test');
+  await clickButton(page, 'Save owner');
+  await clickButton(page, 'Save property');
   await expect(page.getByRole('dialog')).toContainText('has 17 characters; this has 16');
   await confirmSheet(page, 'Save as it is');
   await expect(shown(page, '28.850,50 €')).toBeVisible();
   await expect(shown(page, 'Zoë Łęcka')).toBeVisible();
 
   await chooseFromMenu(page, 'Edit property');
-  await field(page, 'VIN').fill('1m8gdm9axkp042788');
-  await press(page, 'Save property');
+  await getTextbox(page, 'VIN').fill('1m8gdm9axkp042788');
+  await clickButton(page, 'Save property');
   await expect(shown(page, '1M8GDM9AXKP042788')).toBeVisible();
 
   await chooseFromMenu(page, 'Delete property');

@@ -4,20 +4,19 @@ import { draftLease } from '@/dev/scenarios/leases';
 import { invitationTo, longestLease, sendLease } from '@/dev/scenarios/signing';
 import { leaseVersions } from '@/domain/leases/records';
 import { expect, test } from '../support/browser';
+import { fillField, getButton } from '../support/controls';
 import { chooseFromMenu, confirmSheet, shown } from '../support/fields';
 import { readPdf } from '../support/pdf';
 import { outForSignature } from '../support/signing';
 import { drawSignature, reachSignature, signTyped } from '../support/signingPage';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const fill = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
 const rowOf = (page, name) => page.getByRole('group', { name, exact: true });
 const person = (name) => ({ name, email: uniqueEmail('signer') });
 const terms = { startDate: '2027-05-01', endDate: '2028-04-30' };
 
 async function review(page, { link }) {
   await page.goto(link);
-  await button(page, 'Review and sign').click();
+  await getButton(page, 'Review and sign').click();
 }
 
 test.beforeEach(({ world }) => world.clock.set('2027-04-10T18:00:00.000Z'));
@@ -32,17 +31,17 @@ test('sending to two signers freezes v1, which stays the one being signed after 
   const ana = person('Ana Ruiz');
   const { lease, version } = await draftLease(world, manager, { tenants: [ana], terms });
   await signIn(page, manager.email, `/leases/${lease.id}`);
-  await button(page, 'Send for signature').click();
+  await getButton(page, 'Send for signature').click();
   await expect(shown(page, /^\d\. /)).toHaveText(['1. Ana Ruiz', '2. Morgan Hale']);
-  await button(page, 'Send version 1').click();
+  await getButton(page, 'Send version 1').click();
   await expect(page.getByRole('link', { name: /^v1/ })).toContainText('Frozen');
 
   await page.goto(`/leases/${lease.id}/edit`);
-  await button(page, 'Add section').click();
-  await fill(page, 'Title', 'Bicycles');
-  await fill(page, 'Wording', 'Bicycles go in the shed.');
+  await getButton(page, 'Add section').click();
+  await fillField(page, 'Title', 'Bicycles');
+  await fillField(page, 'Wording', 'Bicycles go in the shed.');
   await confirmSheet(page, 'Save');
-  await button(page, 'Done').click();
+  await getButton(page, 'Done').click();
   await expect(page.getByRole('link', { name: /^v2/ })).not.toContainText('Frozen');
 
   const phone = await newDevice();
@@ -50,8 +49,8 @@ test('sending to two signers freezes v1, which stays the one being signed after 
   await expect(shown(phone, version.sha256)).toBeVisible();
   await expect(phone.getByRole('article')).not.toContainText('in the shed');
 
-  await button(page, 'Send v2 instead').click();
-  await button(page, 'Send version 2').click();
+  await getButton(page, 'Send v2 instead').click();
+  await getButton(page, 'Send version 2').click();
   await confirmSheet(page, 'Void and send');
   await expect(shown(page, /^Version 2, expires/)).toBeVisible();
   await phone.reload();
@@ -72,23 +71,23 @@ test('the second signature makes the lease signed, under one hash, with a PDF th
 
   const phone = await newDevice();
   await phone.goto(link);
-  await expect(button(phone, 'Review and sign')).toBeVisible();
+  await expect(getButton(phone, 'Review and sign')).toBeVisible();
   expect((await current()).signers[0].status).toBe('sent');
-  await button(phone, 'Review and sign').click();
+  await getButton(phone, 'Review and sign').click();
   await expect(rowOf(page, 'Zoë Łęcka')).toContainText('Viewed');
 
   await reachSignature(phone);
-  await fill(phone, 'Full name', '   ');
-  await button(phone, 'Sign lease').click();
+  await fillField(phone, 'Full name', '   ');
+  await getButton(phone, 'Sign lease').click();
   await expect(shown(phone, 'Type your name to sign.')).toBeVisible();
   await phone.getByRole('radio', { name: 'Draw' }).click();
-  await button(phone, 'Sign lease').click();
+  await getButton(phone, 'Sign lease').click();
   await expect(shown(phone, 'Draw your signature in the box.')).toBeVisible();
   await drawSignature(phone);
-  await button(phone, 'Sign lease').dblclick();
+  await getButton(phone, 'Sign lease').dblclick();
   await expect(phone.getByRole('heading', { name: 'You have signed' })).toBeVisible();
 
-  await button(page, 'Sign now').click();
+  await getButton(page, 'Sign now').click();
   await signTyped(page);
   await expect(shown(page, 'Starts on May 1, 2027.')).toBeVisible({ timeout: 30_000 });
   for (const name of ['Zoë Łęcka', 'Morgan Hale'])
@@ -98,13 +97,13 @@ test('the second signature makes the lease signed, under one hash, with a PDF th
   await phone.reload();
   const [download] = await Promise.all([
     phone.waitForEvent('download'),
-    button(phone, 'Download signed PDF').click(),
+    getButton(phone, 'Download signed PDF').click(),
   ]);
   const buffer = readFileSync(await download.path());
   const { text } = await readPdf({ base64: buffer.toString('base64') });
   await phone.goto('/verify');
-  await fill(phone, 'Verification code', /Verification code (\S+)/.exec(text)[1].toLowerCase());
-  await button(phone, 'Verify').click();
+  await fillField(phone, 'Verification code', /Verification code (\S+)/.exec(text)[1].toLowerCase());
+  await getButton(phone, 'Verify').click();
   await expect(shown(phone, 'Signed and unchanged')).toBeVisible();
   await expect(shown(phone, version.sha256)).toBeVisible();
   for (const [bytes, verdict] of [
@@ -113,7 +112,7 @@ test('the second signature makes the lease signed, under one hash, with a PDF th
   ]) {
     const [chooser] = await Promise.all([
       phone.waitForEvent('filechooser'),
-      button(phone, 'Choose a PDF').click(),
+      getButton(phone, 'Choose a PDF').click(),
     ]);
     await chooser.setFiles({ name: 'lease.pdf', mimeType: 'application/pdf', buffer: bytes });
     await expect(shown(phone, verdict)).toBeVisible();
@@ -133,10 +132,10 @@ test('the longest lease keeps its signature in reach at 320 px, and its dates in
     const phone = await newDevice({ timezoneId, viewport: { width: 320, height: 568 } });
     await phone.goto(invitation.link);
     for (const name of ['Review and sign', 'Go to signature']) {
-      await expect(button(phone, name)).toBeInViewport({ ratio: 1 });
-      await button(phone, name).click();
+      await expect(getButton(phone, name)).toBeInViewport({ ratio: 1 });
+      await getButton(phone, name).click();
     }
-    await expect(button(phone, 'Sign here')).toBeInViewport({ ratio: 1 });
+    await expect(getButton(phone, 'Sign here')).toBeInViewport({ ratio: 1 });
     await expect(phone.getByRole('article')).toContainText('May 1, 2027 through');
   }
 });
@@ -150,10 +149,10 @@ test('a changed text blocks signing on the signer’s device, and they can decli
   await world.store.transact((tx) => tx.update(leaseVersions, sent.version.id, { body }));
   await review(page, sent);
   await expect(page.getByRole('alert')).toContainText('Signing is blocked');
-  await expect(button(page, 'Sign here')).toHaveCount(0);
+  await expect(getButton(page, 'Sign here')).toHaveCount(0);
 
   await chooseFromMenu(page, 'Decline to sign');
-  await fill(page, 'Reason', 'This is not what we agreed.');
+  await fillField(page, 'Reason', 'This is not what we agreed.');
   await confirmSheet(page, 'Decline');
   await expect(shown(page, 'You declined to sign')).toBeVisible();
 });
@@ -171,13 +170,13 @@ test('a refused address shows as not delivered until it is corrected, and the re
   await expect(rowOf(page, 'Ana Ruiz')).toContainText('Not delivered');
 
   const email = uniqueEmail('ana');
-  await button(page, 'Correct address').click();
-  await fill(page, 'E-mail address', email);
+  await getButton(page, 'Correct address').click();
+  await fillField(page, 'E-mail address', email);
   await confirmSheet(page, 'Save and resend');
   await expect(rowOf(page, 'Ana Ruiz')).toContainText('Sent');
   expect(await world.mailbox.all(email, /please sign/)).toHaveLength(1);
 
-  await button(page, 'Void').click();
+  await getButton(page, 'Void').click();
   await confirmSheet(page, 'Void request');
   await expect(shown(page, 'Draft v1')).toBeVisible();
 });

@@ -4,8 +4,9 @@ import { saveTemplate } from '@/dev/scenarios/templates';
 import type { World } from '@/dev/world/world';
 import { editLease } from '@/domain/leases/operations';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields } from '../support/controls';
 import { chooseFromMenu, confirmSheet, shown } from '../support/fields';
-import { answerSteps, fill, press } from '../support/wizard';
+import { answerSteps } from '../support/wizard';
 
 /** A new manager's draft for Jordan Ellis, with one added section that names the tenant. */
 async function createEditedDraft(world: World) {
@@ -48,9 +49,9 @@ test('a lease started from a saved template has its wording, with the new tenant
   await expect(shown(page, 'Template saved')).toBeVisible();
 
   await page.goto('/templates');
-  await press(page, 'Start lease from template');
+  await clickButton(page, 'Start lease from template');
   await answerSteps(page, { parties: { 'Full legal name': 'Ana Ruiz', 'E-mail': 'ana@example.test' } });
-  await press(page, 'Create draft');
+  await clickButton(page, 'Create draft');
 
   await expect(page.getByRole('article')).toContainText('Ana Ruiz may use the bicycle shed.');
   await expect(page.getByRole('article')).not.toContainText('Jordan');
@@ -62,7 +63,7 @@ test('a template can be renamed @templates', async ({ page, world, signIn }) => 
   await signIn(page, manager.email, '/templates');
 
   await chooseFromMenu(page, 'Rename', 'Actions for Austin apartment');
-  await fill(page, { 'Template name': 'Duplex, with shed' });
+  await fillFields(page, { 'Template name': 'Duplex, with shed' });
   await confirmSheet(page, 'Save');
 
   await expect(page.getByRole('group', { name: 'Duplex, with shed' })).toBeVisible();

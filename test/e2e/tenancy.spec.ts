@@ -8,11 +8,12 @@ import { checklistOf } from '@/domain/drafting/checklist';
 import { confirmBeforeSending } from '@/domain/leases/operations';
 import { leasesWith } from '@/domain/properties/queries';
 import { expect, test } from '../support/browser';
+import { clickButton, fillFields, getTextbox } from '../support/controls';
 import { confirmSheet, pickDate, shown } from '../support/fields';
 import { previewRentRoll } from '../support/imports';
 import { runJobOn } from '../support/onlineRent';
 import { readPdf } from '../support/pdf';
-import { answerSteps, field, fill, press } from '../support/wizard';
+import { answerSteps } from '../support/wizard';
 
 const getFigure = (page, name) => page.getByRole('group', { name, exact: true });
 const openLink = (page, name) => page.getByRole('link', { name }).click();
@@ -44,8 +45,8 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
 
   async function collectBalance(expectedBalance) {
     await expect(getFigure(page, 'Balance')).toContainText(expectedBalance);
-    await press(page, 'Record cash/check');
-    await press(page, 'Record payment');
+    await clickButton(page, 'Record cash/check');
+    await clickButton(page, 'Record payment');
     await expect(getFigure(page, 'Balance')).toContainText('$0.00');
   }
 
@@ -57,8 +58,8 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
       `Property,Address,Unit,Tenant,Email,Start,End,Rent,Deposit
        Elm Court,40 Elm Street,1,Ana Ruiz,${uniqueEmail('ana')},10/1/2024,9/30/2025,"$1,100","$1,200"`,
     );
-    await press(page, 'Import 1 row');
-    await press(page, 'See properties');
+    await clickButton(page, 'Import 1 row');
+    await clickButton(page, 'See properties');
     await expect(page.getByRole('link', { name: /Elm Court/ })).toBeVisible();
     return findLease('active');
   });
@@ -67,15 +68,15 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
     await openOnDate('2025-08-01', `/leases/${lease.id}/ledger`);
     await collectBalance('$1,100.00');
     await openLink(page, /Change the rent/);
-    await fill(page, { 'New rent': '1,150' });
-    await press(page, 'Change rent and give notice');
+    await fillFields(page, { 'New rent': '1,150' });
+    await clickButton(page, 'Change rent and give notice');
     await expect(shown(page, 'Rent becomes $1,150.00 on Sep 1, 2025.')).toBeVisible();
   });
 
   const renewal = await test.step('1 September: collect the new rent and renew at 1,200', async () => {
     await openOnDate('2025-09-01', `/leases/${lease.id}`);
     await collectBalance('$1,150.00');
-    await press(page, 'Renew');
+    await clickButton(page, 'Renew');
     const answers = {
       asset: { 'Year built': '1995' },
       parties: {
@@ -86,7 +87,7 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
     await answerSteps(page, answers, 'asset', 'rent');
     await expect(getFigure(page, 'Renewal calculator')).toContainText('$1,150.00');
     await answerSteps(page, { rent: { Rent: '1200' } }, 'rent');
-    await press(page, 'Create draft');
+    await clickButton(page, 'Create draft');
     await confirmSheet(page, 'Continue without AI');
     await page.waitForURL(/document$/);
     const draft = await findLease('draft');
@@ -99,20 +100,20 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
     await expect(getFigure(page, 'Balance')).toContainText('$1,200.00');
     await expect(getFigure(page, 'Deposit held')).toContainText('$1,200.00');
     await openLink(page, /Move-out/);
-    await press(page, 'Record move-out');
+    await clickButton(page, 'Record move-out');
     await collectBalance('$387.10');
   });
 
   await test.step('20 October: settle the deposit', async () => {
     await openOnDate('2025-10-20', `/leases/${renewal.id}/ledger`);
     await expect(shown(page, '20 days left to settle the deposit')).toBeVisible();
-    await press(page, 'Settle deposit');
+    await clickButton(page, 'Settle deposit');
     for (const [label, amount] of Object.entries({ 'Carpet cleaning': '200', 'Broken blind': '150' })) {
-      await press(page, 'Add a deduction');
-      await field(page, 'What it is for').last().fill(label);
-      await field(page, 'Amount').last().fill(amount);
+      await clickButton(page, 'Add a deduction');
+      await getTextbox(page, 'What it is for').last().fill(label);
+      await getTextbox(page, 'Amount').last().fill(amount);
     }
-    await press(page, 'Settle and send statement');
+    await clickButton(page, 'Settle and send statement');
     await confirmSheet(page, 'Settle');
     await expect(shown(page, 'Settled on Oct 20, 2025')).toBeVisible();
   });
@@ -121,9 +122,9 @@ test('a tenancy runs from import to the deposit statement @tenancy', async ({
     const tenant = await joinedTenant(world, manager, renewal.id);
     const tenantPage = await newDevice();
     await signIn(tenantPage, tenant.email, `/leases/${renewal.id}/ledger`);
-    await press(tenantPage, 'View statement');
+    await clickButton(tenantPage, 'View statement');
     const download = tenantPage.waitForEvent('download');
-    await press(tenantPage, 'Download statement');
+    await clickButton(tenantPage, 'Download statement');
     const { text } = await readPdf({ base64: await readFile(await (await download).path(), 'base64') });
     expect(text).toContain('To be returned $850.00');
   });
@@ -152,11 +153,11 @@ test('an odometer reading posts the signed excess-mileage charge with its workin
   world.clock.set('2026-02-20T18:00:00Z');
   await signIn(page, manager.email, `/leases/${lease.id}/ledger`);
   await openLink(page, /Odometer readings/);
-  await fill(page, { 'Odometer reading': '14,250' });
-  await press(page, 'Save and post charge');
+  await fillFields(page, { 'Odometer reading': '14,250' });
+  await clickButton(page, 'Save and post charge');
   await expect(shown(page, '$312.50 charged')).toBeVisible();
 
-  await press(page, 'Back');
+  await clickButton(page, 'Back');
   await page.getByRole('button', { name: /Excess mileage/ }).click();
   await expect(page.getByRole('dialog')).toContainText('1,250 mi over × $0.25 = $312.50');
 });
@@ -169,9 +170,13 @@ test('an existing lease opens with its balance and deposit, and no back charges 
   const manager = await newManager(world);
   const { property } = await addProperty(world, manager);
   await signIn(page, manager.email, `/leases/existing?propertyId=${property.id}`);
-  await fill(page, { 'Full name': 'Ana Ruiz', 'Opening balance': '$250', 'Deposit already held': '1,500' });
+  await fillFields(page, {
+    'Full name': 'Ana Ruiz',
+    'Opening balance': '$250',
+    'Deposit already held': '1,500',
+  });
   await pickDate(page, 'Start date', '2025-06-01');
-  await press(page, 'Add lease');
+  await clickButton(page, 'Add lease');
 
   await expect(shown(page, /signed elsewhere/i).first()).toBeVisible();
   await expect(getFigure(page, 'Balance')).toContainText('$250.00');

@@ -1,7 +1,7 @@
 import { leasesByActivity } from '@/domain/leases/queries';
 import { pickOption } from '../support/fields';
 import type { ScreenCase } from '../support/screens';
-import { fill } from '../support/wizard';
+import { fillFields } from '../support/controls';
 
 const getLeasePath =
   (filters, suffix = '') =>
@@ -20,7 +20,7 @@ const cases: Omit<ScreenCase, 'as'>[] = [
   {
     name: 'wizard-deposit',
     path: getDraftPath('/answers?step=deposit'),
-    open: (page) => fill(page, { 'Security deposit': '4,000' }),
+    open: (page) => fillFields(page, { 'Security deposit': '4,000' }),
     shows: 'Past a local limit',
   },
   { name: 'wizard-rules', path: getDraftPath('/answers?step=rules'), shows: 'Pets allowed' },

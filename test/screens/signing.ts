@@ -4,7 +4,7 @@ import { leasesByActivity } from '@/domain/leases/queries';
 import { loadSigning } from '@/functions/src/signing/loadSigning';
 import type { ScreenCase } from '../support/screens';
 import { reachSignature } from '../support/signingPage';
-import { press } from '../support/wizard';
+import { clickButton } from '../support/controls';
 
 /** Search terms for the sample leases, by the state of their signature request. */
 const AWAITING_TENANT = 'amara';
@@ -47,7 +47,7 @@ export default [
     as: 'visitor',
     path: getSigningLink,
     async open(page) {
-      await press(page, 'Review and sign');
+      await clickButton(page, 'Review and sign');
       await reachSignature(page);
     },
     shows: 'Full name',

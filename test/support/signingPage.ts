@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
-
-const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { clickButton } from './controls';
 
 /** From the top of the lease, through the consent, to the signature sheet. */
 export async function reachSignature(page: Page) {
-  await tap(page, 'Go to signature');
-  await tap(page, 'Sign');
+  await clickButton(page, 'Go to signature');
+  await clickButton(page, 'Sign');
   await page.getByRole('checkbox', { name: /electronic records/ }).click();
-  await tap(page, 'Continue');
+  await clickButton(page, 'Continue');
 }
 
 export async function drawSignature(page: Page) {
@@ -24,5 +23,5 @@ export async function drawSignature(page: Page) {
 /** Signs the lease that is on screen with the name already filled in. */
 export async function signTyped(page: Page) {
   await reachSignature(page);
-  await tap(page, 'Sign lease');
+  await clickButton(page, 'Sign lease');
 }
