@@ -16,6 +16,8 @@ export const signatureRequestSchema = v.object({
   versionNumber: v.number(),
   sha256: v.string(),
   title: v.string(),
+  /** The asset type's lower-case word for the agreement: "lease" or "charter". */
+  agreementNoun: v.string(),
   sender: v.object({ name: nameSchema, email: emailSchema }),
   timeZone: timeZoneSchema,
   locale: v.string(),

@@ -1,3 +1,4 @@
+import { ASSET_WORDS } from '../assets/words';
 import { AppError } from '../errors/AppError';
 import type { Lease, LeaseVersion } from '../leases/records';
 import { addMs, DAY_MS, HOUR_MS, type Instant } from '../values/dates';
@@ -19,7 +20,7 @@ import {
 export const DAYS_TO_SIGN = 30;
 
 interface Sending extends Pick<SignatureRequest, 'id' | 'sender' | 'code' | 'locale'> {
-  lease: Pick<Lease, 'id' | 'managerId' | 'title' | 'timeZone'>;
+  lease: Pick<Lease, 'id' | 'managerId' | 'title' | 'timeZone' | 'assetType'>;
   version: Pick<LeaseVersion, 'id' | 'number' | 'sha256'>;
   invitees: readonly Invitee[];
 }
@@ -40,6 +41,7 @@ export function send({ lease, version, invitees, ...details }: Sending, visit: V
     versionNumber: version.number,
     sha256: version.sha256,
     title: lease.title,
+    agreementNoun: ASSET_WORDS[lease.assetType].lease,
     timeZone: lease.timeZone,
     consent: signingConsent(sender),
     status: 'pending',

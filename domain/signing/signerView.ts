@@ -13,6 +13,7 @@ const signatorySchema = v.object({
 const progressSchema = v.object({
   ...v.pick(signatureRequestSchema, [
     'title',
+    'agreementNoun',
     'versionNumber',
     'sha256',
     'sender',
@@ -49,6 +50,7 @@ export function progressOf(signing: Signing, signerId: string, now: Instant): Pr
   const { title, versionNumber, sha256, sender, timeZone, locale, consent, expiresAt } = request;
   return {
     title,
+    agreementNoun: request.agreementNoun,
     versionNumber,
     sha256,
     sender,

@@ -23,7 +23,13 @@ const sent = (tenantEmail = 'ana@example.test') =>
       code: 'CODE',
       locale: 'en-US',
       sender: { name: 'Mo', email: 'mo@example.test' },
-      lease: { id: 'l', managerId: 'm', title: 'Maple Duplex', timeZone: 'America/Chicago' },
+      lease: {
+        id: 'l',
+        managerId: 'm',
+        title: 'Maple Duplex',
+        timeZone: 'America/Chicago',
+        assetType: 'apartment',
+      },
       version: { id: 'v', number: 1, sha256: sha256(body) },
       invitees: [
         { name: 'Ana', email: tenantEmail, role: 'tenant', party: 'Ana' },

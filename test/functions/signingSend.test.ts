@@ -84,3 +84,11 @@ describe('sending a lease', () => {
     await expect(sendLease(world, manager, lease)).rejects.toThrow('cannot print አ በ in the lease');
   });
 });
+
+it('calls a boat agreement a charter in the invitation', async () => {
+  const property = { name: 'Sea Lark', assetType: 'boat', identifier: 'ABC12345D404' } as const;
+  const { signers } = await outForSignature(world, { property });
+  expect((await world.mailbox.latest(signers[0].email)).subject).toContain(
+    'please sign the charter for Sea Lark',
+  );
+});

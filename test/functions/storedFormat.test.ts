@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { billedLease } from '@/dev/scenarios/rent';
 import { getUnsignedPdf } from '@/domain/signing/operations';
 import { attendLeases } from '@/functions/src/rent/attendLeases';
-import fixture from '../fixtures/firestore-v1.json';
+import fixture from '../fixtures/firestore.v1.json';
 import { COLLECTIONS, exportDatabase, importDatabase } from '../support/database';
 import { readPdf } from '../support/pdf';
 import { verifySignedPdf } from '../support/privacy';

@@ -5,7 +5,7 @@ import { isOwnTurn } from '../sign/checkedView';
 import { standingOf } from '../standingOf';
 import { downloadPdf } from './downloadPdf';
 
-function headlineOf({ status, signer, sender }: Progress) {
+function getHeadline({ status, signer, sender, agreementNoun }: Progress) {
   const askSender = `${sender.name} can send it again. You can reach them at ${sender.email}.`;
   if (signer.status === 'declined') {
     return { title: 'You declined to sign', subtitle: `We have told ${sender.name}, with your reason.` };
@@ -13,7 +13,10 @@ function headlineOf({ status, signer, sender }: Progress) {
   if (status === 'voided') return { title: 'This request was canceled', subtitle: askSender };
   if (status === 'expired') return { title: 'This request has expired', subtitle: askSender };
   if (status === 'completed') {
-    return { title: 'Everyone has signed', subtitle: 'Each party also gets the signed lease by e-mail.' };
+    return {
+      title: 'Everyone has signed',
+      subtitle: `Each party also gets the signed ${agreementNoun} by e-mail.`,
+    };
   }
   if (signer.status === 'signed') {
     return {
@@ -21,7 +24,10 @@ function headlineOf({ status, signer, sender }: Progress) {
       subtitle: 'We will e-mail you the finished PDF once everyone has signed.',
     };
   }
-  return { title: 'Your lease is ready to sign', subtitle: `Sent by ${sender.name} (${sender.email})` };
+  return {
+    title: `Your ${agreementNoun} is ready to sign`,
+    subtitle: `Sent by ${sender.name} (${sender.email})`,
+  };
 }
 
 interface Props {
@@ -48,7 +54,7 @@ export function Cover({ token, progress, onRead }: Props) {
   });
 
   return (
-    <HeroPage {...headlineOf(progress)}>
+    <HeroPage {...getHeadline(progress)}>
       <ListRow
         icon={code ? 'ribbon-outline' : 'document-text-outline'}
         tone={code ? 'success' : 'gold'}
@@ -60,7 +66,7 @@ export function Cover({ token, progress, onRead }: Props) {
           {code && <Button variant="gold" {...downloadPdf(token, 'Download signed PDF')} />}
           <Button
             variant={ownTurn ? 'gold' : 'secondary'}
-            label={ownTurn ? 'Review and sign' : 'Read the lease'}
+            label={ownTurn ? 'Review and sign' : `Read the ${progress.agreementNoun}`}
             onPress={onRead}
           />
         </Stack>

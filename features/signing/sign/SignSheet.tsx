@@ -63,7 +63,13 @@ export function SignSheet({ visible, progress, onSign, onClose }: Props) {
   const footer = (
     <>
       {failure ? <Banner tone="danger" message={failure} /> : null}
-      <Button variant="gold" label="Sign lease" icon="checkmark-outline" needsConnection onPress={sign} />
+      <Button
+        variant="gold"
+        label={`Sign ${progress.agreementNoun}`}
+        icon="checkmark-outline"
+        needsConnection
+        onPress={sign}
+      />
     </>
   );
   return (

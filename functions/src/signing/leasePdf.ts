@@ -10,7 +10,7 @@ import type { Delivery } from '../outgoing/delivery';
 import { makeLeasePdf, pdfFile } from '../pdf/makePdf';
 import { loadSigning } from './loadSigning';
 import { copyMail } from './mail/copyMail';
-import { readPdf, signedTitleOf, writePdf } from './pdfChunks';
+import { readPdf, getSignedFileName, writePdf } from './pdfChunks';
 import { saveStep } from './saveStep';
 
 /** Makes a completed request's PDF, unless it has one, and queues a copy for every party. */
@@ -51,7 +51,7 @@ export const finishing: Delivery<{ requestId: string }> = {
 export async function signedPdf(context: Context, requestId: string) {
   await finishPdf(context, requestId);
   const request = await context.store.require(signatureRequests, requestId);
-  return pdfFile(signedTitleOf(request), await readPdf(context.store, request));
+  return pdfFile(getSignedFileName(request), await readPdf(context.store, request));
 }
 
 export async function unsignedPdf(reader: Reader, version: LeaseVersion) {

@@ -8,7 +8,8 @@ const CHUNK_BYTES = 600_000;
 const chunkIds = (requestId: string, length: number) =>
   Array.from({ length }, (_, at) => `${requestId}-${at}`);
 
-export const signedTitleOf = ({ title }: SignatureRequest) => `${title} - signed lease`;
+export const getSignedFileName = ({ title, agreementNoun }: SignatureRequest) =>
+  `${title} - signed ${agreementNoun}`;
 
 /** Returns what the request must keep to read it back. */
 export function writePdf(tx: Transaction, requestId: string, pdf: Buffer) {

@@ -21,7 +21,13 @@ function callNextSigner(tx: Transaction, before: Signing | null, { request, sign
 
   const signed = happenings.find(({ type, email }) => type === 'signed' && email !== request.sender.email);
   const whoIsNext = next.inApp ? 'It is your turn to sign.' : `${next.name} signs next.`;
-  if (signed) tellManager(tx, request, `${signed.name} signed the lease for ${request.title}`, whoIsNext);
+  if (signed)
+    tellManager(
+      tx,
+      request,
+      `${signed.name} signed the ${request.agreementNoun} for ${request.title}`,
+      whoIsNext,
+    );
 }
 
 async function complete(tx: Transaction, { request, signers }: Signing, now: Instant) {
@@ -43,7 +49,7 @@ async function returnToDraft(tx: Transaction, { request, signers }: Signing, now
       tellManager(
         tx,
         request,
-        `${name} declined to sign the lease for ${request.title}`,
+        `${name} declined to sign the ${request.agreementNoun} for ${request.title}`,
         `“${request.reason}”`,
       );
     } else if (delivery === 'accepted') tx.send(closureMail, { requestId: request.id, signerId: id });

@@ -14,7 +14,7 @@ export const closureMail = defineMail<{ requestId: string; signerId: string }>({
   kind: 'signingClosure',
   async write({ requestId, signerId }, { store }) {
     const signing = await loadSigning(store, requestId);
-    const { sender, title, versionNumber } = signing.request;
+    const { sender, title, agreementNoun, versionNumber } = signing.request;
     return {
       to: signerIn(signing, signerId),
       replyTo: sender,
@@ -22,7 +22,7 @@ export const closureMail = defineMail<{ requestId: string; signerId: string }>({
       heading: 'This signature request has ended',
       paragraphs: [
         causeOf(signing),
-        `Version ${versionNumber} of the lease for ${title} was not completed. If ${sender.name} sends it again, you will get a new link.`,
+        `Version ${versionNumber} of the ${agreementNoun} for ${title} was not completed. If ${sender.name} sends it again, you will get a new link.`,
       ],
     };
   },

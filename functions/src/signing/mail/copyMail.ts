@@ -5,7 +5,7 @@ import { defineMail } from '../../outgoing/defineMail';
 import { pdfName } from '../../pdf/makePdf';
 import { issueLink, LINK_DAYS } from '../links';
 import { loadSigning } from '../loadSigning';
-import { readPdf, signedTitleOf } from '../pdfChunks';
+import { readPdf, getSignedFileName } from '../pdfChunks';
 import { saveStep } from '../saveStep';
 
 /** Copies go out together but join one chain, so a call records them in turn rather than contend for it. */
@@ -21,16 +21,18 @@ export const copyMail = defineMail<{ requestId: string; to: Contact }>({
     return {
       to,
       replyTo: request.sender,
-      subject: `Your signed lease for ${request.title}`,
+      subject: `Your signed ${request.agreementNoun} for ${request.title}`,
       heading: 'Everyone has signed',
       paragraphs: [
-        'The signed lease is attached, with its certificate of completion. Keep it for your records.',
+        `The signed ${request.agreementNoun} is attached, with its certificate of completion. Keep it for your records.`,
       ],
       facts: [
         { label: 'Lease', value: request.title },
         { label: 'Verification code', value: request.code },
       ],
-      attachments: [{ filename: pdfName(signedTitleOf(request)), contentType: 'application/pdf', content }],
+      attachments: [
+        { filename: pdfName(getSignedFileName(request)), contentType: 'application/pdf', content },
+      ],
       ...(signer && {
         action: { label: 'View the signed lease', url: await issueLink(context, signer) },
         footnote: `This link works for ${LINK_DAYS} days. After that, open it to ask for a new one.`,

@@ -1,6 +1,7 @@
 import { isAwaitingLink, noteDelivery, type Invitation } from '@/domain/signing/delivery';
 import { signerIn } from '@/domain/signing/signing';
 import { formatInstant } from '@/domain/values/dates';
+import { capitalized } from '@/domain/values/text';
 import { defineMail } from '../../outgoing/defineMail';
 import { issueLink } from '../links';
 import { loadSigning } from '../loadSigning';
@@ -13,17 +14,19 @@ export const invitationMail = defineMail<Invitation>({
   async write(invitation, context) {
     const signing = await loadSigning(context.store, invitation.requestId);
     if (!isAwaitingLink(signing, invitation, context.now)) return null;
-    const { sender, title, expiresAt, timeZone, locale } = signing.request;
+    const { sender, title, agreementNoun, expiresAt, timeZone, locale } = signing.request;
     const signer = signerIn(signing, invitation.signerId);
     return {
       to: signer,
       replyTo: sender,
       // The name tells apart two signers who share a mailbox.
-      subject: `${signer.remindedAt ? 'Reminder: ' : ''}${signer.name}, please sign the lease for ${title}`,
+      subject: `${signer.remindedAt ? 'Reminder: ' : ''}${signer.name}, please sign the ${agreementNoun} for ${title}`,
       heading: 'Your signature is requested',
-      paragraphs: [`${sender.name} has sent you a lease to read and sign. You do not need an account.`],
+      paragraphs: [
+        `${sender.name} has sent you a ${agreementNoun} to read and sign. You do not need an account.`,
+      ],
       facts: [
-        { label: 'Lease', value: title },
+        { label: capitalized(agreementNoun), value: title },
         { label: 'Signing as', value: signer.name },
         ...(signer.party && signer.party !== signer.name
           ? [{ label: 'On behalf of', value: signer.party }]
