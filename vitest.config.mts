@@ -4,6 +4,8 @@ const resolve = { alias: { '@': import.meta.dirname } };
 
 export default defineConfig({
   test: {
+    // Server tests spend much of their time waiting for emulator locks, so this exceeds two cores.
+    maxWorkers: 3,
     projects: [
       {
         resolve,

@@ -13,7 +13,10 @@ const onPath = (...programs: string[]) =>
     .find(existsSync);
 
 export function chromiumPath() {
-  const found = process.env.CHROMIUM_PATH ?? onPath('chromium', 'chromium-browser', 'google-chrome');
+  // The headless shell opens a page in about half the time of the full browser.
+  const found =
+    process.env.CHROMIUM_PATH ??
+    onPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
   if (!found) throw new Problem('Chromium is missing: put it on PATH, or set CHROMIUM_PATH.');
   return found;
 }

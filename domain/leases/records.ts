@@ -5,7 +5,7 @@ import { placeCodeSchema } from '../places/placeCode';
 import { billingSchema } from '../rent/billing';
 import { dateSchema, instantSchema, timeZoneSchema } from '../values/dates';
 import { searchTermsSchema } from '../values/search';
-import { emailSchema, idSchema, nameSchema, phoneSchema } from '../values/text';
+import { emailSchema, idSchema, lineUpTo, nameSchema, phoneSchema } from '../values/text';
 import { draftingSchema } from './drafting';
 import { termsSchema } from './terms';
 
@@ -21,7 +21,7 @@ export const partySchema = v.object({
   email: v.union([v.literal(''), emailSchema]),
   phone: phoneSchema,
   /** The person who signs for a company or an owner. */
-  representative: v.optional(v.string()),
+  representative: v.optional(lineUpTo(200)),
 });
 export type Party = v.InferOutput<typeof partySchema>;
 

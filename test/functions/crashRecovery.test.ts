@@ -57,6 +57,8 @@ test('a crash during the last signature still ends in one signed lease and a PDF
 
     await runWithCrash((crashingWorld) => signAs(crashingWorld, request, signers[1]));
     await runNextHourlyJob();
+    // A delivery in flight at the crash can commit late and claim its mail, which a second run then sends.
+    await runNextHourlyJob();
 
     const { events, lease } = await current();
     expect(lease.signedVersionId).toBe(request.leaseVersionId);

@@ -38,6 +38,7 @@ function createProject(platform, { watchPlugins: _, ...preset }) {
 }
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     createProject('ios', require('jest-expo/ios/jest-preset')),

@@ -84,7 +84,7 @@ test('every route has a case in test/screens', () => {
   expect(ROUTES.filter((route) => !findCase(route))).toEqual([]);
 });
 
-test.each(ROUTE_CASES.filter(({ route }) => !WEB_VIEW_ROUTES.includes(route)))(
+test.each(ROUTE_CASES.filter(({ route }) => ![...WEB_VIEW_ROUTES, '/return'].includes(route)))(
   '$route renders its data without errors',
   async (routeCase) => {
     await openRoute(routeCase);
@@ -101,4 +101,10 @@ test.each(ROUTE_CASES.filter(({ route }) => !WEB_VIEW_ROUTES.includes(route)))(
 test.each(WEB_VIEW_ROUTES)('%s opens its link, with the token, in a web view', async (route) => {
   await openRoute({ login: 'visitor', url: `${route}#token` });
   expect(screen.UNSAFE_getByType('WebView').props.source.uri).toBe(`http://${hostUri}${route}#token`);
+});
+
+test('/return redirects to the screen named by its `to` parameter', async () => {
+  const payoutCase = findCase('/payouts/[lessorId]');
+  await openRoute({ ...payoutCase, url: `/return?to=${encodeURIComponent(payoutCase.url)}` });
+  expect(await screen.findByRole('heading', { name: 'Payouts' }, TIMEOUT)).toBeTruthy();
 });

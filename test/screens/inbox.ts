@@ -31,6 +31,6 @@ export default [
     shows: /^Photo$/,
   },
   { name: 'inbox-new-request', as: 'tenant', path: '/maintenance/new', shows: 'Maple Duplex' },
-  { name: 'inbox-notifications', as: 'manager', path: '/notifications', shows: 'Water pooling' },
+  { name: 'inbox-notifications', as: 'manager', path: '/notifications', shows: /^New$/ },
   { name: 'inbox-notification-settings', as: 'tenant', path: '/settings/notifications', shows: 'By e-mail' },
 ] satisfies ScreenCase[];

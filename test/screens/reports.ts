@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
+import { expensesByDate } from '@/domain/reports/queries';
 import type { ScreenCase } from '../support/screens';
 
 const selectReport = (name: string) => (page: Page) => page.getByRole('radio', { name }).click();
 const clickButton = (name: string | RegExp) => (page: Page) =>
   page.getByRole('button', { name }).first().click();
+
+async function getExpensePath(world, manager) {
+  const [{ id }] = await world.store.list(expensesByDate({ ownerId: manager.uid }), { limit: 1 });
+  return `/expenses/${id}`;
+}
 
 export default [
   { name: 'reports-empty', as: 'newcomer', path: '/reports', shows: 'Nothing to report yet' },
@@ -34,8 +40,7 @@ export default [
   {
     name: 'expenses-edit',
     as: 'manager',
-    path: '/expenses',
-    open: (page) => page.getByRole('link', { name: /Water heater/ }).click(),
+    path: getExpensePath,
     shows: 'Edit expense',
   },
   { name: 'calculators-list', as: 'manager', path: '/calculators', shows: '6.17%' },

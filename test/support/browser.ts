@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { stackFor } from '@/dev/stack/stack';
+import { eraseRecords } from '@/dev/world/privateWorld';
 import { signInBrowser } from '@/dev/world/signInBrowser';
 import { connectWorld, type World } from '@/dev/world/world';
 
@@ -15,7 +16,7 @@ interface Fixtures {
 // Chromium itself reports every refusal and every request made offline.
 const NETWORK_NOISE = /^Failed to load resource/;
 
-function watchConsole(context, errors) {
+export function watchConsole(context, errors) {
   context.on('weberror', (thrown) => errors.push(thrown.error().stack ?? thrown.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) errors.push(message.text());
@@ -33,6 +34,8 @@ export const test = base.extend<Fixtures, { sharedWorld: World }>({
     { scope: 'worker' },
   ],
   async world({ sharedWorld }, use) {
+    // The hourly job would otherwise process the leases of every earlier test.
+    await eraseRecords(sharedWorld.stack);
     await use(sharedWorld);
     sharedWorld.clock.reset();
     await sharedWorld.mailbox.setServer('up');
