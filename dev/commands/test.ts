@@ -59,6 +59,9 @@ async function runSuites(names: string[], args: string[] = []) {
 command(async ([suiteName, ...args]) => {
   if (suiteName) return runSuites([suiteName], args);
   // Metro is mostly single-threaded, so the builds run beside the suites that need none.
-  await Promise.all([buildReleaseOnce(), buildDevWeb(), runSuites(['unit', 'server', 'native', 'release'])]);
-  await runSuites(['e2e']);
+  await Promise.all([
+    buildReleaseOnce(),
+    buildDevWeb(),
+    runSuites(['unit', 'server', 'native', 'e2e', 'release']),
+  ]);
 });

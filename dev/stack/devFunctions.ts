@@ -14,7 +14,6 @@ export async function bundleForEmulator(stack: Stack): Promise<Stop> {
   const manifest = {
     type: 'module',
     main: 'lib/index.js',
-    engines: { node: '22' },
     dependencies: { 'firebase-admin': '*', 'firebase-functions': '*' },
   };
   writeFileSync(path.join(folder, 'package.json'), JSON.stringify(manifest));

@@ -15,7 +15,7 @@ export function startEmulators(stack: Stack, { functions = false, keepData = fal
   // The CLI reads nothing outside the folder of its configuration.
   jsonFile<object>(stack, 'firebase', {}).write({
     firestore: { rules: 'firestore.rules' },
-    ...(functions && { functions: { source: 'functions' } }),
+    ...(functions && { functions: { source: 'functions', runtime: 'nodejs22' } }),
     emulators: {
       auth: at('auth'),
       firestore: { ...at('firestore'), websocketPort: ports.firestoreSocket },

@@ -19,7 +19,7 @@ export function InboxScreen() {
   const user = useUser();
   const manages = user.role === 'manager';
   const query = usePaged(threadsOf({ participantIds: user.id }));
-  const { only, none, choices } = useTenancyChoice();
+  const { only, none, choices, isLoading } = useTenancyChoice();
   const [choosing, setChoosing] = useState(false);
 
   const unread = useUnreadCount();
@@ -29,6 +29,7 @@ export function InboxScreen() {
   const start: Action = {
     label: 'New message',
     icon: 'add',
+    disabled: isLoading,
     onPress: () => (only ? openThread(only.id) : setChoosing(true)),
   };
   const hint = `Write to your ${manages ? 'tenants' : 'manager'} here, and everything said stays with the lease.`;

@@ -27,6 +27,7 @@ export function useTenancyChoice() {
     !search && held.data && (role !== 'manager' || (managed.data && !managed.isPlaceholderData));
 
   return {
+    isLoading: held.isLoading || managed.isLoading,
     none: Boolean(seesAll) && found.length === 0,
     /** With one lease there is nothing to choose. */
     only: seesAll && found.length === 1 ? found[0] : undefined,
