@@ -1,6 +1,8 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { run } from '../stack/processes';
+import { addCompileHints } from './addCompileHints';
+import { compressAssets } from './compressAssets';
 import { writeServiceWorker } from './serviceWorker';
 
 /** Expo refuses a public folder outside the project, and dev/ is a project of its own. */
@@ -22,5 +24,8 @@ export async function exportApp(
     // Tree shaking is experimental, so it is enabled only for the build that the browser tests execute.
     env: isWeb ? TREE_SHAKING : {},
   });
-  if (isWeb) await writeServiceWorker(outputDirectory);
+  if (!isWeb) return;
+  addCompileHints(outputDirectory);
+  await writeServiceWorker(outputDirectory);
+  await compressAssets(outputDirectory);
 }

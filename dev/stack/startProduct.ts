@@ -1,4 +1,4 @@
-import { webApp } from '@/functions/src/web/webApp';
+import { createWebApp } from '@/functions/src/web/webApp';
 import { exportApp, sharePublicFolder } from '../build/exportApp';
 import { keep } from '../commands/command';
 import { startDesk } from '../desk/startDesk';
@@ -28,5 +28,5 @@ export async function startBackend(stack: Stack, { keepData = false } = {}) {
 /** Starts the backend and serves the web build. */
 export async function startProduct(stack: Stack) {
   await Promise.all([startBackend(stack), buildDevWeb()]);
-  await keep(listen(webApp(WEB_DIRECTORY, {}), stack.host, stack.ports.app));
+  await keep(listen(createWebApp(WEB_DIRECTORY, {}), stack.host, stack.ports.app));
 }

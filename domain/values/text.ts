@@ -5,7 +5,8 @@ export const textUpTo = (limit: number) =>
   v.pipe(
     v.string(),
     v.trim(),
-    v.maxLength(limit, `Use at most ${limit.toLocaleString('en-US')} characters.`),
+    // A lazy message keeps Intl's slow initialization out of startup.
+    v.maxLength(limit, () => `Use at most ${limit.toLocaleString('en-US')} characters.`),
   );
 
 export const requiredText = (limit: number, whenEmpty: string) =>

@@ -4,7 +4,7 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { createFunctions } from './core/createFunctions';
 import { servicesFromSettings } from './services/services';
 import type { Settings } from './services/settings';
-import { webApp } from './web/webApp';
+import { createWebApp } from './web/webApp';
 
 // One secret holds them all, because a deployment must create every secret that is declared, needed or not.
 const secrets = defineJsonSecret<Settings>('LEASEMOOR_SECRETS');
@@ -16,5 +16,5 @@ export const { account, link, documents, hooks, hourly, redeliver, after } = cre
 
 export const web = onRequest(
   { memory: '512MiB', timeoutSeconds: 30 },
-  webApp(path.join(import.meta.dirname, '../web'), process.env),
+  createWebApp(path.join(import.meta.dirname, '../web'), process.env),
 );

@@ -2,8 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
+import { listInitialScripts } from '@/dev/build/addCompileHints';
 import { LOGINS } from '@/dev/sample/logins';
 import { PROJECT_ID } from '@/dev/stack/addresses';
+import { sumOf } from '@/domain/values/money';
 
 const contentsOf = (folder) =>
   readdirSync(folder, { recursive: true })
@@ -32,11 +34,7 @@ test.each([
 });
 
 test('the first load is at most 500 KB of gzipped JavaScript', () => {
-  const scripts = [...readFileSync('dist/index.html', 'utf8').matchAll(/<script src="([^"]+)"/g)];
-  const bytes = scripts.reduce(
-    (total, [, source]) => total + gzipSync(readFileSync(`dist${source}`)).length,
-    0,
-  );
+  const bytes = sumOf(listInitialScripts('dist'), (script) => gzipSync(readFileSync(script)).length);
   expect(bytes).toBeGreaterThan(0);
   expect(bytes).toBeLessThanOrEqual(500_000);
 });

@@ -1,5 +1,5 @@
-import compression from 'compression';
 import express from 'express';
+import serveCompressed from 'express-static-gzip';
 import type { Settings } from '../services/settings';
 
 const APP_ID = 'com.leasemoor.app';
@@ -13,7 +13,7 @@ const SECURITY_HEADERS = {
 };
 
 /** Serves the web build, and the files that let a phone open our links in the app. */
-export function webApp(folder: string, { APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Settings) {
+export function createWebApp(directory: string, { APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Settings) {
   const apple = { appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`], components: [{ '/': '*' }] };
   const android = {
     relation: ['delegate_permission/common.handle_all_urls'],
@@ -23,12 +23,15 @@ export function webApp(folder: string, { APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: S
       sha256_cert_fingerprints: [ANDROID_CERT_SHA256],
     },
   };
-  // These folders' file names hold their contents' hash.
-  const forever = { immutable: true, maxAge: '1y', fallthrough: false };
+  const serveHashedFiles = serveCompressed(directory, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
+  });
 
   return express()
     .disable('x-powered-by')
-    .use(compression(), (_, response, next) => {
+    .use((_, response, next) => {
       response.set(SECURITY_HEADERS);
       next();
     })
@@ -36,7 +39,7 @@ export function webApp(folder: string, { APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: S
       response.json({ applinks: { details: APPLE_TEAM_ID ? [apple] : [] } }),
     )
     .get('/.well-known/assetlinks.json', (_, response) => response.json(ANDROID_CERT_SHA256 ? [android] : []))
-    .get(['/_expo/*file', '/assets/*file'], express.static(folder, forever))
-    .use(express.static(folder))
-    .get('/*route', (_, response) => response.sendFile('index.html', { root: folder }));
+    .get(['/_expo/*file', '/assets/*file'], serveHashedFiles)
+    .use(express.static(directory))
+    .get('/*route', (_, response) => response.sendFile('index.html', { root: directory }));
 }
