@@ -33,7 +33,10 @@ function createProject(platform, { watchPlugins: _, ...preset }) {
       '\\.[jt]sx?$': ['babel-jest', babelOptions(platform)],
       '\\.mjs$': ['babel-jest', babelOptions(platform)],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
   };
 }
 

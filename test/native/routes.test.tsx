@@ -50,6 +50,7 @@ let currentLogin = 'visitor';
 async function openRoute({ login, customToken, url }) {
   if (login !== currentLogin) {
     await act(signOut);
+    await act(async () => router.replace('/sign-in'));
     if (customToken) await act(() => signIn(customToken));
     currentLogin = login;
     await waitUntilLoaded();
