@@ -5,6 +5,8 @@ import { stackFor } from './dev/stack/stack';
 export default defineConfig({
   // Tests share one movable clock.
   workers: 1,
+  // In CI the browser shares two cores with the release build. A retried test is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Firestore } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { outgoing, type Outgoing } from '@/domain/data/records';
 import type { Instant } from '@/domain/values/dates';
 import { Reader } from './reader';
@@ -7,6 +7,20 @@ import { Transaction } from './transaction';
 
 // Firestore's default of five gives up when ten requests contend for one account.
 const MAX_ATTEMPTS = 12;
+
+/**
+ * When contention aborts a transaction during a query, the SDK resends that query on the closed transaction
+ * and receives INVALID_ARGUMENT, which it does not retry. Restoring ABORTED makes it retry the transaction.
+ */
+function rethrowClosedAsAborted(error: unknown): never {
+  if (
+    error instanceof Error &&
+    error.message.includes('INVALID_ARGUMENT: Transaction is invalid or closed')
+  ) {
+    Object.assign(error, { code: GrpcStatus.ABORTED });
+  }
+  throw error;
+}
 
 /** The database, for the length of one call. */
 export class Store extends Reader {
@@ -26,7 +40,7 @@ export class Store extends Reader {
     const { result, claimed } = await this.db.runTransaction(
       async (raw) => {
         const tx = new Transaction(this.db, raw);
-        const result = await work(tx);
+        const result = await Promise.resolve(work(tx)).catch(rethrowClosedAsAborted);
         const claim = tx.parcels.length > 0 ? this.claimUntil() : null;
         const nextAttemptAt = claim ?? new Date(0).toISOString();
         const items = tx.parcels.map((parcel) => ({
