@@ -58,7 +58,7 @@ async function runSuites(names: string[], args: string[] = []) {
 
 command(async ([suiteName, ...args]) => {
   if (suiteName) return runSuites([suiteName], args);
-  // Metro is mostly single-threaded, so the builds run beside the suites that need none.
+  // Metro is mostly single-threaded, so the builds run beside the suites. Each suite awaits its own build.
   await Promise.all([
     buildReleaseOnce(),
     buildDevWeb(),

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
+import { BASE32_ALPHABET, normalizeBase32 } from '../values/base32';
 
-/** Crockford's base 32, which leaves out the letters that pass for digits. */
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 16;
 
 const NOT_A_CODE = `Enter the ${CODE_LENGTH} letters and digits of the verification code.`;
@@ -9,21 +8,14 @@ const NOT_A_CODE = `Enter the ${CODE_LENGTH} letters and digits of the verificat
 const grouped = (characters: string) => characters.replace(/.{4}(?=.)/g, '$&-');
 
 export const codeFrom = (randomBytes: Uint8Array) =>
-  grouped(Array.from(randomBytes, (byte) => ALPHABET[byte % ALPHABET.length]).join(''));
+  grouped(Array.from(randomBytes, (byte) => BASE32_ALPHABET[byte % BASE32_ALPHABET.length]).join(''));
 
-const asPrinted = (typed: string) =>
-  grouped(
-    typed
-      .toUpperCase()
-      .replace(/[^0-9A-Z]/g, '')
-      .replace(/O/g, '0')
-      .replace(/[IL]/g, '1'),
-  );
+const normalizeCode = (text: string) => grouped(normalizeBase32(text));
 
 /** A certificate's code, however it was copied or retyped. */
 export const codeSchema = v.pipe(
   v.string(),
   v.maxLength(60, NOT_A_CODE),
-  v.transform(asPrinted),
+  v.transform(normalizeCode),
   v.regex(/^\w{4}(-\w{4}){3}$/, NOT_A_CODE),
 );

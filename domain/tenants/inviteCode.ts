@@ -1,17 +1,10 @@
 import * as v from 'valibot';
+import { normalizeBase32 } from '../values/base32';
 
-/** Crockford's base 32, which leaves out the letters that are mistaken for digits. */
-export const INVITE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const INVITE_LENGTH = 10;
 export const INVITE_DAYS_VALID = 14;
 
-const asIssued = (typed: string) =>
-  typed
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/^.*#|[^A-Z\d]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+const normalizeInviteCode = (text: string) => normalizeBase32(text.normalize('NFKC').replace(/^.*#/, ''));
 
 const NOT_A_CODE = `Enter the ${INVITE_LENGTH} letters and digits from your invitation.`;
 
@@ -19,7 +12,7 @@ const NOT_A_CODE = `Enter the ${INVITE_LENGTH} letters and digits from your invi
 export const inviteCodeSchema = v.pipe(
   v.string(),
   v.maxLength(300, NOT_A_CODE),
-  v.transform(asIssued),
+  v.transform(normalizeInviteCode),
   v.length(INVITE_LENGTH, NOT_A_CODE),
 );
 
