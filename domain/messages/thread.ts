@@ -1,3 +1,4 @@
+import { formatTenantNames } from '../leases/formatTenantNames';
 import type { Lease } from '../leases/records';
 import { listOf, oneLine } from '../values/text';
 import type { Message, Participant, Thread } from './records';
@@ -13,9 +14,6 @@ export const TENANCY_STATUSES = ['signed', 'active', 'ended'] as const;
 
 export const isTenancy = (lease: Pick<Lease, 'status'>) =>
   TENANCY_STATUSES.some((status) => status === lease.status);
-
-export const tenantNamesOf = ({ parties }: Pick<Lease, 'parties'>) =>
-  listOf(parties.filter(({ role }) => role === 'tenant').map(({ name }) => name));
 
 export const participantIdsOf = (lease: Pick<Lease, 'managerId' | 'memberIds'>) => [
   ...new Set([lease.managerId, ...lease.memberIds]),
@@ -59,7 +57,7 @@ export function summarizeThread(
     managerId: lease.managerId,
     leaseId: lease.id,
     title: lease.title,
-    tenantNames: tenantNamesOf(lease),
+    tenantNames: formatTenantNames(lease),
     participants,
     participantIds: participants.map(({ id }) => id),
     unreadBy: participants.filter(({ unread }) => unread > 0).map(({ id }) => id),

@@ -1,6 +1,6 @@
 import { AppError } from '../errors/AppError';
 import type { Lease, LeaseStatus } from '../leases/records';
-import { tenantNames } from '../leases/tenantNames';
+import { formatTenantNames } from '../leases/formatTenantNames';
 import { lastDayOf } from '../rent/lastDay';
 import { formatDate } from '../values/dates';
 
@@ -22,7 +22,7 @@ const renews = (lease: Tenure, other: Tenure) =>
 export function describeOverlap(lease: Tenure) {
   const lastDay = lastDayOf(lease);
   const until = lastDay ? `to ${formatDate(lastDay)}` : 'until you record a move-out';
-  return { tenants: tenantNames(lease), dates: `from ${formatDate(lease.startDate)} ${until}` };
+  return { tenants: formatTenantNames(lease), dates: `from ${formatDate(lease.startDate)} ${until}` };
 }
 
 /** The first of `others` that shares a day with `lease`. */

@@ -1,6 +1,6 @@
 import { Card, Divider, Row, Stack, Text } from '@/components/ui';
 import type { Lease } from '@/domain/leases/records';
-import { tenantNames } from '@/domain/leases/tenantNames';
+import { formatTenantNames } from '@/domain/leases/formatTenantNames';
 import { useFormat } from '@/hooks/useFormat';
 import { LeaseStatusBadge } from './LeaseStatusBadge';
 import { currentEnd, currentRent, PER_PERIOD } from './leaseWords';
@@ -14,7 +14,7 @@ export function LeaseCard({ lease }: { lease: Lease }) {
         <Stack gap="none" grow>
           <Text variant="subheading">{lease.title}</Text>
           <Text tone="secondary" numberOfLines={2}>
-            {tenantNames(lease)}
+            {formatTenantNames(lease)}
           </Text>
         </Stack>
         <LeaseStatusBadge lease={lease} />

@@ -7,8 +7,8 @@ import type { MaintenanceStatus } from '@/domain/maintenance/records';
 import { usePaged } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 import { InboxSections } from '../messages/InboxSections';
-import { useHeldLeases } from '../messages/useTenancyChoice';
 import { QueuedItems } from '../offline/QueuedItems';
+import { useHeldLeases } from '../tenants/renting/useHeldLeases';
 import { STATUS_OPTIONS } from './looks';
 import { RequestCard } from './RequestCard';
 

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Banner, EmptyState, QueryScreen, Screen } from '@/components/ui';
+import { formatTenantNames } from '@/domain/leases/formatTenantNames';
 import { leases, type Lease } from '@/domain/leases/records';
 import { threads, type Thread } from '@/domain/messages/records';
-import { counterpartIn, hasManagerLeft, isTenancy, tenantNamesOf } from '@/domain/messages/thread';
+import { counterpartIn, hasManagerLeft, isTenancy } from '@/domain/messages/thread';
 import { useRecord } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 import { Composer } from './Composer';
@@ -25,7 +26,7 @@ function LeaseThread({ lease }: { lease: Lease }) {
   const user = useUser();
   const isManager = lease.managerId === user.id;
   const { data: thread } = useRecord(threads, lease.id, { live: true });
-  const counterpart = isManager ? tenantNamesOf(lease) : thread && counterpartIn(thread, user.id);
+  const counterpart = isManager ? formatTenantNames(lease) : thread && counterpartIn(thread, user.id);
 
   return (
     <Screen

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { LoadMore } from '@/components/ui';
+import { formatTenantNames } from '@/domain/leases/formatTenantNames';
 import { leasesByActivity } from '@/domain/leases/queries';
-import { TENANCY_STATUSES, tenantNamesOf } from '@/domain/messages/thread';
-import { leasesHeldBy } from '@/domain/tenants/queries';
+import { TENANCY_STATUSES } from '@/domain/messages/thread';
 import { searchTermOf } from '@/domain/values/search';
-import { usePaged, useRows } from '@/hooks/useRecords';
+import { usePaged } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
-
-export const useHeldLeases = () => useRows(leasesHeldBy({ memberIds: useUser().id }), { limit: 20 });
+import { useHeldLeases } from '../tenants/renting/useHeldLeases';
 
 /** The signed leases that the user rents or manages, as the choices of a select. */
 export function useTenancyChoice() {
@@ -35,7 +34,7 @@ export function useTenancyChoice() {
       options: found.map((lease) => ({
         value: lease.id,
         label: lease.title,
-        hint: tenantNamesOf(lease) + (lease.status === 'ended' ? ' · Ended' : ''),
+        hint: formatTenantNames(lease) + (lease.status === 'ended' ? ' · Ended' : ''),
       })),
       onSearch: setSearch,
       listFooter: <LoadMore query={managed} />,

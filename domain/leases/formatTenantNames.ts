@@ -1,5 +1,5 @@
 import { listOf } from '../values/text';
 import type { Lease } from './records';
 
-export const tenantNames = ({ parties }: Pick<Lease, 'parties'>) =>
+export const formatTenantNames = ({ parties }: Pick<Lease, 'parties'>) =>
   listOf(parties.filter(({ role }) => role === 'tenant').map(({ name }) => name));
