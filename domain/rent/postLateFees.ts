@@ -1,7 +1,7 @@
 import { addDays, later } from '../values/dates';
 import { sumOf, type Minor } from '../values/money';
 import { allocate, type Debt } from './allocation';
-import { adjustmentTo, append, type Book } from './book';
+import { adjustmentTo, append, findEntry, type Book } from './book';
 import { adjustmentsOf, standingAmounts } from './cancellations';
 import { newCharge, type Entry } from './entries';
 import { firstLateDay, getMaxLateFee, lateFeeOn } from './lateFee';
@@ -12,6 +12,8 @@ interface LateRent {
   /** The part of the rent that was unpaid when the grace period ended. */
   lateAmount: Minor;
 }
+
+const LIMIT_REASON = 'The fee is limited to a share of the unpaid rent';
 
 const getFeeId = (rent: Pick<Entry, 'id'>) => `${rent.id}_fee`;
 
@@ -51,28 +53,36 @@ function createWithdrawals(book: Book): Entry[] {
   return auditPostedFees(book, lateRents)
     .filter(({ excess }) => excess > 0)
     .map(({ fee, excess }) => {
-      const reason = lateRents.has(fee.id)
-        ? 'Part of the rent was paid on time'
-        : 'The rent was not late after all';
+      const reason = lateRents.has(fee.id) ? LIMIT_REASON : 'The rent was not late after all';
       return adjustmentTo(book, fee, { type: 'withdrawal', amount: excess, reason });
     });
 }
 
-function createFee({ lease, arrangement }: Book, { rent, lateAmount }: LateRent): Entry[] {
+/** The part above `getMaxLateFee` is withdrawn at once, so that a bounced payment can reinstate it. */
+function createFee(book: Book, { rent, lateAmount }: LateRent): Entry[] {
+  const { lease, arrangement } = book;
   const lateDay = firstLateDay(rent.dueDate, lease.graceDays);
   // After `lastDay` the debt belongs to the renewal, regardless of which lease the job processes first.
   if (lease.renewedByLeaseId && arrangement.lastDay && lateDay > arrangement.lastDay) return [];
+  const maxAmount = getMaxLateFee(lateAmount, lease);
+  if (maxAmount === 0 || findEntry(book, getFeeId(rent.entry))) return [];
+
   const { date } = formatsOf(lease);
-  return [
-    newCharge({
-      id: getFeeId(rent.entry),
-      type: 'late_fee',
-      label: 'Late fee',
-      amount: Math.min(lateFeeOn(rent.amount, lease), getMaxLateFee(lateAmount, lease)),
-      date: later(lateDay, arrangement.postedThrough),
-      working: `Rent due ${date(rent.dueDate)} was not paid in full by ${date(addDays(lateDay, -1))}`,
-    }),
-  ];
+  const fee = newCharge({
+    id: getFeeId(rent.entry),
+    type: 'late_fee',
+    label: 'Late fee',
+    amount: lateFeeOn(rent.amount, lease),
+    date: later(lateDay, arrangement.postedThrough),
+    working: `Rent due ${date(rent.dueDate)} was not paid in full by ${date(addDays(lateDay, -1))}`,
+  });
+  if (fee.amount <= maxAmount) return [fee];
+  const withdrawal = adjustmentTo(book, fee, {
+    type: 'withdrawal',
+    amount: fee.amount - maxAmount,
+    reason: LIMIT_REASON,
+  });
+  return [fee, { ...withdrawal, date: fee.date }];
 }
 
 function createFeesAndReinstatements(book: Book): Entry[] {
