@@ -1,19 +1,19 @@
 import { unitTitle, type Property, type Unit } from '../properties/records';
 import type { Instant } from '../values/dates';
 import { searchTermsFor } from '../values/search';
-import type { Lease, LeaseVersion } from './records';
+import type { Lease, LeaseVersion, Party } from './records';
 
 type Agreed = Pick<LeaseVersion, 'terms' | 'parties' | 'jurisdiction'>;
+
+export const buildLeaseSearchTerms = (title: string, parties: Party[]) =>
+  searchTermsFor(title, ...parties.filter(({ role }) => role === 'tenant').map(({ name }) => name));
 
 /** The fields of a lease that follow from one of its versions. */
 export const fieldsFromVersion = (title: string, { terms, parties, jurisdiction }: Agreed) => ({
   ...terms,
   ...(jurisdiction && { jurisdiction }),
   parties,
-  searchTerms: searchTermsFor(
-    title,
-    ...parties.filter(({ role }) => role === 'tenant').map(({ name }) => name),
-  ),
+  searchTerms: buildLeaseSearchTerms(title, parties),
 });
 
 export const versionId = (leaseId: string, number: number) => `${leaseId}_v${number}`;

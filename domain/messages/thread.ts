@@ -1,4 +1,3 @@
-import { formatTenantNames } from '../leases/formatTenantNames';
 import type { Lease } from '../leases/records';
 import { listOf, oneLine } from '../values/text';
 import type { Message, Participant, Thread } from './records';
@@ -45,7 +44,8 @@ export const unreadFor = (reader: Reader, latest: readonly Message[]) =>
 
 /** Worked out afresh from the newest messages, so events that repeat or arrive out of order cannot skew it. */
 export function summarizeThread(
-  lease: Pick<Lease, 'id' | 'managerId' | 'title' | 'parties'>,
+  lease: Pick<Lease, 'id' | 'managerId' | 'title'>,
+  tenantNames: readonly string[],
   readers: readonly Reader[],
   latest: readonly Message[],
 ): Thread | null {
@@ -57,7 +57,7 @@ export function summarizeThread(
     managerId: lease.managerId,
     leaseId: lease.id,
     title: lease.title,
-    tenantNames: formatTenantNames(lease),
+    tenantNames: listOf(tenantNames),
     participants,
     participantIds: participants.map(({ id }) => id),
     unreadBy: participants.filter(({ unread }) => unread > 0).map(({ id }) => id),

@@ -26,11 +26,7 @@ export const CONSEQUENCES = {
       'Your messages, maintenance requests and photos',
       'Your applications and screening results',
     ],
-    stays: [
-      SIGNED_LEASES,
-      'Your manager’s ledger and records, with your name as it is on the lease',
-      SCREENING_RECORDS,
-    ],
+    stays: [SIGNED_LEASES, 'Your manager’s ledger, with your name as it is on the lease', SCREENING_RECORDS],
     follows: [
       'Autopay stops. Your lease doesn’t end, so arrange another way to pay any rent.',
       'A lease that is still waiting for signatures is withdrawn.',

@@ -1,14 +1,17 @@
 import { unzipSync } from 'fflate';
+import * as v from 'valibot';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { newManager } from '@/dev/scenarios/account';
 import { sendMessage, sharedLease, storedPhoto } from '@/dev/scenarios/inbox';
 import { addProperty } from '@/dev/scenarios/properties';
 import { activeLease, billedLease } from '@/dev/scenarios/rent';
-import { leases } from '@/domain/leases/records';
+import { leases, leaseVersions } from '@/domain/leases/records';
 import { latestMessages } from '@/domain/messages/queries';
 import { deleteMyData, downloadMyData } from '@/domain/privacy/operations';
 import { properties } from '@/domain/properties/records';
 import { ledgers } from '@/domain/rent/records';
+import { tenants } from '@/domain/tenants/records';
+import { COLLECTIONS, exportDatabase } from '../support/database';
 import {
   createFullTenancy,
   excludeEvidence,
@@ -67,16 +70,26 @@ describe('a tenant who downloads and then deletes their data', () => {
 
   test('leaves their name only in that evidence and the manager’s lease and ledger records', async () => {
     const found = await findCollectionsContaining(world, tenancy.tenant.name);
-    expect(excludeEvidence(found)).toEqual([
-      'draftings',
-      'leases',
-      'ledgers',
-      'paymentAttempts',
-      'payments',
-      'reviewTexts',
-      'reviews',
-      'tenants',
-      'threads',
+    expect(excludeEvidence(found)).toEqual(['leases', 'ledgers', 'paymentAttempts', 'payments']);
+  });
+
+  test('leaves their name in no unsigned lease or version', async () => {
+    const lease = await world.store.require(leases, tenancy.unsignedLeaseId);
+    const version = await world.store.require(leaseVersions, lease.latestVersionId);
+    expect(JSON.stringify([lease, version])).not.toMatch(/varga/i);
+  });
+
+  test('leaves every record valid under its schema', async () => {
+    const records = await exportDatabase(world);
+    const invalid = COLLECTIONS.filter(({ name, schema }) => !v.is(v.array(schema), records[name]));
+    expect(invalid.map(({ name }) => name)).toEqual([]);
+  });
+
+  test('leaves a blank tenant record on the signed lease', async () => {
+    const { tenantIds } = await billedLease(world, tenancy.lease.id);
+    expect(await world.store.getMany(tenants, tenantIds)).toMatchObject([
+      { name: 'Deleted account', email: '', userId: null },
+      { name: 'Rui Costa', userId: tenancy.roommate.uid },
     ]);
   });
 

@@ -1,20 +1,18 @@
 import { users } from '@/domain/account/records';
 import { applicationDrafts, applications, applicationTokens } from '@/domain/applications/records';
-import { isGoods } from '@/domain/assets/family';
-import type { Collection, Identified } from '@/domain/data/collection';
-import { tenants as lessees } from '@/domain/drafting/questions/parties';
-import { draftings, leases, leaseVersions, type Lease } from '@/domain/leases/records';
+import { buildLeaseSearchTerms } from '@/domain/leases/newLease';
+import { leases, type Lease } from '@/domain/leases/records';
 import { maintenanceRequests } from '@/domain/maintenance/records';
 import { notifications } from '@/domain/notifications/records';
-import { reviews, reviewTexts } from '@/domain/copilot/records';
-import { mentions, withoutDetails } from '@/domain/privacy/masking';
+import { DELETED_NAME, mentions } from '@/domain/privacy/masking';
 import { having } from '@/domain/privacy/queries';
 import type { Deletion, Person } from '@/domain/privacy/records';
+import { isBilled } from '@/domain/rent/closing';
 import { contactFields } from '@/domain/tenants/contactFields';
-import { tenants } from '@/domain/tenants/records';
+import { leasesOfTenant } from '@/domain/tenants/queries';
+import { tenants, type Tenant } from '@/domain/tenants/records';
 import { deleteMatching } from '../core/deleteMatching';
-import { forEachMatching } from '../core/forEachMatching';
-import { sha256 } from '../core/hashes';
+import { derivedId } from '../core/hashes';
 import type { Context } from '../core/job';
 import type { Transaction } from '../core/transaction';
 import { refreshThread } from '../messages/refreshThread';
@@ -22,6 +20,7 @@ import { setTenantAccount } from '../tenants/setTenantAccount';
 import { eraseLease, eraseUnfinishedSignings } from './eraseLease';
 import { eraseMatching } from './eraseMatching';
 import { footprintOf } from './footprint';
+import { maskDrafts } from './maskDrafts';
 
 type Footprint = Awaited<ReturnType<typeof footprintOf>>;
 
@@ -41,34 +40,6 @@ async function eraseNoticesAbout(context: Context, uid: string, person: Person, 
   }
 }
 
-/** The manager keeps their drafts and reviews, less the person's contact details. A signed version is never touched. */
-async function maskContactDetails({ store }: Context, lease: Lease, contacts: Person[]) {
-  const isTheirs = ({ email }: Person) => contacts.some((contact) => contact.email === email);
-  // A tenant's postal address is the premises, which is the manager's to keep.
-  const addresses = (await store.list(having(draftings, 'leaseId', lease.id)))
-    .flatMap(({ answers }) => (isGoods(answers) ? lessees(answers).filter(isTheirs) : []))
-    .map(({ address }) => address);
-  const details = [...contacts.flatMap(({ email, phone }) => [email, phone]), ...addresses];
-  async function mask<Row extends Identified>(tx: Transaction, collection: Collection<Row>, id: string) {
-    const stored = await tx.get(collection, id);
-    const masked = stored && withoutDetails(stored, details);
-    if (masked) tx.set(collection, masked);
-    return masked;
-  }
-
-  await forEachMatching(store, having(reviews, 'leaseId', lease.id), ({ id }) =>
-    store.transact((tx) => Promise.all([mask(tx, reviews, id), mask(tx, reviewTexts, id)])),
-  );
-  await forEachMatching(store, having(leaseVersions, 'leaseId', lease.id), ({ id }) =>
-    store.transact(async (tx) => {
-      await mask(tx, draftings, id);
-      const isSigned = (await tx.require(leases, lease.id)).signedVersionId === id;
-      const version = isSigned ? null : await mask(tx, leaseVersions, id);
-      if (version) tx.update(leaseVersions, id, { sha256: sha256(version.body) });
-    }),
-  );
-}
-
 async function leaveLease(
   context: Context,
   uid: string,
@@ -82,18 +53,45 @@ async function leaveLease(
   if (!hasOtherReaders && lease.signedElsewhere) return eraseLease(context, lease.id);
 
   await eraseUnfinishedSignings(context, lease.id, person.email);
-  await maskContactDetails(context, lease, partiesOn(lease));
+  await maskDrafts(context, lease, partiesOn(lease));
   await store.transact(async (tx) => {
     const current = await tx.require(leases, lease.id);
-    const theirs = partiesOn(current);
+    const deletedParties = partiesOn(current);
+    // A lease with a ledger keeps the name, which identifies the debtor.
+    const parties = current.parties.map((party) =>
+      deletedParties.includes(party)
+        ? { ...party, name: isBilled(current) ? party.name : DELETED_NAME, email: '', phone: '' }
+        : party,
+    );
     tx.update(leases, lease.id, {
-      parties: current.parties.map((party) =>
-        theirs.includes(party) ? { ...party, email: '', phone: '' } : party,
-      ),
+      parties,
+      searchTerms: buildLeaseSearchTerms(current.title, parties),
       memberIds: current.memberIds.filter((id) => id !== uid),
     });
     await refreshThread(tx, lease.id);
   });
+}
+
+/**
+ * Replaces a tenant record with a blank one, through which the manager can invite the lease's tenant again.
+ * The id changes because it is derived from the name and e-mail address.
+ */
+async function anonymizeTenant(tx: Transaction, tenant: Tenant) {
+  const { id, managerId } = tenant;
+  const tenantLeases = await tx.list(leasesOfTenant({ managerId, tenantIds: id }));
+  await setTenantAccount(tx, tenant, null);
+  tx.delete(tenants, id);
+  if (tenantLeases.length === 0) return;
+
+  const newId = derivedId('deletedTenant', id);
+  const contact = contactFields({ name: DELETED_NAME, email: '', phone: '' });
+  tx.set(tenants, { ...tenant, ...contact, id: newId, userId: null, invitation: null });
+  for (const lease of tenantLeases) {
+    tx.update(leases, lease.id, {
+      tenantIds: lease.tenantIds.map((tenantId) => (tenantId === id ? newId : tenantId)),
+    });
+    await refreshThread(tx, lease.id);
+  }
 }
 
 /** Takes a person out of other people's records. What leads to the rest goes last, so a new run can find it. */
@@ -111,10 +109,5 @@ export async function leaveAsParty(context: Context, deletion: Deletion) {
       [applicationDrafts, applications].forEach((collection) => tx.delete(collection, id)),
     );
   }
-  for (const entry of footprint.entries) {
-    await store.transact(async (tx) => {
-      await setTenantAccount(tx, entry, null);
-      tx.update(tenants, entry.id, contactFields({ name: entry.name, email: '', phone: '' }));
-    });
-  }
+  for (const entry of footprint.entries) await store.transact((tx) => anonymizeTenant(tx, entry));
 }
