@@ -95,6 +95,7 @@ service cloud.firestore {
     match /payments/{id} { allow read: if sharedOnLease(); }
     match /adjustments/{id} { allow read: if sharedOnLease(); }
     match /incomeTotals/{id} { allow read: if manages(); }
+    match /monthlyIncome/{id} { allow read: if manages(); }
     match /payoutAccounts/{id} { allow read: if manages(); }
     match /paymentAttempts/{id} { allow get: if isMe(resource.data.payerId); }
     match /autopays/{id} { allow read: if manages() || isMe(resource.data.payerId); }

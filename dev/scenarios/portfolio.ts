@@ -21,6 +21,7 @@ import {
   type Instant,
 } from '@/domain/values/dates';
 import { derivedId } from '@/functions/src/core/hashes';
+import { incrementMonthlyIncome } from '@/functions/src/rent/incrementMonthlyIncome';
 import type { Actor, World } from '../world/world';
 import { rentTerms } from './rentTerms';
 
@@ -76,7 +77,7 @@ function paidForAYear(lease: Lease, payerName: string, owesThisMonth: boolean, n
   return closeBook(book);
 }
 
-function leasedUnit(property: Property, position: number, manager: Actor, now: Instant) {
+function buildLeasedUnit(property: Property, position: number, manager: Actor, now: Instant) {
   const idFor = (what: string) => derivedId(what, property.id, position);
   const rentAmount = 1000_00 + position * 50_00;
   const unit = {
@@ -105,8 +106,9 @@ function leasedUnit(property: Property, position: number, manager: Actor, now: I
   const terms = rentTerms({ startDate, endDate, rentAmount, deposit: rentAmount, lateFeeValue: 50_00 });
   const draft = newLease({ id: idFor('lease'), property, unit, terms, parties, now });
   const record = { ...draft, tenantIds: [tenant.id], signedElsewhere: true };
-  const { lease, ledger, entries, totals } = paidForAYear(record, name, position === 1, now);
-  return [
+  const closedBook = paidForAYear(record, name, position === 1, now);
+  const { lease, ledger, entries, totals } = closedBook;
+  const records = [
     stored(units, unit),
     stored(tenants, tenant),
     stored(leases, lease),
@@ -114,6 +116,7 @@ function leasedUnit(property: Property, position: number, manager: Actor, now: I
     ...entries.map((row) => ({ collection: COLLECTION_OF[row.kind], row })),
     ...totals.map((total) => stored(incomeTotals, total)),
   ];
+  return { closedBook, records };
 }
 
 /**
@@ -129,14 +132,20 @@ export async function addPortfolio(world: World, manager: Actor, unitCount: numb
   );
   async function addBuilding(size: number, index: number) {
     const property = building(manager.uid, index + 1, size, now);
-    const records = Array.from({ length: size }, (_, position) =>
-      leasedUnit(property, position, manager, now),
+    const leasedUnits = Array.from({ length: size }, (_, position) =>
+      buildLeasedUnit(property, position, manager, now),
     );
     const batch = db.batch();
-    for (const { collection, row } of [stored(properties, property), ...records.flat()]) {
+    for (const { collection, row } of [
+      stored(properties, property),
+      ...leasedUnits.flatMap(({ records }) => records),
+    ]) {
       if (!omit.includes(collection)) batch.set(db.collection(collection.name).doc(row.id), row);
     }
     await batch.commit();
+    await world.store.transact((tx) =>
+      leasedUnits.forEach(({ closedBook }) => incrementMonthlyIncome(tx, closedBook)),
+    );
   }
   await pMap(sizes, addBuilding, { concurrency: 4 });
 }

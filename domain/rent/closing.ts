@@ -3,6 +3,7 @@ import { allocate } from './allocation';
 import type { Billing } from './billing';
 import { entryId, type Book } from './book';
 import { catchUp } from './catchUp';
+import { diffIncomeByMonth } from './monthlyIncome';
 import type { IncomeTotal, Ledger } from './records';
 import { incomeByDay, standingOf } from './standing';
 import { billingOf, statusOf } from './summary';
@@ -30,6 +31,7 @@ export function closeBook(changed: Book) {
     lease,
     ledger,
     totals,
+    monthlyDeltas: diffIncomeByMonth(income, storedIncome),
     entries: entries
       .filter((entry, index) => entry !== stored[index])
       .map((entry) => ({ ...entry, ...scope })),

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { act, anyHistory, anyLease, begin } from '@/test/support/histories';
 import type { Tenancy } from '@/test/support/tenancy';
-import { addDays } from '../values/dates';
+import { addDays, monthOf } from '../values/dates';
 import { closeBook } from './closing';
 import type { Entry } from './entries';
+import { INCOME_FIELDS } from './records';
 import { statementOf } from './statement';
 
 /** What each entry does to the tenant's balance, and to the money in the landlord's hands. */
@@ -37,6 +38,18 @@ function model(documents: Map<string, Entry>) {
 const byId = <Row extends { id: string }>(rows: Iterable<Row>) =>
   new Map([...rows].map((row) => [row.id, row]));
 
+/** Returns the nonzero sums of `rows`, keyed by month and income field. */
+function sumByMonth(rows) {
+  const sums = {};
+  for (const row of rows) {
+    for (const field of INCOME_FIELDS) {
+      const key = `${monthOf(row.date)} ${field}`;
+      sums[key] = (sums[key] ?? 0) + row[field];
+    }
+  }
+  return Object.fromEntries(Object.entries(sums).filter(([, sum]) => sum !== 0));
+}
+
 function expectStoredEqualsReplay(tenancy: Tenancy) {
   const { billing, ledger } = tenancy;
   const { owed, inHand } = model(tenancy.documents);
@@ -49,6 +62,7 @@ function expectStoredEqualsReplay(tenancy: Tenancy) {
   const replay = closeBook({ ...tenancy.book, stored: [] });
   expect(byId(replay.entries)).toEqual(tenancy.documents);
   expect(byId(replay.totals)).toEqual(tenancy.totals);
+  expect(sumByMonth(tenancy.monthlyDeltas)).toEqual(sumByMonth(replay.totals));
   expect(figures(replay)).toEqual(figures(tenancy));
 }
 

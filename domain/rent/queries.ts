@@ -1,6 +1,6 @@
 import { defineQuery } from '../data/query';
 import { leases } from '../leases/records';
-import { incomeTotals, payments } from './records';
+import { INCOME_FIELDS, incomeTotals, monthlyIncome, payments } from './records';
 
 const portfolio = { managerId: '==', currency: '==', propertyId: '==?', lessorId: '==?' } as const;
 
@@ -53,7 +53,13 @@ export const leasesToAttend = defineQuery(leases, { where: {}, orderBy: ['billin
 export const incomeReceived = defineQuery(incomeTotals, {
   where: portfolio,
   orderBy: ['date', 'desc'],
-  sum: ['income', 'rentIncome', 'feeIncome', 'otherIncome'],
+  sum: INCOME_FIELDS,
+});
+
+export const monthlyIncomeReceived = defineQuery(monthlyIncome, {
+  where: { managerId: '==', currency: '==', lessorId: '==?' },
+  orderBy: ['date', 'desc'],
+  sum: INCOME_FIELDS,
 });
 
 export const paymentsReceived = defineQuery(payments, {

@@ -50,8 +50,16 @@ const incomeSchema = v.object({
   otherIncome: minorSchema,
 });
 export type Income = v.InferOutput<typeof incomeSchema>;
+export const INCOME_FIELDS = v.keyof(incomeSchema).options;
 
 /** One lease's income on one day, so that any month or date range is a sum. A day without any has no record. */
 const incomeTotalSchema = v.object({ id: idSchema, ...scope, date: dateSchema, ...incomeSchema.entries });
 export type IncomeTotal = v.InferOutput<typeof incomeTotalSchema>;
 export const incomeTotals = defineCollection('incomeTotals', incomeTotalSchema);
+
+/**
+ * One shard of an owner's income in the month that starts on `date`. Shards spread concurrent payments over
+ * several documents, and a month's sum reads a bounded number of them at any portfolio size.
+ */
+const monthlyIncomeSchema = v.omit(incomeTotalSchema, ['propertyId', 'leaseId']);
+export const monthlyIncome = defineCollection('monthlyIncome', monthlyIncomeSchema);

@@ -20,6 +20,8 @@ const HELD_CHANGE: Partial<Record<AdjustmentEntry['type'], number>> = {
   deposit_moved: -1,
 };
 
+export const NO_INCOME: Readonly<Income> = { income: 0, rentIncome: 0, feeIncome: 0, otherIncome: 0 };
+
 const INCOME_FIELD = { rent: 'rentIncome', late_fee: 'feeIncome', other: 'otherIncome' } as const;
 
 const isPending = ({ entry }: Funds) => entry.kind === 'payment' && entry.status === 'pending';
@@ -62,7 +64,7 @@ export function incomeByDay({ funds, refunds }: Allocation): Map<CalendarDate, I
   const days = new Map<CalendarDate, Income>();
   const add = (date: CalendarDate, type: Debt['type'], amount: Minor) => {
     if (type === 'deposit') return;
-    const day = days.get(date) ?? { income: 0, rentIncome: 0, feeIncome: 0, otherIncome: 0 };
+    const day = days.get(date) ?? { ...NO_INCOME };
     day.income += amount;
     day[INCOME_FIELD[type]] += amount;
     days.set(date, day);

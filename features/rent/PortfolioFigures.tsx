@@ -8,7 +8,7 @@ export function PortfolioFigures({ scope }: { scope: Scope }) {
   const queries = usePortfolioQueries(scope);
   const due = useTotals(queries.due).data?.['billing.balance'];
   const overdue = useTotals(queries.overdue).data?.['billing.overdue'];
-  const collected = useTotals(queries.collected).data?.income;
+  const collected = useTotals(queries.collectedSum).data?.income;
   const held = useTotals(queries.deposits).data?.['billing.depositHeld'];
   const shown = (amount?: number) => (amount === undefined ? '–' : money(amount, scope.currency));
   return (

@@ -1,3 +1,4 @@
+import { buildIncomeSumQuery } from '@/domain/rent/monthlyIncome';
 import {
   ABOVE_ZERO,
   incomeReceived,
@@ -11,13 +12,15 @@ import { now } from '@/lib/services';
 
 export type Scope = Parameters<typeof leasesByBalance>[0];
 
-/** A figure and the list behind it come from one query, so the list always adds up to it. */
+/** Each figure shares its filters with the list that it opens, so the list adds up to it. */
 export function buildPortfolioQueries(scope: Scope, today: CalendarDate) {
   const month = monthOf(today);
+  const monthRange = { from: dayIn(month, 1), to: lastDayIn(month) };
   return {
     due: leasesByBalance(scope, ABOVE_ZERO),
     overdue: leasesByOverdue(scope, ABOVE_ZERO),
-    collected: incomeReceived(scope, { from: dayIn(month, 1), to: lastDayIn(month) }),
+    collected: incomeReceived(scope, monthRange),
+    collectedSum: buildIncomeSumQuery(scope, monthRange),
     deposits: leasesByDeposit(scope, ABOVE_ZERO),
   };
 }

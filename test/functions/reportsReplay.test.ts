@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { newManager } from '@/dev/scenarios/account';
+import { addPortfolio } from '@/dev/scenarios/portfolio';
 import { addProperty } from '@/dev/scenarios/properties';
 import { activeLease, payByHand } from '@/dev/scenarios/rent';
 import { addExpenses } from '@/dev/scenarios/reports';
 import { correctEntry } from '@/domain/rent/operations';
+import { billedLeases, monthlyIncomeReceived } from '@/domain/rent/queries';
 import { EXPENSE_CATEGORIES } from '@/domain/reports/categories';
 import { runReport } from '@/domain/reports/operations';
 import { addDays, monthOf } from '@/domain/values/dates';
@@ -86,3 +88,19 @@ test('report totals equal a replay of backdated, reversed and bounced entries @r
     { numRuns: 6 },
   );
 }, 120_000);
+
+test('simultaneous payments on leases that share a shard are all counted @reports', async () => {
+  world.clock.set(NOW);
+  const manager = await newManager(world);
+  // There are 16 shards, so at least two of these leases share one.
+  const leaseCount = 17;
+  await addPortfolio(world, manager, leaseCount);
+  const sumIncome = async () =>
+    (await world.store.totals(monthlyIncomeReceived({ managerId: manager.uid, currency: 'USD' }))).income;
+  const incomeBefore = await sumIncome();
+
+  const leases = await world.store.list(billedLeases({ managerId: manager.uid }));
+  await Promise.all(leases.map((lease) => payByHand(world, manager, lease, { amount: 10_00 })));
+
+  expect(await sumIncome()).toBe(incomeBefore + leaseCount * 10_00);
+});

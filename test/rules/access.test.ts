@@ -49,6 +49,7 @@ const ACCESS = {
   applications: managers,
   screeningRecords: managers,
   incomeTotals: managers,
+  monthlyIncome: managers,
   payoutAccounts: managers,
   leases: { ...shared, id: 'lease', filters: [byManager, where('memberIds', 'array-contains', 'tenant')] },
   ledgers: { id: 'lease', get: shared.get },

@@ -8,7 +8,7 @@ import type { ChargeEntry, Entry, PaymentEntry } from '@/domain/rent/entries';
 import { logPayment } from '@/domain/rent/manualEntries';
 import { openExistingLedger, openSignedLedger } from '@/domain/rent/opening';
 import type { Opening } from '@/domain/rent/operations';
-import type { IncomeTotal, Ledger } from '@/domain/rent/records';
+import type { Income, IncomeTotal, Ledger } from '@/domain/rent/records';
 import { takeReminders, type Reminder } from '@/domain/rent/reminders';
 import { addDays } from '@/domain/values/dates';
 import { sumOf } from '@/domain/values/money';
@@ -34,6 +34,7 @@ export class Tenancy {
   today: string;
   documents = new Map<string, Entry>();
   totals = new Map<string, IncomeTotal>();
+  monthlyDeltas: (Income & { date: string })[] = [];
   reminders: Reminder[] = [];
 
   constructor(book: Book) {
@@ -50,11 +51,12 @@ export class Tenancy {
   }
 
   save(book: Book) {
-    const { lease, ledger, entries, totals, emptiedTotalIds } = closeBook(book);
+    const { lease, ledger, entries, totals, emptiedTotalIds, monthlyDeltas } = closeBook(book);
     Object.assign(this, { lease, ledger });
     for (const entry of entries) this.documents.set(entry.id, entry);
     for (const total of totals) this.totals.set(total.id, total);
     for (const id of emptiedTotalIds) this.totals.delete(id);
+    for (const [date, delta] of monthlyDeltas) this.monthlyDeltas.push({ date, ...delta });
     return this;
   }
 

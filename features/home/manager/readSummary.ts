@@ -2,6 +2,7 @@ import type { User } from '@/domain/account/records';
 import { ENDING_SOON_DAYS, type HomeSummary, type RentFigures } from '@/domain/home/summary';
 import { leasesByActivity } from '@/domain/leases/queries';
 import { managedRequests } from '@/domain/maintenance/queries';
+import { placeOf } from '@/domain/places/place';
 import { leasesWith, portfolioSize } from '@/domain/properties/queries';
 import { ABOVE_ZERO, balancesByStatus, leasesByEnd } from '@/domain/rent/queries';
 import { addDays, type CalendarDate } from '@/domain/values/dates';
@@ -20,7 +21,7 @@ async function readRent(managerId: string, currency: string, today: CalendarDate
   const [due, overdue, received, notStarted] = await Promise.all([
     readTotals(queries.due),
     readTotals(queries.overdue),
-    readTotals(queries.collected),
+    readTotals(queries.collectedSum),
     readTotals(balancesByStatus({ managerId, currency, status: 'signed' }, ABOVE_ZERO)),
   ]);
   return {
@@ -34,6 +35,19 @@ async function readRent(managerId: string, currency: string, today: CalendarDate
   };
 }
 
+async function readRentByCurrency(user: User, today: CalendarDate) {
+  // The home currency's figures do not wait for the currency scan.
+  const [currencies, homeRent] = await Promise.all([
+    readCurrencies(user),
+    readRent(user.id, placeOf(user.country).currency, today),
+  ]);
+  return Promise.all(
+    currencies.map(async (currency) =>
+      currency === homeRent.currency ? homeRent : readRent(user.id, currency, today),
+    ),
+  );
+}
+
 /** Firestore adds the figures up, so a thousand leases take as many requests as ten. */
 export async function readSummary(user: User, today: CalendarDate): Promise<HomeSummary> {
   const managerId = user.id;
@@ -41,9 +55,7 @@ export async function readSummary(user: User, today: CalendarDate): Promise<Home
     readTotals(portfolioSize({ ownerId: managerId })),
     readTotals(leasesWith({ managerId, status: 'active' })),
     readTotals(leasesWith({ managerId, status: 'out_for_signature' })),
-    readCurrencies(user).then((currencies) =>
-      Promise.all(currencies.map((currency) => readRent(managerId, currency, today))),
-    ),
+    readRentByCurrency(user, today),
     readRows(leasesEndingSoon(managerId, today), ENDING_SHOWN),
     readRows(leasesByActivity({ managerId, status: ['draft'] }), 1),
     readRows(managedRequests({ managerId, status: ['open'] }), 1),

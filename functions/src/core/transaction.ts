@@ -1,4 +1,8 @@
-import type { Firestore, Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type Firestore,
+  type Transaction as FirestoreTransaction,
+} from 'firebase-admin/firestore';
 import type { Collection, Identified } from '@/domain/data/collection';
 import type { Delivery, Parcel } from '../outgoing/delivery';
 import { Reader } from './reader';
@@ -21,6 +25,7 @@ function asStored({ serverTime }: Collection, fields: object) {
 export class Transaction extends Reader {
   readonly parcels: Parcel[] = [];
   private readonly changes = new Map<string, Change>();
+  private readonly increments: { collection: Collection; fields: Identified }[] = [];
 
   constructor(
     db: Firestore,
@@ -56,6 +61,18 @@ export class Transaction extends Reader {
     this.hold({ collection, id, action: held?.action ?? 'update', fields: { ...held?.fields, ...fields } });
   }
 
+  /** Adds `deltas` to a counter document without reading it, creating it if absent. Reads do not see this write. */
+  increment<Row extends Identified, Counter extends keyof Row & string>(
+    collection: Collection<Row>,
+    fields: NoInfer<Identified & Omit<Row, Counter>>,
+    deltas: Record<Counter, number>,
+  ) {
+    const transforms = Object.entries<number>(deltas).map(
+      ([field, delta]) => [field, FieldValue.increment(delta)] as const,
+    );
+    this.increments.push({ collection, fields: { ...fields, ...Object.fromEntries(transforms) } });
+  }
+
   delete(collection: Collection, id: string) {
     this.hold({ collection, id, action: 'delete' });
   }
@@ -72,6 +89,8 @@ export class Transaction extends Reader {
       else if (change.action === 'update') this.raw.update(ref, asStored(change.collection, change.fields));
       else this.raw[change.action](ref, asStored(change.collection, change.fields));
     }
+    for (const { collection, fields } of this.increments)
+      this.raw.set(this.ref(collection, fields.id), fields, { merge: true });
   }
 
   private hold(change: Change) {

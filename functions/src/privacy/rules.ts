@@ -15,7 +15,7 @@ import { mentions } from '@/domain/privacy/masking';
 import { having } from '@/domain/privacy/queries';
 import { deletions, type Deletion } from '@/domain/privacy/records';
 import { lessors, properties, units } from '@/domain/properties/records';
-import { adjustments, charges, incomeTotals, ledgers, payments } from '@/domain/rent/records';
+import { adjustments, charges, incomeTotals, ledgers, monthlyIncome, payments } from '@/domain/rent/records';
 import { expenses } from '@/domain/reports/records';
 import { auditEvents, pdfChunks, signatureRequests, signers, signingLinks } from '@/domain/signing/records';
 import { templates } from '@/domain/templates/records';
@@ -127,6 +127,7 @@ export const DELETION_RULES: Rule[] = [
   deletedBy(reviewTexts, 'managerId'),
   deletedBy(reviews, 'managerId'),
   deletedBy(incomeTotals, 'managerId'),
+  deletedBy(monthlyIncome, 'managerId'),
   deletedBy(expenses, 'ownerId'),
   deletedBy(calcResults, 'ownerId'),
   deletedBy(units, 'ownerId'),

@@ -1,4 +1,4 @@
-import { fieldsFromVersion } from '@/domain/leases/newLease';
+import { buildLeaseSearchTerms } from '@/domain/leases/newLease';
 import { leases, type Lease } from '@/domain/leases/records';
 import { units, unitTitle, type Property } from '@/domain/properties/records';
 import type { Transaction } from '../core/transaction';
@@ -12,7 +12,6 @@ export async function retitleLeases(tx: Transaction, property: Pick<Property, 'n
   affected.forEach((lease, position) => {
     const title = unitTitle(property, leasedUnits[position] ?? { label: '' });
     if (title === lease.title) return;
-    const { searchTerms } = fieldsFromVersion(title, { terms: lease, parties: lease.parties });
-    tx.update(leases, lease.id, { title, searchTerms });
+    tx.update(leases, lease.id, { title, searchTerms: buildLeaseSearchTerms(title, lease.parties) });
   });
 }

@@ -9,6 +9,7 @@ import { todayIn, type Instant } from '@/domain/values/dates';
 import type { CallContext } from '../core/job';
 import type { Reader } from '../core/reader';
 import type { Transaction } from '../core/transaction';
+import { incrementMonthlyIncome } from './incrementMonthlyIncome';
 import { receiptLetter } from './receipt';
 import { writeToTenants } from './tellTenants';
 
@@ -20,7 +21,8 @@ export async function openBook(reader: Reader, lease: Lease, now: Instant): Prom
 
 /** The one way anything reaches a ledger: its entries, balance, income and next attention are saved together. */
 export function saveBook(tx: Transaction, book: Book): BilledLease {
-  const { lease, ledger, entries, totals, emptiedTotalIds } = closeBook(book);
+  const closedBook = closeBook(book);
+  const { lease, ledger, entries, totals, emptiedTotalIds } = closedBook;
   const { status, billing, renewedByLeaseId } = lease;
   tx.update(leases, lease.id, { status, billing, renewedByLeaseId });
   tx.set(ledgers, ledger);
@@ -31,6 +33,7 @@ export function saveBook(tx: Transaction, book: Book): BilledLease {
   }
   for (const total of totals) tx.set(incomeTotals, total);
   for (const id of emptiedTotalIds) tx.delete(incomeTotals, id);
+  incrementMonthlyIncome(tx, closedBook);
   for (const payment of newlyReceipted(book))
     writeToTenants(tx, lease, receiptLetter(lease, ledger, payment));
   return lease;

@@ -1,4 +1,5 @@
-import { ABOVE_ZERO, arrearsByAge, incomeReceived, leasesByDeposit } from '@/domain/rent/queries';
+import { buildIncomeSumQuery } from '@/domain/rent/monthlyIncome';
+import { ABOVE_ZERO, arrearsByAge, leasesByDeposit } from '@/domain/rent/queries';
 import { buildMonthlyReport, operatingStatement } from '@/domain/reports/cashReports';
 import { EXPENSE_CATEGORIES } from '@/domain/reports/categories';
 import { expensesPaid, rentUnderLease } from '@/domain/reports/queries';
@@ -10,7 +11,7 @@ import type { Scope } from './scope';
 async function income({ store, where, range }: Scope) {
   const months = monthsOf(range).map(async (month) => {
     const [received, paid] = await Promise.all([
-      store.totals(incomeReceived(where, month)),
+      store.totals(buildIncomeSumQuery(where, month)),
       store.totals(expensesPaid(where, month)),
     ]);
     return { month: month.from, income: received.income, spent: paid.amount };
@@ -20,7 +21,7 @@ async function income({ store, where, range }: Scope) {
 
 async function operating({ store, where, range }: Scope) {
   const [received, spending] = await Promise.all([
-    store.totals(incomeReceived(where, range)),
+    store.totals(buildIncomeSumQuery(where, range)),
     Promise.all(
       EXPENSE_CATEGORIES.map(async (category) => ({
         category,
