@@ -28,4 +28,4 @@ export const layout = {
   content: 960,
 } as const;
 
-export const breakpoints = { narrow: 360, wide: 720, desktop: 1024 } as const;
+export const breakpoints = { singleColumn: 300, narrow: 360, wide: 720, desktop: 1024 } as const;

@@ -26,7 +26,14 @@ export function CountBadge({ count }: { count: number }) {
   if (count <= 0) return null;
   return (
     <View style={[styles.count, { backgroundColor: colors.gold }]}>
-      <Text variant="caption" weight="bold" align="center" color={colors.onGold} numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="bold"
+        align="center"
+        color={colors.onGold}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -18,8 +18,8 @@ const getMaxLineLength = (values: string[]) =>
 
 /** An amount must never wrap, so the font size decreases as `lineLength` grows. */
 function FigureValue({ value, tone, lineLength }: Omit<Figure, 'label'> & { lineLength: number }) {
-  const { isNarrow, isWide } = useScreenSize();
-  const characterCapacity = isWide ? 13 : isNarrow ? 8 : 11;
+  const { isNarrow, isSingleColumn, isWide } = useScreenSize();
+  const characterCapacity = isWide || isSingleColumn ? 13 : isNarrow ? 8 : 11;
   const excess = lineLength - characterCapacity;
   const variant = excess <= 0 ? 'heading' : excess <= 2 ? 'subheading' : excess <= 3 ? 'body' : 'small';
   return (

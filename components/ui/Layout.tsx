@@ -56,7 +56,9 @@ interface GridProps {
 }
 
 export function Grid({ columns = 1, wideColumns = Math.max(columns, 2), gap = 'md', children }: GridProps) {
-  const count = useScreenSize().isWide ? wideColumns : columns;
+  const { isWide, isSingleColumn } = useScreenSize();
+  const phoneColumns = isSingleColumn && columns === 2 ? 1 : columns;
+  const count = isWide ? wideColumns : phoneColumns;
   const gutter = space[gap] / 2;
   return (
     <View style={[styles.row, styles.wrap, { margin: -gutter }]}>

@@ -2,6 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { layout, space } from '@/constants/tokens';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { Target } from './action';
 import { InListCard } from './Card';
 import { Icon, IconBadge, type IconName } from './Icon';
@@ -28,6 +29,24 @@ export function ListRow({ onPress, href, action, ...props }: Props) {
   const { title, subtitle, icon, tone, leading, value, valueTone, caption, trailing } = props;
   const padded = useContext(InListCard);
   const style = [styles.row, padded && styles.padded, Boolean(action) && styles.beforeAction];
+  const { isSingleColumn } = useScreenSize();
+  const detailsAlign = isSingleColumn ? 'left' : 'right';
+  const details =
+    value || caption || trailing ? (
+      <View style={isSingleColumn ? styles.detailsBelow : styles.detailsBeside}>
+        {value ? (
+          <Text weight="semibold" tone={valueTone} align={detailsAlign} numeric>
+            {value}
+          </Text>
+        ) : null}
+        {caption ? (
+          <Text variant="small" tone="secondary" align={detailsAlign} numeric>
+            {caption}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    ) : null;
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
@@ -38,22 +57,9 @@ export function ListRow({ onPress, href, action, ...props }: Props) {
             {subtitle}
           </Text>
         ) : null}
+        {isSingleColumn && details}
       </Stack>
-      {value || caption || trailing ? (
-        <View style={styles.end}>
-          {value ? (
-            <Text weight="semibold" tone={valueTone} align="right" numeric>
-              {value}
-            </Text>
-          ) : null}
-          {caption ? (
-            <Text variant="small" tone="secondary" align="right" numeric>
-              {caption}
-            </Text>
-          ) : null}
-          {trailing}
-        </View>
-      ) : null}
+      {!isSingleColumn && details}
     </>
   );
   return (
@@ -80,6 +86,7 @@ const styles = StyleSheet.create({
   padded: { minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md },
   beforeAction: { paddingRight: space.sm },
   words: { minWidth: 72 },
-  end: { flexShrink: 1, maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+  detailsBelow: { alignItems: 'flex-start', gap: 2, paddingTop: space.xs },
+  detailsBeside: { flexShrink: 1, maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
   action: { paddingRight: space.sm },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { layout, radius, space } from '@/constants/tokens';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useTheme } from '@/hooks/useTheme';
 import { Row } from './Layout';
 import type { OneOf, OptionValue } from './option';
@@ -13,10 +14,12 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
 }: OneOf<Value>) {
   const { colors, tones } = useTheme();
+  const { isSingleColumn } = useScreenSize();
   return (
     <Row
       role="radiogroup"
       aria-label={label}
+      wrap={isSingleColumn}
       gap="none"
       align="stretch"
       style={[styles.track, { backgroundColor: tones.neutral.tint }]}

@@ -1,12 +1,14 @@
 import { Card, Divider, Row, Stack, Text } from '@/components/ui';
-import type { Lease } from '@/domain/leases/records';
 import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import type { Lease } from '@/domain/leases/records';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { LeaseStatusBadge } from './LeaseStatusBadge';
 import { currentEnd, currentRent, PER_PERIOD } from './leaseWords';
 
 export function LeaseCard({ lease }: { lease: Lease }) {
   const { money, date } = useFormat();
+  const { isSingleColumn } = useScreenSize();
   const [end, overdue] = [currentEnd(lease), lease.billing?.overdue ?? 0];
   return (
     <Card grow href={`/leases/${lease.id}`}>
@@ -17,8 +19,9 @@ export function LeaseCard({ lease }: { lease: Lease }) {
             {formatTenantNames(lease)}
           </Text>
         </Stack>
-        <LeaseStatusBadge lease={lease} />
+        {!isSingleColumn && <LeaseStatusBadge lease={lease} />}
       </Row>
+      {isSingleColumn && <LeaseStatusBadge lease={lease} />}
       <Divider />
       <Row wrap justify="between" align="baseline" gap="xs">
         <Text weight="semibold" numeric>
