@@ -3,8 +3,7 @@ import { build } from 'esbuild';
 import { exportApp } from './exportApp';
 import { functionsBundle } from './functionsBundle';
 
-// Metro's cache does not notice a changed EXPO_PUBLIC_ setting, so a release starts without it.
-export const buildWeb = () => exportApp('.', ['web'], 'dist', ['--clear']);
+export const buildWeb = (priority?: number) => exportApp('.', ['web'], 'dist', { priority });
 
 /** The functions' folder holds the web build too, since one of them serves it. */
 async function buildFunctions() {
@@ -13,10 +12,11 @@ async function buildFunctions() {
   cpSync('dist', 'functions/web', { recursive: true });
 }
 
-export async function buildRelease() {
-  await buildWeb();
+/** `priority` is one of `os.constants.priority`. */
+export async function buildRelease(priority?: number) {
+  await buildWeb(priority);
   await buildFunctions();
   // Hermes ships no compiler for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await exportApp('.', ['ios', 'android'], '.build/phones', flags);
+  await exportApp('.', ['ios', 'android'], '.build/phones', { flags, priority });
 }

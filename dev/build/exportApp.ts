@@ -15,12 +15,13 @@ export async function exportApp(
   project: '.' | 'dev',
   platforms: string[],
   outputDirectory: string,
-  flags: string[] = [],
+  { flags = [], priority }: { flags?: string[]; priority?: number } = {},
 ) {
   const isWeb = platforms.includes('web');
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
   await run('expo', ['export', ...platformFlags, '--output-dir', path.resolve(outputDirectory), ...flags], {
     cwd: project,
+    priority,
     // Tree shaking is experimental, so it is enabled only for the build that the browser tests execute.
     env: isWeb ? TREE_SHAKING : {},
   });

@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { constants } from 'node:os';
 import { buildRelease } from '../build/buildRelease';
 import { startEmulators } from '../stack/emulators';
 import { checkPrerequisites, chromiumPath } from '../stack/prerequisites';
@@ -10,7 +11,8 @@ import { command, keep, stopAll } from './command';
 const stack = stackFor('test');
 let releaseBuild: Promise<void> | undefined;
 
-const buildReleaseOnce = () => (releaseBuild ??= buildRelease());
+// The release suite runs last, so its build uses only the CPU time that the other suites leave idle.
+const buildReleaseOnce = () => (releaseBuild ??= buildRelease(constants.priority.PRIORITY_LOW));
 
 async function runOnEmptyStack(runSuite: () => Promise<void>) {
   await checkPrerequisites(stack);

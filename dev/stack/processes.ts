@@ -1,6 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, mkdirSync, readFileSync } from 'node:fs';
+import { setPriority } from 'node:os';
 import path from 'node:path';
 import type { Stop } from './listen';
 
@@ -21,9 +22,14 @@ const withEnvironment = ({ cwd, env }: Options) => ({
   env: { ...process.env, ...OFF_THE_NETWORK, ...env },
 });
 
-export async function run(command: string, args: string[], options: Options = {}) {
+export async function run(command: string, args: string[], options: Options & { priority?: number } = {}) {
   const child = spawn(command, args, { ...withEnvironment(options), stdio: 'inherit' });
+  if (child.pid && options.priority) setPriority(child.pid, options.priority);
+  // When a concurrent step fails, this child's further output would bury the error.
+  const terminate = () => child.kill();
+  process.once('exit', terminate);
   await once(child, 'exit');
+  process.off('exit', terminate);
   if (child.exitCode !== 0) throw new Problem(`${command} ${args.join(' ')} failed.`);
 }
 
