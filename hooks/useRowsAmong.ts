@@ -1,11 +1,8 @@
 import type { Identified } from '@/domain/data/collection';
-import type { Query } from '@/domain/data/query';
+import { MAX_IN_VALUES, type Query } from '@/domain/data/query';
 import { inGroupsOf } from '@/domain/values/groups';
 import { readRows } from '@/lib/records';
 import { useRead } from './useRecords';
-
-/** The most values that Firestore takes in one `in` filter. */
-const MOST_VALUES = 30;
 
 /** The row that goes with each of the ids on a page, for a query that finds at most one for each. */
 export function useRowsAmong<Row extends Identified>(
@@ -14,7 +11,7 @@ export function useRowsAmong<Row extends Identified>(
 ) {
   const { collection, filters } = queryFor(ids);
   return useRead([collection.name, 'among', filters], async () => {
-    const groups = inGroupsOf(MOST_VALUES, [...new Set(ids)]);
-    return (await Promise.all(groups.map((group) => readRows(queryFor(group), MOST_VALUES)))).flat();
+    const groups = inGroupsOf(MAX_IN_VALUES, [...new Set(ids)]);
+    return (await Promise.all(groups.map((group) => readRows(queryFor(group), MAX_IN_VALUES)))).flat();
   });
 }

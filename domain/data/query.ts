@@ -13,6 +13,9 @@ type ValueAt<Row, Path> = Path extends keyof Row
     ? ValueAt<NonNullable<Row[Outer]>, Inner>
     : never;
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_VALUES = 30;
+
 type Operator = '==' | 'in' | 'array-contains';
 /** A trailing `?` makes a filter one that the caller may leave out. */
 type Filters<Row> = Partial<Record<FieldPath<Row>, Operator | `${Operator}?`>>;

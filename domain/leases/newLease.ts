@@ -1,12 +1,13 @@
 import { unitTitle, type Property, type Unit } from '../properties/records';
 import type { Instant } from '../values/dates';
 import { searchTermsFor } from '../values/search';
+import { listPartyNames } from './partyNames';
 import type { Lease, LeaseVersion, Party } from './records';
 
 type Agreed = Pick<LeaseVersion, 'terms' | 'parties' | 'jurisdiction'>;
 
 export const buildLeaseSearchTerms = (title: string, parties: Party[]) =>
-  searchTermsFor(title, ...parties.filter(({ role }) => role === 'tenant').map(({ name }) => name));
+  searchTermsFor(title, ...listPartyNames(parties, 'tenant'));
 
 /** The fields of a lease that follow from one of its versions. */
 export const fieldsFromVersion = (title: string, { terms, parties, jurisdiction }: Agreed) => ({

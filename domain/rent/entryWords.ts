@@ -1,6 +1,5 @@
-import type { Lease, Party } from '../leases/records';
+import type { Lease } from '../leases/records';
 import { dayIn, lastDayIn, monthOf } from '../values/dates';
-import { listOf } from '../values/text';
 import type { AdjustmentEntry, Entry, PaymentEntry } from './entries';
 import type { Formats } from './leaseFormats';
 
@@ -57,6 +56,3 @@ const RENT_PERIODS = {
 
 export const rentWords = (amount: string, { frequency }: Pick<Lease, 'frequency'>) =>
   `${amount} ${RENT_PERIODS[frequency]}`;
-
-export const partyNames = ({ parties }: Pick<Lease, 'parties'>, role: Party['role']) =>
-  listOf(parties.filter((party) => party.role === role).map((party) => party.name));

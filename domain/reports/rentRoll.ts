@@ -1,10 +1,10 @@
+import { formatPartyNames } from '../leases/partyNames';
 import type { Lease } from '../leases/records';
 import { unitTitle, type Property, type Unit } from '../properties/records';
 import { lastDayOf } from '../rent/lastDay';
 import { daysFromTo } from '../rent/periods';
 import { earlier, later, todayIn, type Instant } from '../values/dates';
 import { sumOf, type Minor } from '../values/money';
-import { listOf } from '../values/text';
 import { groupedBy } from './groupedBy';
 import type { DateRange } from './range';
 import { column, figure, type Cell, type Report, type ReportTable } from './report';
@@ -61,7 +61,7 @@ const VACANT: Cell[] = ['Vacant', null, null, null, null, null, null];
 
 const getLeaseCells = (lease: Lease): Cell[] => [
   STATUS_WORDS[lease.status] ?? 'Ended',
-  listOf(lease.parties.filter(({ role }) => role === 'tenant').map(({ name }) => name)),
+  formatPartyNames(lease, 'tenant'),
   lease.startDate,
   lastDayOf(lease) ?? lease.billing?.endsOn ?? null,
   lease.billing?.monthlyRent || null,

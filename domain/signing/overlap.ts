@@ -1,6 +1,6 @@
 import { AppError } from '../errors/AppError';
 import type { Lease, LeaseStatus } from '../leases/records';
-import { formatTenantNames } from '../leases/formatTenantNames';
+import { formatPartyNames } from '../leases/partyNames';
 import { lastDayOf } from '../rent/lastDay';
 import { formatDate } from '../values/dates';
 
@@ -22,7 +22,10 @@ const renews = (lease: Tenure, other: Tenure) =>
 export function describeOverlap(lease: Tenure) {
   const lastDay = lastDayOf(lease);
   const until = lastDay ? `to ${formatDate(lastDay)}` : 'until you record a move-out';
-  return { tenants: formatTenantNames(lease), dates: `from ${formatDate(lease.startDate)} ${until}` };
+  return {
+    tenants: formatPartyNames(lease, 'tenant'),
+    dates: `from ${formatDate(lease.startDate)} ${until}`,
+  };
 }
 
 /** The first of `others` that shares a day with `lease`. */

@@ -1,5 +1,5 @@
 import { Card, Divider, Row, Stack, Text } from '@/components/ui';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import type { Lease } from '@/domain/leases/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenSize } from '@/hooks/useScreenSize';
@@ -16,7 +16,7 @@ export function LeaseCard({ lease }: { lease: Lease }) {
         <Stack gap="none" grow>
           <Text variant="subheading">{lease.title}</Text>
           <Text tone="secondary" numberOfLines={2}>
-            {formatTenantNames(lease)}
+            {formatPartyNames(lease, 'tenant')}
           </Text>
         </Stack>
         {!isSingleColumn && <LeaseStatusBadge lease={lease} />}

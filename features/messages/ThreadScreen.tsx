@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Banner, EmptyState, QueryScreen, Screen } from '@/components/ui';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { leases, type Lease } from '@/domain/leases/records';
 import { threads, type Thread } from '@/domain/messages/records';
 import { counterpartIn, hasManagerLeft, isTenancy } from '@/domain/messages/thread';
@@ -26,7 +26,9 @@ function LeaseThread({ lease }: { lease: Lease }) {
   const user = useUser();
   const isManager = lease.managerId === user.id;
   const { data: thread } = useRecord(threads, lease.id, { live: true });
-  const counterpart = isManager ? formatTenantNames(lease) : thread && counterpartIn(thread, user.id);
+  const counterpart = isManager
+    ? formatPartyNames(lease, 'tenant')
+    : thread && counterpartIn(thread, user.id);
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LoadMore } from '@/components/ui';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { leasesByActivity } from '@/domain/leases/queries';
 import { TENANCY_STATUSES } from '@/domain/messages/thread';
 import { searchTermOf } from '@/domain/values/search';
@@ -34,7 +34,7 @@ export function useTenancyChoice() {
       options: found.map((lease) => ({
         value: lease.id,
         label: lease.title,
-        hint: formatTenantNames(lease) + (lease.status === 'ended' ? ' · Ended' : ''),
+        hint: formatPartyNames(lease, 'tenant') + (lease.status === 'ended' ? ' · Ended' : ''),
       })),
       onSearch: setSearch,
       listFooter: <LoadMore query={managed} />,

@@ -1,6 +1,6 @@
 import { ListRow } from '@/components/ui';
 import { leases } from '@/domain/leases/records';
-import { partyNames } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import type { IncomeTotal } from '@/domain/rent/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
@@ -17,7 +17,7 @@ export function IncomeRow({ total }: { total: IncomeTotal }) {
     <ListRow
       icon={isWide ? 'cash-outline' : undefined}
       tone={tone}
-      title={lease ? partyNames(lease, 'tenant') : 'Payment'}
+      title={lease ? formatPartyNames(lease, 'tenant') : 'Payment'}
       subtitle={lease?.title}
       value={money(total.income, total.currency)}
       valueTone={tone}

@@ -1,6 +1,6 @@
 import { Avatar, Badge, ListRow, type Action } from '@/components/ui';
 import type { Lease } from '@/domain/leases/records';
-import { partyNames } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { ledgerOf } from './links';
 import { balanceLook } from './statusLooks';
@@ -16,7 +16,7 @@ export function LeaseRow({ lease, figure = 'balance', href = ledgerOf(lease.id),
   const view = useLeaseView(lease);
   const { isWide } = useScreenSize();
   if (!lease.billing) return null;
-  const names = partyNames(lease, 'tenant');
+  const names = formatPartyNames(lease, 'tenant');
   const phases: Partial<Record<Lease['status'], string>> = {
     signed: `Starts ${view.date(lease.startDate, 'dayAndMonth')}`,
     ended: lease.renewedByLeaseId ? 'Renewed' : 'Ended',

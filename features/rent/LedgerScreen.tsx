@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, ButtonRow, Screen, Section, type MenuItem } from '@/components/ui';
 import type { BilledLease } from '@/domain/rent/closing';
-import { partyNames } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import type { BalanceAdjustment } from '@/domain/rent/manualEntries';
 import { QueuedItems } from '@/features/offline/QueuedItems';
 import { AutopayNote } from '@/features/payments/AutopayNote';
@@ -32,7 +32,7 @@ function Ledger({ lease }: { lease: BilledLease }) {
   return (
     <Screen
       title="Ledger"
-      subtitle={`${lease.title} · ${partyNames(lease, 'tenant')}`}
+      subtitle={`${lease.title} · ${formatPartyNames(lease, 'tenant')}`}
       back={manages ? '/payments' : '/'}
       menu={manages ? menu : []}
       onRefresh={() => queryClient.invalidateQueries()}

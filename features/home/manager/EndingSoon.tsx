@@ -2,7 +2,7 @@ import { ListCard, ListRow, Section } from '@/components/ui';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { ENDING_SOON_DAYS } from '@/domain/home/summary';
 import type { Lease } from '@/domain/leases/records';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { daysBetween } from '@/domain/values/dates';
 import { plural } from '@/domain/values/text';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,7 +19,7 @@ function EndingRow({ lease }: { lease: Lease }) {
   return (
     <ListRow
       title={lease.title}
-      subtitle={formatTenantNames(lease)}
+      subtitle={formatPartyNames(lease, 'tenant')}
       value={format.date(endsOn, 'dayAndMonth')}
       caption={daysLeft > 0 ? `in ${plural(daysLeft, 'day')}` : 'last day'}
       href={`/leases/${lease.id}`}

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { QueryScreen, Screen } from '@/components/ui';
 import { leases, type Lease } from '@/domain/leases/records';
 import { isEditable, isRenewable } from '@/domain/leases/status';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { useRecord } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 import { LeaseReviews } from '../../copilot/LeaseReviews';
@@ -29,7 +29,7 @@ function LeaseDetail({ lease, onRefresh }: { lease: Lease; onRefresh: () => unkn
   return (
     <Screen
       title={lease.title}
-      subtitle={formatTenantNames(lease)}
+      subtitle={formatPartyNames(lease, 'tenant')}
       back="/leases"
       onRefresh={onRefresh}
       actions={[

@@ -1,7 +1,7 @@
 import { ActionMenu, Badge, ListRow, toast } from '@/components/ui';
 import { ASSET_WORDS } from '@/domain/assets/words';
 import type { Lease } from '@/domain/leases/records';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { deleteUnit } from '@/domain/properties/operations';
 import type { Property, Unit } from '@/domain/properties/records';
 import { capitalized } from '@/domain/values/text';
@@ -46,7 +46,7 @@ export function UnitRow({ property, unit, lease, onEdit }: Props) {
   return (
     <ListRow
       title={name}
-      subtitle={lease ? formatTenantNames(lease) : asking}
+      subtitle={lease ? formatPartyNames(lease, 'tenant') : asking}
       href={lease ? `/leases/${lease.id}` : undefined}
       trailing={<OccupancyBadge property={property} lease={lease} />}
       action={

@@ -1,7 +1,7 @@
 import { Button, Card, DetailRows, Divider, Heading, PagedRows, Row, Screen, Text } from '@/components/ui';
 import { ASSET_WORDS } from '@/domain/assets/words';
 import type { Lease } from '@/domain/leases/records';
-import { formatTenantNames } from '@/domain/leases/formatTenantNames';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { capitalized } from '@/domain/values/text';
 import { useFormat } from '@/hooks/useFormat';
 import { LeaseStatusBadge } from '../../leases/LeaseStatusBadge';
@@ -26,7 +26,7 @@ function HeldLease({ lease }: { lease: Lease }) {
             label: capitalized(words.lessor),
             value: lease.parties.find(({ role }) => role === 'lessor')?.name,
           },
-          { label: capitalized(words.lessee), value: formatTenantNames(lease) },
+          { label: capitalized(words.lessee), value: formatPartyNames(lease, 'tenant') },
           { label: 'Starts', value: format.date(lease.startDate) },
           {
             label: 'Ends',

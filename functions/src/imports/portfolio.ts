@@ -1,21 +1,17 @@
+import { MAX_IN_VALUES } from '@/domain/data/query';
 import { propertiesNamed, unitsOfProperties } from '@/domain/imports/queries';
 import { propertyKey, unitKey, type RollEntry } from '@/domain/imports/rollEntry';
 import type { Lease } from '@/domain/leases/records';
 import { leasesWith } from '@/domain/properties/queries';
 import { properties, type Property, type Unit } from '@/domain/properties/records';
+import { inGroupsOf } from '@/domain/values/groups';
 import { sortKeyOf } from '@/domain/values/sortKey';
 import { derivedId } from '../core/hashes';
 import type { Transaction } from '../core/transaction';
 
-/** Firestore's limit for an `in` filter. */
-const MOST_VALUES = 30;
-
-async function inChunks<Row>(values: string[], list: (some: string[]) => Promise<Row[]>) {
-  const distinct = [...new Set(values)];
-  const chunks = Array.from({ length: Math.ceil(distinct.length / MOST_VALUES) }, (_, chunk) =>
-    list(distinct.slice(chunk * MOST_VALUES, (chunk + 1) * MOST_VALUES)),
-  );
-  return (await Promise.all(chunks)).flat();
+async function listInGroups<Row>(values: string[], listGroup: (group: string[]) => Promise<Row[]>) {
+  const groups = inGroupsOf(MAX_IN_VALUES, [...new Set(values)]);
+  return (await Promise.all(groups.map(listGroup))).flat();
 }
 
 /** The part of a manager's portfolio that some rows refer to. It grows as the rows are added. */
@@ -29,7 +25,7 @@ export class Portfolio {
   static async read(tx: Transaction, ownerId: string, entries: RollEntry[]) {
     const portfolio = new Portfolio(ownerId);
     const names = entries.map(({ property }) => sortKeyOf(property.name));
-    const named = await inChunks(names, (sortName) => tx.list(propertiesNamed({ ownerId, sortName })));
+    const named = await listInGroups(names, (sortName) => tx.list(propertiesNamed({ ownerId, sortName })));
     const imported = await tx.getMany(properties, [
       ...new Set(entries.map((entry) => portfolio.propertyIdFor(entry))),
     ]);
@@ -40,12 +36,14 @@ export class Portfolio {
 
     const propertyIds = portfolio.properties.map(({ id }) => id);
     portfolio.units.push(
-      ...(await inChunks(propertyIds, (propertyId) => tx.list(unitsOfProperties({ ownerId, propertyId })))),
+      ...(await listInGroups(propertyIds, (propertyId) =>
+        tx.list(unitsOfProperties({ ownerId, propertyId })),
+      )),
     );
 
     const unitIds = entries.flatMap((entry) => portfolio.unitOf(entry)?.id ?? []);
     portfolio.leases.push(
-      ...(await inChunks(unitIds, (unitId) => tx.list(leasesWith({ managerId: ownerId, unitId })))),
+      ...(await listInGroups(unitIds, (unitId) => tx.list(leasesWith({ managerId: ownerId, unitId })))),
     );
     return portfolio;
   }

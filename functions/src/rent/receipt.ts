@@ -2,7 +2,8 @@ import type { Lease } from '@/domain/leases/records';
 import { placeOf } from '@/domain/places/place';
 import { adjustmentsOf, standingAmounts } from '@/domain/rent/cancellations';
 import type { PaymentEntry } from '@/domain/rent/entries';
-import { getDestinationTitle, METHOD_WORDS, partyNames, titleOf } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
+import { getDestinationTitle, METHOD_WORDS, titleOf } from '@/domain/rent/entryWords';
 import { formatsOf } from '@/domain/rent/leaseFormats';
 import type { Ledger } from '@/domain/rent/records';
 import { standingOf } from '@/domain/rent/standing';
@@ -20,7 +21,7 @@ function receiptOf(lease: Lease, { entries }: Ledger, payment: PaymentEntry) {
   const stands = standingAmounts(entries);
   const facts: Line[] = [
     ['Received from', payment.payerName],
-    ['Paid to', partyNames(lease, 'lessor')],
+    ['Paid to', formatPartyNames(lease, 'lessor')],
     ['For', lease.title],
     ['Date received', date(payment.date, 'long')],
     ['Method', METHOD_WORDS[payment.method]],

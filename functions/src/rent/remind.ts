@@ -1,5 +1,5 @@
 import type { Book } from '@/domain/rent/book';
-import { partyNames } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { formatsOf } from '@/domain/rent/leaseFormats';
 import type { Reminder } from '@/domain/rent/reminders';
 import type { Transaction } from '../core/transaction';
@@ -24,7 +24,7 @@ function wordsFor({ lease, today }: Book, reminder: Reminder) {
     },
     ending: {
       title: `The lease for ${lease.title} ends ${when}`,
-      body: `Now is the time to offer ${partyNames(lease, 'tenant')} a renewal or plan the move-out.`,
+      body: `Now is the time to offer ${formatPartyNames(lease, 'tenant')} a renewal or plan the move-out.`,
     },
   }[reminder.kind];
 }

@@ -1,8 +1,9 @@
+import { MAX_IN_VALUES } from '@/domain/data/query';
 import { properties } from '@/domain/properties/records';
 import * as operations from '@/domain/reports/operations';
 import { sumOf } from '@/domain/values/money';
 import { handle } from '../core/job';
-import { loadRentRoll, MOST_NAMED_PROPERTIES } from './loadRentRoll';
+import { loadRentRoll } from './loadRentRoll';
 import { scopeOf } from './scope';
 
 /** A page ends with the property that takes it past this many units. */
@@ -14,7 +15,7 @@ export const listRentRoll = handle(
     const { store, uid } = context;
     const scope = await scopeOf(filter, context);
     const after = afterPropertyId ? await store.owned(properties, afterPropertyId, uid) : undefined;
-    const next = await store.list(scope.propertiesQuery, { limit: MOST_NAMED_PROPERTIES, after });
+    const next = await store.list(scope.propertiesQuery, { limit: MAX_IN_VALUES, after });
     const page = next.filter(
       (_, at) => sumOf(next.slice(0, at), ({ unitCount }) => unitCount) < UNITS_A_PAGE,
     );

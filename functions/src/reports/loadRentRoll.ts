@@ -1,3 +1,4 @@
+import { MAX_IN_VALUES } from '@/domain/data/query';
 import type { Property } from '@/domain/properties/records';
 import { ABOVE_ZERO } from '@/domain/rent/queries';
 import {
@@ -10,13 +11,10 @@ import {
 import { buildRentRollTable } from '@/domain/reports/rentRoll';
 import type { Scope } from './scope';
 
-/** The most values that Firestore takes in an `in` filter. */
-export const MOST_NAMED_PROPERTIES = 30;
-
 export async function loadRentRoll({ store, where, range, now }: Scope, properties: Property[]) {
   if (properties.length === 0) return buildRentRollTable({ properties, units: [], leases: [] }, range, now);
 
-  const propertyId = properties.length <= MOST_NAMED_PROPERTIES ? properties.map(({ id }) => id) : undefined;
+  const propertyId = properties.length <= MAX_IN_VALUES ? properties.map(({ id }) => id) : undefined;
   const theirs = { ...where, propertyId };
   const ended = { ...theirs, status: 'ended' } as const;
   const [units, ...found] = await Promise.all([

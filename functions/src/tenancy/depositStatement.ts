@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors/AppError';
 import { leases, type Lease } from '@/domain/leases/records';
 import { placeOf } from '@/domain/places/place';
 import { lessors } from '@/domain/properties/records';
-import { partyNames } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
 import { lastDayOf } from '@/domain/rent/lastDay';
 import { formatsOf } from '@/domain/rent/leaseFormats';
 import { ledgers, type Ledger } from '@/domain/rent/records';
@@ -55,8 +55,8 @@ export async function renderStatementPdf(store: Reader, lease: Lease, ledger: Le
       {
         kind: 'facts',
         values: [
-          ['To', partyNames(lease, 'tenant')],
-          ['From', [partyNames(lease, 'lessor'), lessor?.noticeAddress].filter(Boolean).join(', ')],
+          ['To', formatPartyNames(lease, 'tenant')],
+          ['From', [formatPartyNames(lease, 'lessor'), lessor?.noticeAddress].filter(Boolean).join(', ')],
           ['Tenancy', tenancy],
           ['Statement date', date(settlement.date, 'long')],
         ],

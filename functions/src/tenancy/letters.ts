@@ -1,6 +1,7 @@
 import type { Book } from '@/domain/rent/book';
 import type { BilledLease } from '@/domain/rent/closing';
-import { partyNames, rentWords } from '@/domain/rent/entryWords';
+import { formatPartyNames } from '@/domain/leases/partyNames';
+import { rentWords } from '@/domain/rent/entryWords';
 import { formatsOf } from '@/domain/rent/leaseFormats';
 import { rentBefore, type RentChange } from '@/domain/tenancy/rentChange';
 import type { CalendarDate } from '@/domain/values/dates';
@@ -16,7 +17,7 @@ export function rentChangeLetter(book: Book, { from, amount }: RentChange): Tena
     subject: `Notice of a rent change for ${lease.title}`,
     heading: `Your rent changes on ${date(from, 'long')}`,
     paragraphs: [
-      `${partyNames(lease, 'lessor')} gives notice of a change to the rent for ${lease.title}. Your other terms stay as they are.`,
+      `${formatPartyNames(lease, 'lessor')} gives notice of a change to the rent for ${lease.title}. Your other terms stay as they are.`,
     ],
     facts: [
       { label: 'Rent until then', value: rent(rentBefore(book, from)) },

@@ -1,3 +1,4 @@
+import { MAX_IN_VALUES } from '@/domain/data/query';
 import type { Lease, Party } from '@/domain/leases/records';
 import { contactFields } from '@/domain/tenants/contactFields';
 import { tenantsByEmail } from '@/domain/tenants/queries';
@@ -7,9 +8,6 @@ import { inGroupsOf } from '@/domain/values/groups';
 import { derivedId } from '../core/hashes';
 import { Reader } from '../core/reader';
 import type { Transaction } from '../core/transaction';
-
-/** Firestore's limit for an `in` filter. */
-const MAX_IN_VALUES = 30;
 
 type TenantContact = Omit<Party, 'role'> & { unitId?: string };
 type LeaseParties = Pick<Lease, 'managerId' | 'unitId' | 'parties'>;
